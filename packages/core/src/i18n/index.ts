@@ -1,0 +1,2 @@
+export * from './createOperatorI18n';
+export * from './languages';

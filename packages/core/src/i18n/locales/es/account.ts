@@ -1,0 +1,3 @@
+import type english from '../en/account';
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from '../en/captions';
+
+export default {} satisfies typeof english;

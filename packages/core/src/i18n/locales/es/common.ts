@@ -1,0 +1,28 @@
+import type english from '../en/common';
+
+export default {
+  add: 'Añadir',
+  back: 'Atrás',
+  goBack: 'Volver',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  delete: 'Eliminar',
+  done: 'Listo',
+  duplicate: 'Duplicar',
+  edit: 'Editar',
+  loading: 'Cargando…',
+  moreOptions: 'Más opciones',
+  optionsFor: 'Opciones de {{name}}',
+  openSettings: 'Abrir ajustes',
+  remove: 'Quitar',
+  rename: 'Cambiar nombre',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  undo: 'Deshacer',
+  clearSearch: 'Borrar búsqueda',
+  linkCopied: 'Enlace copiado',
+  discardTitle: '¿Descartar los cambios?',
+  discardMessage: 'No se han guardado.',
+  discard: 'Descartar',
+  keepEditing: 'Seguir editando',
+} satisfies typeof english;

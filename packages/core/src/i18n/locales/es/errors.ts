@@ -1,0 +1,3 @@
+import type english from '../en/errors';
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from '../en/output';
+
+export default {} satisfies typeof english;

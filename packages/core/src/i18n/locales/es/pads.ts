@@ -1,0 +1,3 @@
+import type english from '../en/pads';
+
+export default {} satisfies typeof english;

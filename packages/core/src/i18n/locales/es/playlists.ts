@@ -1,0 +1,3 @@
+import type english from '../en/playlists';
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from '../en/setlist';
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from '../en/sync';
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from '../en/welcome';
+
+export default {} satisfies typeof english;

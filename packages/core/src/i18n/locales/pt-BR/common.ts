@@ -1,0 +1,28 @@
+import type english from '../en/common';
+
+export default {
+  add: 'Adicionar',
+  back: 'Voltar',
+  goBack: 'Voltar à tela anterior',
+  cancel: 'Cancelar',
+  close: 'Fechar',
+  delete: 'Excluir',
+  done: 'Concluído',
+  duplicate: 'Duplicar',
+  edit: 'Editar',
+  loading: 'Carregando…',
+  moreOptions: 'Mais opções',
+  optionsFor: 'Opções de {{name}}',
+  openSettings: 'Abrir configurações',
+  remove: 'Remover',
+  rename: 'Renomear',
+  retry: 'Tentar de novo',
+  save: 'Salvar',
+  undo: 'Desfazer',
+  clearSearch: 'Limpar busca',
+  linkCopied: 'Link copiado',
+  discardTitle: 'Descartar as alterações?',
+  discardMessage: 'Elas não foram salvas.',
+  discard: 'Descartar',
+  keepEditing: 'Continuar editando',
+} satisfies typeof english;

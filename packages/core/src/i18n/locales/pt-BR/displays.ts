@@ -1,0 +1,3 @@
+import type english from '../en/displays';
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from '../en/import';
+
+export default {} satisfies typeof english;

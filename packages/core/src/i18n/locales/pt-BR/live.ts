@@ -1,0 +1,3 @@
+import type english from '../en/live';
+
+export default {} satisfies typeof english;

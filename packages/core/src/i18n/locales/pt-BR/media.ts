@@ -1,0 +1,3 @@
+import type english from '../en/media';
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from '../en/panel';
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from '../en/report';
+
+export default {} satisfies typeof english;

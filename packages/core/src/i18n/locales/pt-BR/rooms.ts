@@ -1,0 +1,3 @@
+import type english from '../en/rooms';
+
+export default {} satisfies typeof english;

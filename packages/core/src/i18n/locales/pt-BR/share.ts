@@ -1,0 +1,3 @@
+import type english from '../en/share';
+
+export default {} satisfies typeof english;

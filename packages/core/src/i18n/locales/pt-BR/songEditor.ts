@@ -1,0 +1,3 @@
+import type english from '../en/songEditor';
+
+export default {} satisfies typeof english;

@@ -1,0 +1,3 @@
+import type english from '../en/styles';
+
+export default {} satisfies typeof english;

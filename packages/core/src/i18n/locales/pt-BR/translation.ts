@@ -1,0 +1,3 @@
+import type english from '../en/translation';
+
+export default {} satisfies typeof english;

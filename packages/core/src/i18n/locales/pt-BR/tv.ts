@@ -1,0 +1,3 @@
+import type english from '../en/tv';
+
+export default {} satisfies typeof english;

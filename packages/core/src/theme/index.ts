@@ -1,0 +1,2 @@
+export * from './cssVariables';
+export * from './tokens';
