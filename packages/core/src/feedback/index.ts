@@ -1,0 +1,3 @@
+export * from './feedbackStore';
+export * from './types';
+export * from './useFeedback';
