@@ -32,13 +32,13 @@ export function isSameChord(first: PadChord | null, second: PadChord | null): bo
   return first?.rootNote === second?.rootNote && first?.isMinor === second?.isMinor;
 }
 
-/** Roots and fifths dominate, and the third is quiet, so the pad suits every chord of the key. */
+/** Roots and fifths dominate, and the third sounds once, so the pad suits every chord of the key. */
 export function getPadNotes({ rootNote, isMinor }: PadChord): PadNote[] {
   const voicing = [
     { semitones: 0, level: 1 },
     { semitones: 7, level: 0.8 },
     { semitones: 12, level: 0.8 },
-    { semitones: isMinor ? 15 : 16, level: 0.4 },
+    { semitones: isMinor ? 15 : 16, level: 0.6 },
     { semitones: 19, level: 0.6 },
     { semitones: 24, level: 0.5 },
   ];
