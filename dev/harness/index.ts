@@ -1,0 +1,7 @@
+export * from './apiClient';
+export * from './database';
+export * from './environment';
+export * from './previewServer';
+export * from './serverProcess';
+export * from './testServer';
+export * from './waitUntil';

@@ -1,0 +1,11 @@
+import type { Page } from '@playwright/test';
+import { resolveProjectPath } from '../../dev/harness';
+
+/** Writes `screenshots/<name>.png`, where `name` is like "phone/library-empty". */
+export async function saveScreenshot(page: Page, name: string): Promise<void> {
+  await page.evaluate(() => document.fonts.ready);
+  await page.screenshot({
+    path: resolveProjectPath(`screenshots/${name}.png`),
+    animations: 'disabled',
+  });
+}
