@@ -1,1 +1,9 @@
-export default {};
+export default {
+  tabs: {
+    Live: 'Live',
+    Setlist: 'Setlist',
+    Library: 'Library',
+    Displays: 'Displays',
+    More: 'More',
+  },
+};

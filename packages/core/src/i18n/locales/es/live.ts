@@ -1,3 +1,11 @@
 import type english from '../en/live';
 
-export default {} satisfies typeof english;
+export default {
+  tabs: {
+    Live: 'En vivo',
+    Setlist: 'Programa',
+    Library: 'Biblioteca',
+    Displays: 'Pantallas',
+    More: 'Más',
+  },
+} satisfies typeof english;

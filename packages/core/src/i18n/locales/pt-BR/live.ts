@@ -1,3 +1,11 @@
 import type english from '../en/live';
 
-export default {} satisfies typeof english;
+export default {
+  tabs: {
+    Live: 'Ao vivo',
+    Setlist: 'Roteiro',
+    Library: 'Biblioteca',
+    Displays: 'Telas',
+    More: 'Mais',
+  },
+} satisfies typeof english;

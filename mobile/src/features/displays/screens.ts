@@ -1,0 +1,5 @@
+import type { ScreenMap } from '../../navigation/screenMap';
+
+export type DisplaysParamList = Record<never, never>;
+
+export const displaysScreens: ScreenMap<DisplaysParamList> = {};

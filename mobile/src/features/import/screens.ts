@@ -1,0 +1,5 @@
+import type { ScreenMap } from '../../navigation/screenMap';
+
+export type ImportParamList = Record<never, never>;
+
+export const importScreens: ScreenMap<ImportParamList> = {};

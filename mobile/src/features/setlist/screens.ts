@@ -1,0 +1,5 @@
+import type { ScreenMap } from '../../navigation/screenMap';
+
+export type SetlistParamList = Record<never, never>;
+
+export const setlistScreens: ScreenMap<SetlistParamList> = {};

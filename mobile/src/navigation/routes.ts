@@ -1,0 +1,37 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { AccountParamList } from '../features/account/screens';
+import type { DisplaysParamList } from '../features/displays/screens';
+import type { ImportParamList } from '../features/import/screens';
+import type { LanguageParamList } from '../features/language/screens';
+import type { LibraryParamList } from '../features/library/screens';
+import type { MediaParamList } from '../features/media/screens';
+import type { ReportParamList } from '../features/report/screens';
+import type { SetlistParamList } from '../features/setlist/screens';
+
+export type TabParamList = {
+  Live: undefined;
+  Setlist: undefined;
+  Library: undefined;
+  Displays: undefined;
+  More: undefined;
+};
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  NameRoom: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+} & AccountParamList &
+  DisplaysParamList &
+  ImportParamList &
+  LanguageParamList &
+  LibraryParamList &
+  MediaParamList &
+  ReportParamList &
+  SetlistParamList;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads the types of useNavigation() from this namespace.
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,65 @@
+import type { MenuAction } from '@versicle/core/feedback';
+import { colors, radii, spacing } from '@versicle/core/theme';
+import { Text, type ColorName } from '@versicle/native-ui/text';
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BottomSheet, type BottomSheetProps } from './BottomSheet';
+import { commonStyles } from './commonStyles';
+import { Touchable } from './Touchable';
+
+interface ActionSheetProps extends Pick<
+  BottomSheetProps,
+  'isVisible' | 'title' | 'subtitle' | 'onClose'
+> {
+  actions: readonly MenuAction[];
+  /** Icons by action id. */
+  icons?: Partial<Record<string, LucideIcon>>;
+}
+
+function getLabelColor(action: MenuAction): ColorName {
+  if (action.isDestructive) {
+    return 'error';
+  }
+  return action.isSelected ? 'primary' : 'text';
+}
+
+/** Lists commands as buttons, or options (`isSelected` defined) as radio buttons. Selecting one closes the sheet. */
+export function ActionSheet({ actions, icons, ...sheetProps }: ActionSheetProps): ReactElement {
+  return (
+    <BottomSheet {...sheetProps}>
+      <View style={styles.list}>
+        {actions.map((action, index) => {
+          const Icon = icons?.[action.id];
+          const labelColor = getLabelColor(action);
+          return (
+            <Touchable
+              key={action.id}
+              role={action.isSelected === undefined ? 'button' : 'radio'}
+              aria-checked={action.isSelected}
+              isDisabled={action.isDisabled}
+              style={[styles.action, index > 0 && styles.separated]}
+              onPress={() => {
+                sheetProps.onClose();
+                action.onSelect();
+              }}
+            >
+              {Icon && <Icon size={20} color={colors[labelColor]} />}
+              <Text variant="label" color={labelColor} style={commonStyles.fill}>
+                {action.label}
+              </Text>
+              {action.isSelected && <Check size={20} color={colors.primary} />}
+            </Touchable>
+          );
+        })}
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { borderRadius: radii.button, backgroundColor: colors.surfaceElevated },
+  action: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  separated: { borderTopWidth: 1, borderTopColor: colors.border },
+});

@@ -1,0 +1,62 @@
+import { useFeedbackState } from '@versicle/core/feedback';
+import { colors, radii, spacing } from '@versicle/core/theme';
+import { Text } from '@versicle/native-ui/text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from './Button';
+import { Overlay } from './Overlay';
+
+/** Renders the dialog that `useFeedback().confirm()` opens. */
+export function ConfirmationHost(): ReactElement {
+  const { t } = useTranslation();
+  const { confirmation } = useFeedbackState();
+  return (
+    <Overlay
+      isVisible={confirmation !== null}
+      placement="center"
+      onClose={() => confirmation?.resolve(false)}
+    >
+      {confirmation && (
+        <View role="alertdialog" aria-label={confirmation.title} style={styles.dialog}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <Text role="heading" variant="title" isCentered>
+              {confirmation.title}
+            </Text>
+            {confirmation.message ? (
+              <Text color="textMuted" isCentered>
+                {confirmation.message}
+              </Text>
+            ) : null}
+          </ScrollView>
+          <Button
+            label={confirmation.confirmLabel}
+            variant={confirmation.isDestructive ? 'destructive' : 'primary'}
+            onPress={() => confirmation.resolve(true)}
+          />
+          <Button
+            label={confirmation.cancelLabel ?? t('cancel')}
+            variant="secondary"
+            onPress={() => confirmation.resolve(false)}
+          />
+        </View>
+      )}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 380,
+    gap: spacing.sm,
+    marginBottom: spacing.xl,
+    padding: spacing.lg,
+    borderRadius: radii.dock,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.sm, padding: spacing.sm, paddingBottom: spacing.md },
+});

@@ -1,0 +1,77 @@
+import { colors, fontSizes, radii, spacing } from '@versicle/core/theme';
+import { fontFamilies, Text } from '@versicle/native-ui/text';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+export interface FieldProps {
+  label: string;
+  /** Keeps `label` as the control's accessible name only. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  /** A translated message. It replaces `hint`. */
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Puts a label above a control, and its hint or error below. */
+export function Field({
+  label,
+  isLabelHidden = false,
+  hint,
+  error,
+  style,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && (
+        <Text variant="overline" color="textMuted">
+          {label}
+        </Text>
+      )}
+      {children}
+      {error ? (
+        <Text role="alert" variant="caption" color="error">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" color="textMuted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export const fieldStyles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 48,
+    paddingHorizontal: 14,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceInset,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.error },
+  // The box shows the focus state, so the input has no outline.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+    color: colors.text,
+    fontFamily: fontFamilies.medium,
+    fontSize: fontSizes.body,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+});
+
+const styles = StyleSheet.create({ field: { gap: spacing.sm } });

@@ -1,0 +1,69 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { spacing } from '@versicle/core/theme';
+import { Glow } from '@versicle/native-ui/brand';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonStyles } from './commonStyles';
+
+/** Vertical distance between the header, the blocks of the body, the footer and the tab bar. */
+export const SCREEN_GAP = 10;
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Stays below the body and above the keyboard. */
+  footer?: ReactNode;
+  /** Set to false when `children` contains its own list. */
+  isScrollable?: boolean;
+  /** Uses the whole window instead of a column of READABLE_WIDTH. */
+  isFullWidth?: boolean;
+  children?: ReactNode;
+}
+
+/** The frame of every screen: glow, safe areas, side margins and keyboard avoidance. */
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  isFullWidth = false,
+  children,
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const safeAreaPadding = {
+    paddingTop: Math.max(insets.top, spacing.screenMargin),
+    paddingBottom: hasTabBar ? SCREEN_GAP : Math.max(insets.bottom, spacing.screenMargin),
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <View style={commonStyles.fill}>
+      <Glow />
+      <KeyboardAvoidingView behavior="padding" style={commonStyles.fill}>
+        <View style={[commonStyles.fill, safeAreaPadding]}>
+          <View style={[styles.column, !isFullWidth && commonStyles.readable]}>
+            {header ? <View style={styles.block}>{header}</View> : null}
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.block, styles.scrollContent]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.block, commonStyles.fill]}>{children}</View>
+            )}
+            {footer ? <View style={styles.block}>{footer}</View> : null}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, gap: SCREEN_GAP },
+  block: { paddingHorizontal: spacing.screenMargin, gap: SCREEN_GAP },
+  scrollContent: { flexGrow: 1 },
+});

@@ -1,0 +1,42 @@
+import NativeSlider, {
+  type SliderProps as NativeSliderProps,
+} from '@react-native-community/slider';
+import { colors, sizes } from '@versicle/core/theme';
+import { Text } from '@versicle/native-ui/text';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonStyles } from './commonStyles';
+
+interface SliderProps extends Pick<
+  NativeSliderProps,
+  'value' | 'minimumValue' | 'maximumValue' | 'step' | 'onValueChange' | 'onSlidingComplete'
+> {
+  label: string;
+  /** `value` with its unit, such as "72 pt". */
+  valueText: string;
+}
+
+export function Slider({ label, valueText, ...sliderProps }: SliderProps): ReactElement {
+  return (
+    <View>
+      <View style={commonStyles.row}>
+        <Text variant="overline" color="textMuted" style={commonStyles.fill}>
+          {label}
+        </Text>
+        <Text variant="mono">{valueText}</Text>
+      </View>
+      <NativeSlider
+        {...sliderProps}
+        accessibilityLabel={label}
+        aria-valuenow={sliderProps.value}
+        aria-valuetext={valueText}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.track}
+        thumbTintColor={colors.white}
+        style={styles.slider}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ slider: { height: sizes.touchTarget } });

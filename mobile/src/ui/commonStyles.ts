@@ -1,0 +1,26 @@
+import { colors, spacing } from '@versicle/core/theme';
+import { StyleSheet } from 'react-native';
+
+/** Maximum width of a single column of content on a tablet. */
+export const READABLE_WIDTH = 680;
+
+/** Font scale limit for text in fixed-height bars, such as the header, dock and tab bar. */
+export const BAR_MAX_FONT_SCALE = 1.3;
+
+export const commonStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  readable: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.38 },
+  /** Surface of the header, dock and tab bar. */
+  floating: {
+    backgroundColor: colors.surfaceTranslucent,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderTopColor: colors.borderStrong,
+  },
+});

@@ -1,0 +1,2 @@
+export * from './Glow';
+export * from './Logo';

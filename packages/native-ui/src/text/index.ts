@@ -1,0 +1,2 @@
+export * from './fontFamilies';
+export * from './Text';
