@@ -2,6 +2,7 @@ export * from './arrangementEdits';
 export * from './createSong';
 export * from './keys';
 export * from './limits';
+export * from './longSlides';
 export * from './moveElement';
 export * from './sectionEdits';
 export * from './sections';

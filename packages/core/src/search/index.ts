@@ -1,0 +1,3 @@
+export { filterByQuery, normalizeText, tokenizeText } from './normalizeText';
+export * from './searchSongs';
+export { createSongIndex, indexLyrics, type IndexedSong, type LyricLine } from './songIndex';

@@ -1,0 +1,83 @@
+import type { Section, Song } from '../api';
+import { splitSlides } from '../slides';
+import { normalizeText } from './normalizeText';
+import { createTrigramFilter, type TrigramFilter } from './trigramFilter';
+
+export interface LyricLine {
+  text: string;
+  section: Section;
+  sectionSlideIndex: number;
+}
+
+export interface IndexedLyrics {
+  /** The normalised lines, each preceded by a space, so that a phrase can span a line break. */
+  text: string;
+  /** The offset in `text` at which each line of `listLyricLines` ends. */
+  lineEndOffsets: number[];
+  filter: TrigramFilter;
+}
+
+export interface IndexedSong {
+  song: Song;
+  /** The normalised title, preceded by a space. */
+  title: string;
+  /** The normalised title, author and CCLI number. */
+  metadata: string;
+  /** Null until `indexLyrics` reaches this song. */
+  lyrics: IndexedLyrics | null;
+}
+
+/** Records are immutable, so an edit re-indexes only the song that changed. */
+const indexedSongs = new WeakMap<Song, IndexedSong>();
+
+function getIndexedSong(song: Song): IndexedSong {
+  const cached = indexedSongs.get(song);
+  if (cached) return cached;
+  const title = ` ${normalizeText(song.title).trim()}`;
+  const metadata = [title, normalizeText(song.author), song.ccliNumber].join(' ');
+  const indexedSong = { song, title, metadata, lyrics: null };
+  indexedSongs.set(song, indexedSong);
+  return indexedSong;
+}
+
+function compareTitles(first: IndexedSong, second: IndexedSong): number {
+  if (first.title === second.title) return 0;
+  return first.title < second.title ? -1 : 1;
+}
+
+/** Indexes the metadata of `songs`, in title order. Lyrics are indexed by `indexLyrics`. */
+export function createSongIndex(songs: readonly Song[]): IndexedSong[] {
+  return songs.map(getIndexedSong).sort(compareTitles);
+}
+
+/** Indexes lyrics for about `budgetMs`, and reports whether the whole index is complete. */
+export function indexLyrics(index: readonly IndexedSong[], budgetMs: number): boolean {
+  const deadline = Date.now() + budgetMs;
+  for (const indexedSong of index) {
+    if (indexedSong.lyrics) continue;
+    if (Date.now() > deadline) return false;
+    indexedSong.lyrics = buildIndexedLyrics(indexedSong.song);
+  }
+  return true;
+}
+
+export function listLyricLines(song: Song): LyricLine[] {
+  return song.sections.flatMap(section =>
+    splitSlides(section.text).flatMap((slideText, sectionSlideIndex) =>
+      slideText.split('\n').map(text => ({ text, section, sectionSlideIndex })),
+    ),
+  );
+}
+
+function buildIndexedLyrics(song: Song): IndexedLyrics {
+  const lyrics = listLyricLines(song)
+    .map(line => line.text)
+    .join('\n');
+  const lines = normalizeText(lyrics)
+    .split('\n')
+    .map(line => ` ${line.trim()}`.trimEnd());
+  const text = lines.join('');
+  let offset = 0;
+  const lineEndOffsets = lines.map(line => (offset += line.length));
+  return { text, lineEndOffsets, filter: createTrigramFilter(text) };
+}
