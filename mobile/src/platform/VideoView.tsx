@@ -1,7 +1,7 @@
 import type { VideoViewProps } from '@versicle/core/platform';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Video, { type OnLoadData, type VideoRef } from 'react-native-video';
+import Video, { ViewType, type OnLoadData, type VideoRef } from 'react-native-video';
 
 export function VideoView({
   uri,
@@ -28,6 +28,8 @@ export function VideoView({
       muted={isMuted}
       repeat={isLooping}
       paused={isPaused}
+      // Android's default SurfaceView ignores rounded corners and opacity.
+      viewType={ViewType.TEXTURE}
       // A video must not take the audio session from a playing pad.
       disableFocus
       disableAudioSessionManagement

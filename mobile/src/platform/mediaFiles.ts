@@ -7,8 +7,20 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import type { MediaFiles } from '@versicle/core/platform';
-import { launchImageLibrary } from 'react-native-image-picker';
+import { launchImageLibrary, type ImageLibraryOptions } from 'react-native-image-picker';
 import { convertUriToPath } from './fileUri';
+
+const PICKER_OPTIONS: ImageLibraryOptions = {
+  mediaType: 'mixed',
+  // Converts HEIC to JPEG and, on iOS, HEVC to H.264, which browsers and TVs play.
+  assetRepresentationMode: 'compatible',
+  formatAsMp4: true,
+  // A 4K display shows no more detail, and TVs run out of memory on a full-size photo.
+  maxWidth: 3840,
+  maxHeight: 3840,
+  // Below 1, iOS re-encodes formats such as TIFF as JPEG instead of only naming them .jpg.
+  quality: 0.9,
+};
 
 // iOS moves the app's container on every update, so only the file name is stored.
 const mediaDirectory = `${DocumentDirectoryPath}/media`;
@@ -19,12 +31,7 @@ function getPath(storageKey: string): string {
 
 export const mediaFiles: MediaFiles = {
   async pickFile() {
-    // "compatible" makes iOS convert HEIC and HEVC to JPEG and H.264, which browsers and TVs play.
-    const response = await launchImageLibrary({
-      mediaType: 'mixed',
-      assetRepresentationMode: 'compatible',
-      formatAsMp4: true,
-    });
+    const response = await launchImageLibrary(PICKER_OPTIONS);
     if (response.errorCode !== undefined) {
       throw new Error(`launchImageLibrary failed with errorCode ${response.errorCode}`);
     }
@@ -40,7 +47,8 @@ export const mediaFiles: MediaFiles = {
       storageKey,
       kind: asset.type?.startsWith('video/') ? 'video' : 'image',
       name: asset.fileName ?? storageKey,
-      mimeType: asset.type ?? 'application/octet-stream',
+      // On iOS the picker reports JPEG under the unregistered type image/jpg.
+      mimeType: asset.type?.replace('image/jpg', 'image/jpeg') ?? 'application/octet-stream',
       sizeBytes: (await stat(getPath(storageKey))).size,
     };
   },

@@ -1,3 +1,13 @@
+/** The formats that both browsers and TVs play. The server enforces the same list by content. */
+export const supportedMimeTypes = [
+  'image/jpeg',
+  'image/png',
+  'image/webp',
+  'image/gif',
+  'video/mp4',
+  'video/webm',
+];
+
 /** A serialisable reference to a picked image or video. It stays valid after a restart. */
 export interface LocalMediaFile {
   storageKey: string;

@@ -1,12 +1,12 @@
-import type { LocalMediaFile, MediaFiles } from '@versicle/core/platform';
+import { supportedMimeTypes, type LocalMediaFile, type MediaFiles } from '@versicle/core/platform';
 import { createStore, del, get, set } from 'idb-keyval';
 import { openFileDialog } from './fileDialog';
-
-const ACCEPTED_TYPES = 'image/jpeg,image/png,image/webp,image/gif,video/mp4,video/webm';
 
 /** Keeps picked files in IndexedDB, so an upload can be retried after a reload. */
 export function createMediaFiles(): MediaFiles {
   const store = createStore('versicle-media', 'files');
+
+  const objectUrlsByStorageKey = new Map<string, string>();
 
   async function readFile({ storageKey }: LocalMediaFile): Promise<File> {
     const file = await get<File>(storageKey, store);
@@ -18,7 +18,7 @@ export function createMediaFiles(): MediaFiles {
 
   return {
     async pickFile() {
-      const [file] = await openFileDialog({ accept: ACCEPTED_TYPES });
+      const [file] = await openFileDialog({ accept: supportedMimeTypes.join(',') });
       if (file === undefined) {
         return null;
       }
@@ -27,8 +27,17 @@ export function createMediaFiles(): MediaFiles {
       const kind = file.type.startsWith('video/') ? 'video' : 'image';
       return { storageKey, kind, name: file.name, mimeType: file.type, sizeBytes: file.size };
     },
-    getUri: async file => URL.createObjectURL(await readFile(file)),
+    async getUri(file) {
+      const content = await readFile(file);
+      const url = objectUrlsByStorageKey.get(file.storageKey) ?? URL.createObjectURL(content);
+      objectUrlsByStorageKey.set(file.storageKey, url);
+      return url;
+    },
     appendToForm: async (form, fieldName, file) => form.append(fieldName, await readFile(file)),
-    deleteFile: file => del(file.storageKey, store),
+    async deleteFile({ storageKey }) {
+      await del(storageKey, store);
+      URL.revokeObjectURL(objectUrlsByStorageKey.get(storageKey) ?? '');
+      objectUrlsByStorageKey.delete(storageKey);
+    },
   };
 }
