@@ -1,3 +1,26 @@
 import type english from '../en/playlists';
 
-export default {} satisfies typeof english;
+export default {
+  title: 'Listas',
+  playlistCount_one: '{{count}} lista',
+  playlistCount_other: '{{count}} listas',
+  playlistCount_zero: 'Aún no hay listas',
+  emptyTitle: 'Planea con listas',
+  emptyMessage: 'Prepara ya el próximo culto y cárgalo en el repertorio ese día.',
+  new: 'Nueva lista',
+  create: 'Crear una lista',
+  rename: 'Cambiar nombre de la lista',
+  delete: 'Eliminar lista',
+  deleteMessage: 'Sus canciones y diapositivas se quedan en tu biblioteca.',
+  options: 'Opciones de la lista',
+  noItemsTitle: 'Esta lista está vacía',
+  load: 'Cargar lista',
+  loadNamed: 'Cargar {{name}}',
+  loadIntoSetlist: 'Cargar lista',
+  append: 'Añadir al final del repertorio',
+  replace: 'Reemplazar el repertorio',
+  loaded: 'Se cargó {{name}}',
+  saveSetlist: 'Guardar como lista',
+  saved: 'Se guardó la lista {{name}}',
+  nothingToLoad: 'Guarda un repertorio como lista o crea una en tu biblioteca.',
+} satisfies typeof english;

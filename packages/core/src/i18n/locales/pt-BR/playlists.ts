@@ -1,3 +1,26 @@
 import type english from '../en/playlists';
 
-export default {} satisfies typeof english;
+export default {
+  title: 'Playlists',
+  playlistCount_one: '{{count}} playlist',
+  playlistCount_other: '{{count}} playlists',
+  playlistCount_zero: 'Nenhuma playlist ainda',
+  emptyTitle: 'Planeje com playlists',
+  emptyMessage: 'Monte agora o próximo culto e carregue-o no repertório no dia.',
+  new: 'Nova playlist',
+  create: 'Criar uma playlist',
+  rename: 'Renomear playlist',
+  delete: 'Excluir playlist',
+  deleteMessage: 'As músicas e os slides continuam na sua biblioteca.',
+  options: 'Opções da playlist',
+  noItemsTitle: 'Esta playlist está vazia',
+  load: 'Carregar playlist',
+  loadNamed: 'Carregar {{name}}',
+  loadIntoSetlist: 'Carregar playlist',
+  append: 'Adicionar ao fim do repertório',
+  replace: 'Substituir o repertório',
+  loaded: 'Carregamos {{name}}',
+  saveSetlist: 'Salvar como playlist',
+  saved: 'Playlist {{name}} salva',
+  nothingToLoad: 'Salve um repertório como playlist ou monte uma na sua biblioteca.',
+} satisfies typeof english;
