@@ -1,1 +1,19 @@
-export default {};
+export default {
+  network: "Can’t reach the server. Check your connection and try again.",
+  unavailable: "The server isn’t available right now. Try again in a moment.",
+  unknown: "Something went wrong. Please try again.",
+  validation_failed: "Some details weren’t accepted. Check them and try again.",
+  unauthorized: "You’ve been signed out. Sign in again to carry on.",
+  forbidden: "Only the account owner can do that.",
+  not_found: "That no longer exists.",
+  record_deleted: "That was deleted on another device.",
+  live_item_unconfirmed: "It was on the screens at the time, so it was left as it is.",
+  limit_exceeded: "That’s over the size limit.",
+  rate_limited: "Too many attempts. Wait a few minutes and try again.",
+  code_expired: "That code has expired. Ask for a new one.",
+  code_unknown: "We don’t recognise that code. Check it and try again.",
+  invalid_credentials: "That email and password don’t match.",
+  email_taken: "That email already has an account. Sign in instead.",
+  superseded: "Someone else moved the slides while you were offline, so the screens stayed with them.",
+  not_configured: "This server isn’t set up for that.",
+};

@@ -1,1 +1,4 @@
-export default {};
+export default {
+  nameRequired: "Give your room a name.",
+  nameTooLong: "Use {{maxLength}} characters or fewer.",
+};

@@ -1,3 +1,6 @@
 import type english from '../en/rooms';
 
-export default {} satisfies typeof english;
+export default {
+  nameRequired: "Ponle un nombre a tu sala.",
+  nameTooLong: "Usa {{maxLength}} caracteres o menos.",
+} satisfies typeof english;

@@ -1,3 +1,6 @@
 import type english from '../en/rooms';
 
-export default {} satisfies typeof english;
+export default {
+  nameRequired: "Dê um nome à sua sala.",
+  nameTooLong: "Use até {{maxLength}} caracteres.",
+} satisfies typeof english;

@@ -1,0 +1,4 @@
+export type * from './contract';
+export * from './errors';
+export * from './httpClient';
+export type * from './liveContract';

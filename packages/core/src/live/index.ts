@@ -1,0 +1,5 @@
+export { sendLiveCommand, toggleBlank } from './commands';
+export { liveUpdateReceived, presenceReceived, reconnectionTimedOut, socketDisconnected, type ConnectionStatus } from './liveSlice';
+export type { BlankMode } from './navigationSlice';
+export { songShownOffline, type OfflineSongUse } from './offlineUsage';
+export * from './selectors';

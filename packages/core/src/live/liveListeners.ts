@@ -1,0 +1,80 @@
+import type { LiveMove } from '../api';
+import { getErrorMessage } from '../errors';
+import { recordSelectors } from '../records';
+import { serverApi } from '../store/serverApi';
+import type { AppStartListening, AppThunk, RootState } from '../store/types';
+import { deliverCommand } from './commands';
+import { socketDisconnected } from './liveSlice';
+import { commandAcknowledged, commandQueued, commandRejected, type NavigationCommand } from './navigationSlice';
+import { reportOfflineMove } from './offlineUsage';
+import { selectIsConnected, selectNextCommand } from './selectors';
+
+/** One command is in flight at a time, so that a retry cannot overtake a later tap. */
+function selectCommandToSend(state: RootState): NavigationCommand | undefined {
+  return selectIsConnected(state) ? selectNextCommand(state) : undefined;
+}
+
+function selectRequiredRecordIds(state: RootState, move: LiveMove): string[] {
+  const item = recordSelectors.setlistItems.selectById(state, move.itemId);
+  return item === undefined ? [] : [item.id, item.refId];
+}
+
+function sendQueuedCommand(command: NavigationCommand): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { sync, feedback, i18n }) => {
+    // A disconnection replaces the command with an offline one, which is sent on reconnection.
+    const isCurrent = (): boolean => selectCommandToSend(getState()) === command;
+    if (command.move) {
+      // If the writes cannot be sent, the server's copy of the item is better than a frozen screen.
+      await sync.waitForRecords(selectRequiredRecordIds(getState(), command.move)).catch(() => {});
+    }
+    try {
+      if (isCurrent()) {
+        const rev = await dispatch(deliverCommand(command));
+        dispatch(commandAcknowledged({ commandId: command.id, rev }));
+      }
+    } catch (error) {
+      if (isCurrent()) {
+        dispatch(commandRejected(command.id));
+
+        feedback.showToast({ tone: 'error', message: getErrorMessage(i18n, error) });
+      }
+    }
+  };
+}
+
+export function addLiveListeners(startListening: AppStartListening): void {
+  let sentCommand: NavigationCommand | undefined;
+  startListening({
+    predicate: (_action, state) => selectCommandToSend(state) !== sentCommand,
+    async effect(_action, { dispatch, getState }) {
+      sentCommand = selectCommandToSend(getState());
+      if (sentCommand !== undefined) {
+        await dispatch(sendQueuedCommand(sentCommand));
+      }
+    },
+  });
+  startListening({
+    predicate: (_action, state, previousState) => selectIsConnected(state) && !selectIsConnected(previousState),
+    effect(_action, { dispatch }) {
+      dispatch(serverApi.internalActions.onOnline());
+    },
+  });
+  startListening({
+    actionCreator: commandQueued,
+    effect({ payload: { command, isConnected } }, { dispatch }) {
+      if (!isConnected) {
+        dispatch(reportOfflineMove(command));
+      }
+    },
+  });
+  startListening({
+    actionCreator: socketDisconnected,
+    effect(_action, { dispatch, getOriginalState }) {
+      for (const { command, acknowledgedRev } of getOriginalState().liveNavigation.queue) {
+        if (acknowledgedRev === undefined && command.offlineSinceRev === undefined) {
+          dispatch(reportOfflineMove(command));
+        }
+      }
+    },
+  });
+}

@@ -1,0 +1,5 @@
+export * from './collections';
+export * from './createId';
+export * from './selectors';
+export * from './thunks';
+export type { QueuedRequest, WriteOptions } from './writes';

@@ -1,0 +1,4 @@
+export { roomOpened } from './roomSelectionSlice';
+export * from './selectors';
+export * from './thunks';
+export * from './useRoomNameForm';

@@ -1,0 +1,3 @@
+export { startGuestSession } from './guestSession';
+export * from './selectors';
+export { userUpdated } from './sessionSlice';

@@ -1,0 +1,3 @@
+export { changesPulled, writesAcknowledged } from './actions';
+export type { FailedWrite, QueuedWrite } from './outboxSlice';
+export * from './selectors';
