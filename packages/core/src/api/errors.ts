@@ -11,7 +11,13 @@ export interface RequestError {
 }
 
 function isRequestError(value: unknown): value is RequestError {
-  return typeof value === 'object' && value !== null && 'code' in value && typeof value.code === 'string' && 'message' in value;
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    'code' in value &&
+    typeof value.code === 'string' &&
+    'message' in value
+  );
 }
 
 /** Normalises an error from axios, RTK Query or a socket acknowledgement. */
@@ -25,7 +31,9 @@ export function toRequestError(error: unknown): RequestError {
   const { status } = error.response;
   const body: unknown = error.response.data;
   // Any other body comes from a proxy or a captive portal, not from the API.
-  return isRequestError(body) ? { ...body, status } : { code: 'unavailable', message: error.message, status };
+  return isRequestError(body)
+    ? { ...body, status }
+    : { code: 'unavailable', message: error.message, status };
 }
 
 const RETRYABLE_CODES = ['network', 'unavailable', 'rate_limited', 'unauthorized', 'internal'];

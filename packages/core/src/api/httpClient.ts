@@ -13,7 +13,11 @@ export function createAuthorizationHeader(token: string): { Authorization: strin
   return { Authorization: `Bearer ${token}` };
 }
 
-export function createHttpClient({ getServerUrl, getToken, onUnauthorized }: HttpClientOptions): AxiosInstance {
+export function createHttpClient({
+  getServerUrl,
+  getToken,
+  onUnauthorized,
+}: HttpClientOptions): AxiosInstance {
   const http = axios.create({ timeout: REQUEST_TIMEOUT_MS });
 
   function getAuthorization(): string | null {

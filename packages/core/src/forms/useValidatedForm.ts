@@ -1,6 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
-import { useForm, type Control, type DefaultValues, type FieldValues, type Path, type UseFormSetValue } from 'react-hook-form';
+import {
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormSetValue,
+} from 'react-hook-form';
 import type { ZodType } from 'zod';
 import { toRequestError } from '../api';
 import { useErrorMessage } from '../errors';
@@ -24,10 +31,18 @@ export interface ValidatedForm<Values extends FieldValues> {
 }
 
 /** A react-hook-form form that also shows the errors with which `onSubmit` rejects. */
-export function useValidatedForm<Values extends FieldValues>({ schema, defaultValues, onSubmit, fieldErrors = {} }: ValidatedFormOptions<Values>): ValidatedForm<Values> {
+export function useValidatedForm<Values extends FieldValues>({
+  schema,
+  defaultValues,
+  onSubmit,
+  fieldErrors = {},
+}: ValidatedFormOptions<Values>): ValidatedForm<Values> {
   const getErrorMessage = useErrorMessage();
   const isSubmittingRef = useRef(false);
-  const { control, formState, handleSubmit, setError, setValue } = useForm<Values>({ resolver: zodResolver(schema), defaultValues });
+  const { control, formState, handleSubmit, setError, setValue } = useForm<Values>({
+    resolver: zodResolver(schema),
+    defaultValues,
+  });
 
   async function submit(): Promise<void> {
     // The keyboard's return key stays enabled while the submit button is busy.
@@ -39,11 +54,20 @@ export function useValidatedForm<Values extends FieldValues>({ schema, defaultVa
       await handleSubmit(values => onSubmit(values))();
     } catch (error) {
       const fieldError = fieldErrors[toRequestError(error).code];
-      setError(fieldError?.name ?? 'root', { message: fieldError?.message ?? getErrorMessage(error) });
+      setError(fieldError?.name ?? 'root', {
+        message: fieldError?.message ?? getErrorMessage(error),
+      });
     } finally {
       isSubmittingRef.current = false;
     }
   }
 
-  return { control, setValue, submit, isDirty: formState.isDirty, isSubmitting: formState.isSubmitting, submitError: formState.errors.root?.message };
+  return {
+    control,
+    setValue,
+    submit,
+    isDirty: formState.isDirty,
+    isSubmitting: formState.isSubmitting,
+    submitError: formState.errors.root?.message,
+  };
 }

@@ -16,7 +16,9 @@ export function deliverCommand(command: LiveCommand): AppThunk<Promise<number>> 
   return async (_dispatch, getState, { socket }) => {
     const roomId = selectCurrentRoomId(getState());
     for (let attemptCount = 1; ; attemptCount += 1) {
-      const { rev, error } = await socket.sendCommand(command).catch((cause: unknown) => ({ rev: 0, error: toRequestError(cause) }));
+      const { rev, error } = await socket
+        .sendCommand(command)
+        .catch((cause: unknown) => ({ rev: 0, error: toRequestError(cause) }));
       if (!error) {
         return rev;
       }
@@ -50,7 +52,12 @@ export function sendLiveCommand(fields: Omit<LiveCommand, 'id'>): AppThunk<Promi
 /** Applies a move or a blank state on this device at once, and sends it when it can. */
 export function queueNavigation(fields: Pick<NavigationCommand, 'move' | 'blank'>): AppThunk {
   return (dispatch, getState) => {
-    dispatch(commandQueued({ command: { ...fields, id: createId() }, isConnected: selectIsConnected(getState()) }));
+    dispatch(
+      commandQueued({
+        command: { ...fields, id: createId() },
+        isConnected: selectIsConnected(getState()),
+      }),
+    );
   };
 }
 

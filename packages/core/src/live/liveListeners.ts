@@ -3,11 +3,18 @@ import { getErrorMessage } from '../errors';
 import { recordSelectors } from '../records';
 import { serverApi } from '../store/serverApi';
 import type { AppStartListening, AppThunk, RootState } from '../store/types';
+import { writesQueued } from '../sync/outboxSlice';
 import { deliverCommand } from './commands';
 import { socketDisconnected } from './liveSlice';
-import { commandAcknowledged, commandQueued, commandRejected, type NavigationCommand } from './navigationSlice';
+import {
+  commandAcknowledged,
+  commandQueued,
+  commandRejected,
+  type NavigationCommand,
+} from './navigationSlice';
 import { reportOfflineMove } from './offlineUsage';
 import { selectIsConnected, selectNextCommand } from './selectors';
+import { remapLivePosition } from './slideNavigation';
 
 /** One command is in flight at a time, so that a retry cannot overtake a later tap. */
 function selectCommandToSend(state: RootState): NavigationCommand | undefined {
@@ -54,10 +61,16 @@ export function addLiveListeners(startListening: AppStartListening): void {
     },
   });
   startListening({
-    predicate: (_action, state, previousState) => selectIsConnected(state) && !selectIsConnected(previousState),
+    predicate: (_action, state, previousState) =>
+      selectIsConnected(state) && !selectIsConnected(previousState),
     effect(_action, { dispatch }) {
       dispatch(serverApi.internalActions.onOnline());
     },
+  });
+  startListening({
+    actionCreator: writesQueued,
+    effect: (_action, { dispatch, getOriginalState }) =>
+      dispatch(remapLivePosition(getOriginalState())),
   });
   startListening({
     actionCreator: commandQueued,

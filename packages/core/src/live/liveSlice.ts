@@ -46,4 +46,5 @@ export const liveSlice = createSlice({
   extraReducers: builder => builder.addCase(roomOpened, () => initialState),
 });
 
-export const { liveUpdateReceived, presenceReceived, socketDisconnected, reconnectionTimedOut } = liveSlice.actions;
+export const { liveUpdateReceived, presenceReceived, socketDisconnected, reconnectionTimedOut } =
+  liveSlice.actions;

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { LiveCommand } from '../api';
+import type { LiveCommand, LiveMove } from '../api';
 import { roomOpened } from '../rooms/roomSelectionSlice';
 import { liveUpdateReceived, socketDisconnected } from './liveSlice';
 
@@ -18,7 +18,10 @@ export interface NavigationState {
   queue: QueuedCommand[];
 }
 
-const initialState: NavigationState = { confirmed: { rev: 0, itemId: null, slideIndex: 0, blank: 'none' }, queue: [] };
+const initialState: NavigationState = {
+  confirmed: { rev: 0, itemId: null, slideIndex: 0, blank: 'none' },
+  queue: [],
+};
 
 /** Leaves at most one command, with the final position and blank state, so no old tap flashes by. */
 function collapseQueue(state: NavigationState): void {
@@ -28,21 +31,31 @@ function collapseQueue(state: NavigationState): void {
       offlineCommand = { offlineSinceRev: state.confirmed.rev, ...offlineCommand, ...command };
     } else {
       const { itemId, slideIndex } = command.move ?? state.confirmed;
-      state.confirmed = { rev: acknowledgedRev, itemId, slideIndex, blank: command.blank ?? state.confirmed.blank };
+      state.confirmed = {
+        rev: acknowledgedRev,
+        itemId,
+        slideIndex,
+        blank: command.blank ?? state.confirmed.blank,
+      };
     }
   }
   state.queue = offlineCommand ? [{ command: offlineCommand }] : [];
 }
 
 function removeConfirmedCommands(state: NavigationState): void {
-  state.queue = state.queue.filter(({ acknowledgedRev }) => acknowledgedRev === undefined || acknowledgedRev > state.confirmed.rev);
+  state.queue = state.queue.filter(
+    ({ acknowledgedRev }) => acknowledgedRev === undefined || acknowledgedRev > state.confirmed.rev,
+  );
 }
 
 export const navigationSlice = createSlice({
   name: 'liveNavigation',
   initialState,
   reducers: {
-    commandQueued(state, { payload }: PayloadAction<{ command: NavigationCommand; isConnected: boolean }>) {
+    commandQueued(
+      state,
+      { payload }: PayloadAction<{ command: NavigationCommand; isConnected: boolean }>,
+    ) {
       state.queue.push({ command: payload.command });
       if (!payload.isConnected) {
         collapseQueue(state);
@@ -55,6 +68,18 @@ export const navigationSlice = createSlice({
         removeConfirmedCommands(state);
       }
     },
+    /** Replaces the current position after a local edit. Null means that its item was removed. */
+    positionRemapped(state, { payload: move }: PayloadAction<LiveMove | null>) {
+      const lastMoveEntry = state.queue.filter(({ command }) => command.move).at(-1);
+      if (lastMoveEntry === undefined) {
+        state.confirmed.itemId = move?.itemId ?? null;
+        state.confirmed.slideIndex = move?.slideIndex ?? 0;
+      } else if (move === null) {
+        state.queue = state.queue.filter(entry => entry !== lastMoveEntry);
+      } else {
+        lastMoveEntry.command.move = move;
+      }
+    },
     commandRejected(state, { payload: commandId }: PayloadAction<string>) {
       state.queue = state.queue.filter(({ command }) => command.id !== commandId);
     },
@@ -63,11 +88,17 @@ export const navigationSlice = createSlice({
     builder
       .addCase(liveUpdateReceived, (state, { payload: update }) => {
         const { rev, itemId, slideIndex } = update;
-        state.confirmed = { rev, itemId, slideIndex, blank: update.blanked ? update.blankMode : 'none' };
+        state.confirmed = {
+          rev,
+          itemId,
+          slideIndex,
+          blank: update.blanked ? update.blankMode : 'none',
+        };
         removeConfirmedCommands(state);
       })
       .addCase(socketDisconnected, collapseQueue)
       .addCase(roomOpened, () => initialState),
 });
 
-export const { commandQueued, commandAcknowledged, commandRejected } = navigationSlice.actions;
+export const { commandQueued, commandAcknowledged, commandRejected, positionRemapped } =
+  navigationSlice.actions;

@@ -16,7 +16,13 @@ export function reportOfflineMove({ move }: NavigationCommand): AppThunk {
   return (dispatch, getState) => {
     const item = move && recordSelectors.setlistItems.selectById(getState(), move.itemId);
     if (item?.kind === 'song' && item.roomId !== null) {
-      dispatch(songShownOffline({ roomId: item.roomId, songId: item.refId, shownAt: new Date().toISOString() }));
+      dispatch(
+        songShownOffline({
+          roomId: item.roomId,
+          songId: item.refId,
+          shownAt: new Date().toISOString(),
+        }),
+      );
     }
   };
 }

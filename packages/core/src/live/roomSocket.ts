@@ -3,7 +3,12 @@ import type { CommandAck, DisplayPresence, LiveCommand, LiveUpdate, RequestError
 import type { Unsubscribe } from '../platform';
 import type { StoreAccess } from '../store/types';
 import type { SyncEngine } from '../sync/syncEngine';
-import { liveUpdateReceived, presenceReceived, reconnectionTimedOut, socketDisconnected } from './liveSlice';
+import {
+  liveUpdateReceived,
+  presenceReceived,
+  reconnectionTimedOut,
+  socketDisconnected,
+} from './liveSlice';
 import { selectIsConnected, selectLiveUpdate } from './selectors';
 
 export const OFFLINE_TIMEOUT_MS = 10_000;
@@ -85,7 +90,10 @@ export class RoomSocket {
     if (socket === null) {
       throw error;
     }
-    return socket.timeout(COMMAND_TIMEOUT_MS).emitWithAck(event, ...payloads).catch(() => Promise.reject(error));
+    return socket
+      .timeout(COMMAND_TIMEOUT_MS)
+      .emitWithAck(event, ...payloads)
+      .catch(() => Promise.reject(error));
   }
 
   sendCommand(command: LiveCommand): Promise<CommandAck> {
@@ -112,7 +120,9 @@ export class RoomSocket {
     });
     socket.onAny((event: string, payload: unknown) => this.notifySubscribers(event, payload));
     socket.on('live:update', (update: LiveUpdate) => this.handleUpdate(update));
-    socket.on('display:presence', (presence: DisplayPresence) => this.store.dispatch(presenceReceived(presence)));
+    socket.on('display:presence', (presence: DisplayPresence) =>
+      this.store.dispatch(presenceReceived(presence)),
+    );
     socket.on('records:changed', () => this.sync.requestPull());
     socket.on('connect_error', () => this.retryIfRefused(socket));
     socket.on('disconnect', reason => {
@@ -155,7 +165,10 @@ export class RoomSocket {
   private retryIfRefused(socket: Socket): void {
     if (!socket.active) {
       this.sync.requestPull();
-      this.reconnectTimer = setTimeout(() => this.reconnect(), MAX_RECONNECT_DELAY_MS * (0.5 + Math.random() / 2));
+      this.reconnectTimer = setTimeout(
+        () => this.reconnect(),
+        MAX_RECONNECT_DELAY_MS * (0.5 + Math.random() / 2),
+      );
     }
   }
 

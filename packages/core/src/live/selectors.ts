@@ -41,7 +41,11 @@ export const selectLivePosition = createSelector(
   ({ confirmed, queue }, isConnected): LivePosition | null => {
     const move = queue.flatMap(({ command }) => command.move ?? []).at(-1);
     if (move !== undefined) {
-      return { itemId: move.itemId, slideIndex: move.slideIndex, status: isConnected ? 'pending' : 'notSent' };
+      return {
+        itemId: move.itemId,
+        slideIndex: move.slideIndex,
+        status: isConnected ? 'pending' : 'notSent',
+      };
     }
     const { itemId, slideIndex } = confirmed;
     return itemId === null ? null : { itemId, slideIndex, status: 'confirmed' };

@@ -16,7 +16,9 @@ export function splitIntoTables(data: OwnerData): Record<string, Table> {
   const { records, outbox, feed, roomSelection, liveNavigation, localTables } = data;
   return {
     ...records,
-    ...Object.fromEntries(Object.entries(localTables).map(([name, table]) => [LOCAL_TABLE_PREFIX + name, table])),
+    ...Object.fromEntries(
+      Object.entries(localTables).map(([name, table]) => [LOCAL_TABLE_PREFIX + name, table]),
+    ),
     outbox: outbox.writes,
     failedWrites: outbox.failedWrites,
     slices: { feed, roomSelection, liveNavigation },
@@ -24,15 +26,23 @@ export function splitIntoTables(data: OwnerData): Record<string, Table> {
 }
 
 function sortWrites<Entry extends QueuedWrite>(table: Record<string, unknown> = {}): Entry[] {
-  return (Object.values(table) as Entry[]).sort((first, second) => first.sequence - second.sequence);
+  return (Object.values(table) as Entry[]).sort(
+    (first, second) => first.sequence - second.sequence,
+  );
 }
 
 /** The inverse of `splitIntoTables`. A missing table gets its initial value. */
 export function joinTables(tables: StoredTables): OwnerData {
   const slices: Partial<OwnerData> = tables.slices ?? {};
   return {
-    records: Object.fromEntries(collections.map(name => [name, tables[name] ?? {}])) as RecordsState,
-    outbox: { writes: sortWrites(tables.outbox), failedWrites: sortWrites<FailedWrite>(tables.failedWrites), ownSongVersions: {} },
+    records: Object.fromEntries(
+      collections.map(name => [name, tables[name] ?? {}]),
+    ) as RecordsState,
+    outbox: {
+      writes: sortWrites(tables.outbox),
+      failedWrites: sortWrites<FailedWrite>(tables.failedWrites),
+      ownSongVersions: {},
+    },
     feed: slices.feed ?? feedSlice.getInitialState(),
     roomSelection: slices.roomSelection ?? roomSelectionSlice.getInitialState(),
     // Commands that were unacknowledged when the app stopped are offline moves now.

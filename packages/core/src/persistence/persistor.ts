@@ -52,8 +52,12 @@ export class Persistor {
       const tables = splitIntoTables(state);
       const isSameOwner = session.ownerId === previousState.session.ownerId;
       // A newly opened owner's tables came from storage, but its slices may not be there yet.
-      const previousTables = isSameOwner ? splitIntoTables(previousState) : { ...tables, slices: {} };
-      diffTables(session.ownerId, previousTables, tables).forEach((value, key) => this.unsavedValues.set(key, value));
+      const previousTables = isSameOwner
+        ? splitIntoTables(previousState)
+        : { ...tables, slices: {} };
+      diffTables(session.ownerId, previousTables, tables).forEach((value, key) =>
+        this.unsavedValues.set(key, value),
+      );
     }
     if (this.unsavedValues.size > 0) {
       void this.flush();

@@ -20,7 +20,11 @@ function indexTable(table: Table = {}): Record<string, unknown> {
 }
 
 /** Returns the values that differ by reference, by storage key. A deleted value is null. */
-export function diffTables(ownerId: string, previousTables: Record<string, Table>, nextTables: Record<string, Table>): Map<string, unknown> {
+export function diffTables(
+  ownerId: string,
+  previousTables: Record<string, Table>,
+  nextTables: Record<string, Table>,
+): Map<string, unknown> {
   const changes = new Map<string, unknown>();
   for (const [tableName, table] of Object.entries(nextTables)) {
     if (table === previousTables[tableName]) {

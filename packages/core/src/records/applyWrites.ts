@@ -1,5 +1,10 @@
 import type { SetlistItem } from '../api';
-import { collectionsByItemKind, type AnyRecord, type Collection, type Entities } from './collections';
+import {
+  collectionsByItemKind,
+  type AnyRecord,
+  type Collection,
+  type Entities,
+} from './collections';
 import type { DeleteWrite, RecordWrite, Write } from './writes';
 
 const ITEM_COLLECTIONS: Collection[] = ['setlistItems', 'playlists'];
@@ -20,16 +25,22 @@ export function affectsCollection(write: Write, collection: Collection): write i
   if (write.type === 'request') {
     return false;
   }
-  return write.collection === collection || (write.type === 'delete' && dependentCollections[write.collection].includes(collection));
+  return (
+    write.collection === collection ||
+    (write.type === 'delete' && dependentCollections[write.collection].includes(collection))
+  );
 }
 
 function refersToDeletedRecord(item: SetlistItem, deletion: DeleteWrite): boolean {
-  return item.refId === deletion.recordId && collectionsByItemKind[item.kind] === deletion.collection;
+  return (
+    item.refId === deletion.recordId && collectionsByItemKind[item.kind] === deletion.collection
+  );
 }
 
 function cascadeDeletion(entities: Record<string, AnyRecord>, deletion: DeleteWrite): void {
   for (const record of Object.values(entities)) {
-    const isInDeletedRoom = deletion.collection === 'rooms' && 'roomId' in record && record.roomId === deletion.recordId;
+    const isInDeletedRoom =
+      deletion.collection === 'rooms' && 'roomId' in record && record.roomId === deletion.recordId;
     if (isInDeletedRoom || ('refId' in record && refersToDeletedRecord(record, deletion))) {
       delete entities[record.id];
     } else if ('items' in record) {
@@ -42,7 +53,11 @@ function cascadeDeletion(entities: Record<string, AnyRecord>, deletion: DeleteWr
 }
 
 /** Returns `entities` after `writes`, each of which must satisfy `affectsCollection`. */
-export function applyWrites<Name extends Collection>(collection: Name, entities: Entities<Name>, writes: RecordWrite[]): Entities<Name> {
+export function applyWrites<Name extends Collection>(
+  collection: Name,
+  entities: Entities<Name>,
+  writes: RecordWrite[],
+): Entities<Name> {
   if (writes.length === 0) {
     return entities;
   }

@@ -1,4 +1,13 @@
-import type { MediaSlide, Playlist, Room, SetlistItem, Song, Style, TextSlide, Timer } from '../api';
+import type {
+  MediaSlide,
+  Playlist,
+  Room,
+  SetlistItem,
+  Song,
+  Style,
+  TextSlide,
+  Timer,
+} from '../api';
 
 export interface RecordTypes {
   rooms: Room;
@@ -39,5 +48,14 @@ export const collectionsByItemKind = {
 } as const satisfies Record<SetlistItem['kind'], Collection>;
 
 export function createEmptyRecords(): RecordsState {
-  return { rooms: {}, songs: {}, textSlides: {}, mediaSlides: {}, timers: {}, setlistItems: {}, playlists: {}, styles: {} };
+  return {
+    rooms: {},
+    songs: {},
+    textSlides: {},
+    mediaSlides: {},
+    timers: {},
+    setlistItems: {},
+    playlists: {},
+    styles: {},
+  };
 }

@@ -2,11 +2,22 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import type { ChangePage } from '../api';
 import { changesPulled, snapshotPulled, writesAcknowledged } from '../sync/actions';
 import { affectsCollection, applyWrites } from './applyWrites';
-import { collections, createEmptyRecords, type AnyRecord, type Collection, type Entities, type RecordsState } from './collections';
+import {
+  collections,
+  createEmptyRecords,
+  type AnyRecord,
+  type Collection,
+  type Entities,
+  type RecordsState,
+} from './collections';
 import type { RecordWrite } from './writes';
 
-function mapCollections(mapEntities: (collection: Collection) => Entities<Collection>): RecordsState {
-  return Object.fromEntries(collections.map(collection => [collection, mapEntities(collection)])) as RecordsState;
+function mapCollections(
+  mapEntities: (collection: Collection) => Entities<Collection>,
+): RecordsState {
+  return Object.fromEntries(
+    collections.map(collection => [collection, mapEntities(collection)]),
+  ) as RecordsState;
 }
 
 /** The feed lists cascaded deletions one by one, so none is derived here. */
@@ -28,14 +39,23 @@ export function applyChangePage(state: RecordsState, page: ChangePage): RecordsS
 }
 
 export function applyRecordWrites(state: RecordsState, writes: RecordWrite[]): RecordsState {
-  return mapCollections(collection => applyWrites(collection, state[collection], writes.filter(write => affectsCollection(write, collection))));
+  return mapCollections(collection =>
+    applyWrites(
+      collection,
+      state[collection],
+      writes.filter(write => affectsCollection(write, collection)),
+    ),
+  );
 }
 
 /**
  * Holds the records as the server last confirmed them; `recordSelectors` applies the outbox on top.
  * It is a plain reducer because Immer would traverse and freeze every song of a large library.
  */
-export function recordsReducer(state: RecordsState = createEmptyRecords(), action: UnknownAction): RecordsState {
+export function recordsReducer(
+  state: RecordsState = createEmptyRecords(),
+  action: UnknownAction,
+): RecordsState {
   if (changesPulled.match(action)) {
     return applyChangePage(state, action.payload);
   }
@@ -43,7 +63,10 @@ export function recordsReducer(state: RecordsState = createEmptyRecords(), actio
     return action.payload.records;
   }
   if (writesAcknowledged.match(action)) {
-    return applyRecordWrites(state, action.payload.flatMap(({ storedWrites }) => storedWrites));
+    return applyRecordWrites(
+      state,
+      action.payload.flatMap(({ storedWrites }) => storedWrites),
+    );
   }
   return state;
 }

@@ -11,7 +11,9 @@ export interface CollectionSelectors<Name extends Collection> {
   selectById: (state: RootState, id: string) => RecordTypes[Name] | undefined;
 }
 
-function createCollectionSelectors<Name extends Collection>(collection: Name): CollectionSelectors<Name> {
+function createCollectionSelectors<Name extends Collection>(
+  collection: Name,
+): CollectionSelectors<Name> {
   const selectWrites = createSelector(
     (state: RootState) => state.outbox.writes,
     writes => writes.flatMap(write => (affectsCollection(write, collection) ? [write] : [])),
@@ -19,10 +21,10 @@ function createCollectionSelectors<Name extends Collection>(collection: Name): C
     { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
   );
   const selectEntities = createSelector(
-    (state: RootState): Entities<Collection> => state.records[collection],
+    (state: RootState) => state.records[collection] as Entities<Name>,
     selectWrites,
-    (confirmedEntities, writes) => applyWrites<Collection>(collection, confirmedEntities, writes),
-  ) as (state: RootState) => Entities<Name>;
+    (confirmedEntities, writes) => applyWrites(collection, confirmedEntities, writes),
+  );
   const listRecords = lruMemoize((entities: Entities<Name>) => Object.values(entities));
   return {
     selectEntities,

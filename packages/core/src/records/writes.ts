@@ -37,10 +37,17 @@ export interface RequestWrite extends BaseWrite, QueuedRequest {
 export type RecordWrite = PutWrite | DeleteWrite;
 export type Write = RecordWrite | RequestWrite;
 
-export function createPutWrite<Name extends Collection>(collection: Name, record: RecordTypes[Name], options: WriteOptions = {}): PutWrite<Name> {
+export function createPutWrite<Name extends Collection>(
+  collection: Name,
+  record: RecordTypes[Name],
+  options: WriteOptions = {},
+): PutWrite<Name> {
   return { ...options, id: createId(), type: 'put', collection, recordId: record.id, record };
 }
 
-export function isPutWrite<Name extends Collection>(write: Write, collection: Name): write is PutWrite<Name> {
+export function isPutWrite<Name extends Collection>(
+  write: Write,
+  collection: Name,
+): write is PutWrite<Name> {
   return write.type === 'put' && write.collection === collection;
 }

@@ -14,7 +14,11 @@ export function openRoom(roomId: string): AppThunk {
 /** Creates a room in the device's time zone and opens it. */
 export function createRoom(name: string): AppThunk<Room> {
   return dispatch => {
-    const room: Room = { id: createId(), name, timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone };
+    const room: Room = {
+      id: createId(),
+      name,
+      timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    };
     dispatch(saveRecord('rooms', room));
     dispatch(openRoom(room.id));
     return room;

@@ -14,7 +14,9 @@ export interface RoomNameFormOptions {
   onSaved?: () => void;
 }
 
-export function useRoomNameForm({ room, onSaved }: RoomNameFormOptions = {}): ValidatedForm<{ name: string }> {
+export function useRoomNameForm({ room, onSaved }: RoomNameFormOptions = {}): ValidatedForm<{
+  name: string;
+}> {
   const { t } = useTranslation('rooms');
   const dispatch = useAppDispatch();
   return useValidatedForm({
@@ -24,7 +26,10 @@ export function useRoomNameForm({ room, onSaved }: RoomNameFormOptions = {}): Va
         .trim()
         .min(1, t('nameRequired'))
         // The server counts code points, whereas `max` counts UTF-16 code units.
-        .refine(name => [...name].length <= MAX_ROOM_NAME_LENGTH, t('nameTooLong', { maxLength: MAX_ROOM_NAME_LENGTH })),
+        .refine(
+          name => [...name].length <= MAX_ROOM_NAME_LENGTH,
+          t('nameTooLong', { maxLength: MAX_ROOM_NAME_LENGTH }),
+        ),
     }),
     defaultValues: { name: room?.name ?? '' },
     onSubmit({ name }) {

@@ -7,7 +7,10 @@ import type { OwnerData } from '../store/lifecycleActions';
 
 /** Returns the records of an owner that is not open, with its pending writes applied. */
 export function getVisibleRecords({ records, outbox }: OwnerData): RecordsState {
-  return applyRecordWrites(records, outbox.writes.filter(write => write.type !== 'request'));
+  return applyRecordWrites(
+    records,
+    outbox.writes.filter(write => write.type !== 'request'),
+  );
 }
 
 /**
@@ -30,16 +33,30 @@ export function createAdoptionWrites(records: RecordsState): Write[] {
   function copyItems(items: SetlistItem[]): SetlistItem[] {
     return items
       .filter(item => item.kind !== 'media')
-      .map(item => ({ ...copyRecord(item), refId: getFreshId(item.refId), roomId: item.roomId && getFreshId(item.roomId) }));
+      .map(item => ({
+        ...copyRecord(item),
+        refId: getFreshId(item.refId),
+        roomId: item.roomId && getFreshId(item.roomId),
+      }));
   }
 
   return [
-    ...Object.values(records.rooms).map(({ id, name, timeZone }) => createPutWrite('rooms', copyRecord({ id, name, timeZone }))),
-    ...Object.values(records.songs).map(song => createPutWrite('songs', { ...copyRecord(song), version: 0 })),
-    ...Object.values(records.textSlides).map(slide => createPutWrite('textSlides', copyRecord(slide))),
+    ...Object.values(records.rooms).map(({ id, name, timeZone }) =>
+      createPutWrite('rooms', copyRecord({ id, name, timeZone })),
+    ),
+    ...Object.values(records.songs).map(song =>
+      createPutWrite('songs', { ...copyRecord(song), version: 0 }),
+    ),
+    ...Object.values(records.textSlides).map(slide =>
+      createPutWrite('textSlides', copyRecord(slide)),
+    ),
     ...Object.values(records.timers).map(timer => createPutWrite('timers', copyRecord(timer))),
-    ...copyItems(Object.values(records.setlistItems)).map(item => createPutWrite('setlistItems', item)),
-    ...Object.values(records.playlists).map(playlist => createPutWrite('playlists', { ...copyRecord(playlist), items: copyItems(playlist.items) })),
+    ...copyItems(Object.values(records.setlistItems)).map(item =>
+      createPutWrite('setlistItems', item),
+    ),
+    ...Object.values(records.playlists).map(playlist =>
+      createPutWrite('playlists', { ...copyRecord(playlist), items: copyItems(playlist.items) }),
+    ),
     ...Object.values(records.styles).map(style => {
       const roomId = getFreshId(style.roomId);
       const bg = style.bg.startsWith('media:') ? '#000000' : style.bg;

@@ -38,7 +38,9 @@ export function selectServerUrl(state: RootState): string {
 
 export function selectCurrentRoom(state: RootState): Room | null {
   const { currentRoomId } = state.roomSelection;
-  return currentRoomId === null ? null : (recordSelectors.rooms.selectById(state, currentRoomId) ?? null);
+  return currentRoomId === null
+    ? null
+    : (recordSelectors.rooms.selectById(state, currentRoomId) ?? null);
 }
 
 export function selectCurrentRoomId(state: RootState): string | null {

@@ -20,7 +20,13 @@ export interface SessionState {
   isRevoked: boolean;
 }
 
-const initialState: SessionState = { ownerId: null, auth: null, ownerIdsByIdentity: {}, previousGuest: null, isRevoked: false };
+const initialState: SessionState = {
+  ownerId: null,
+  auth: null,
+  ownerIdsByIdentity: {},
+  previousGuest: null,
+  isRevoked: false,
+};
 
 /** A volunteer has the owner's user id but sees one room, so their data is kept apart. */
 export function getIdentityKey({ user, volunteerRoomId }: AuthSession): string {
@@ -28,7 +34,9 @@ export function getIdentityKey({ user, volunteerRoomId }: AuthSession): string {
 }
 
 export function isGuestSession({ ownerId, auth }: Pick<SessionState, 'ownerId' | 'auth'>): boolean {
-  return ownerId !== null && (auth === null || (auth.user.isGuest && auth.volunteerRoomId === null));
+  return (
+    ownerId !== null && (auth === null || (auth.user.isGuest && auth.volunteerRoomId === null))
+  );
 }
 
 function setAuth(state: SessionState, auth: AuthSession | null): void {
@@ -60,7 +68,9 @@ export const sessionSlice = createSlice({
       }
     },
     ownerRemoved(state, { payload: ownerId }: PayloadAction<string>) {
-      state.ownerIdsByIdentity = Object.fromEntries(Object.entries(state.ownerIdsByIdentity).filter(([, id]) => id !== ownerId));
+      state.ownerIdsByIdentity = Object.fromEntries(
+        Object.entries(state.ownerIdsByIdentity).filter(([, id]) => id !== ownerId),
+      );
       if (state.previousGuest?.ownerId === ownerId) {
         state.previousGuest = null;
       }
@@ -73,7 +83,10 @@ export const sessionSlice = createSlice({
         closeOwner(state);
         state.ownerId = ownerId;
         setAuth(state, auth);
-        if (state.previousGuest && [ownerId, replacedOwnerId].includes(state.previousGuest.ownerId)) {
+        if (
+          state.previousGuest &&
+          [ownerId, replacedOwnerId].includes(state.previousGuest.ownerId)
+        ) {
           state.previousGuest = null;
         }
       })

@@ -3,9 +3,12 @@ import type { AppStartListening } from '../store/types';
 
 export function addSettingsListeners(startListening: AppStartListening): void {
   startListening({
-    predicate: (_action, state, previousState) => state.settings.language !== previousState.settings.language,
+    predicate: (_action, state, previousState) =>
+      state.settings.language !== previousState.settings.language,
     async effect(_action, { getState, extra: { i18n, platform } }) {
-      await i18n.changeLanguage(getState().settings.language ?? findInterfaceLanguage(platform.locale));
+      await i18n.changeLanguage(
+        getState().settings.language ?? findInterfaceLanguage(platform.locale),
+      );
     },
   });
 }

@@ -13,7 +13,10 @@ export const settingsSlice = createSlice({
   name: 'settings',
   initialState,
   reducers: {
-    settingsChanged: (state, action: PayloadAction<Partial<SettingsState>>) => ({ ...state, ...action.payload }),
+    settingsChanged: (state, action: PayloadAction<Partial<SettingsState>>) => ({
+      ...state,
+      ...action.payload,
+    }),
   },
 });
 

@@ -8,7 +8,13 @@ import { OperatorContext } from './hooks';
 import { startOperator } from './startOperator';
 
 /** Provides the platform, store, translations and feedback of an existing operator. */
-export function OperatorContexts({ operator, children }: { operator: Operator; children: ReactNode }): ReactElement {
+export function OperatorContexts({
+  operator,
+  children,
+}: {
+  operator: Operator;
+  children: ReactNode;
+}): ReactElement {
   const { platform, feedback, i18n } = operator.services;
   return (
     <OperatorContext value={operator}>
@@ -24,7 +30,13 @@ export function OperatorContexts({ operator, children }: { operator: Operator; c
 }
 
 /** The root of the phone app and the control panel. It runs an operator while it is mounted. */
-export function OperatorProvider({ platform, children }: { platform: Platform; children: ReactNode }): ReactElement {
+export function OperatorProvider({
+  platform,
+  children,
+}: {
+  platform: Platform;
+  children: ReactNode;
+}): ReactElement {
   const [operator] = useState(() => createOperator(platform));
   useEffect(() => startOperator(operator), [operator]);
   return <OperatorContexts operator={operator}>{children}</OperatorContexts>;

@@ -34,21 +34,30 @@ function createServices(platform: Platform, store: StoreAccess): Services {
     getToken: () => selectSession(store.getState())?.token ?? null,
     onUnauthorized: () => store.dispatch(ownerClosed({ isRevoked: true })),
   });
-  const persistor = new Persistor(store, platform.storage, () => feedback.showToast({ tone: 'error', message: i18n.t('sync:storageFailed') }));
+  const persistor = new Persistor(store, platform.storage, () =>
+    feedback.showToast({ tone: 'error', message: i18n.t('sync:storageFailed') }),
+  );
   const sync = new SyncEngine(store, http, () => persistor.flush());
   return { platform, feedback, i18n, http, persistor, sync, socket: new RoomSocket(store, sync) };
 }
 
 /** Creates an operator that neither loads its state nor connects until `startOperator` is called. */
 export function createOperator(platform: Platform): Operator {
-  const services = createServices(platform, { getState: () => store.getState(), dispatch: action => store.dispatch(action) });
+  const services = createServices(platform, {
+    getState: () => store.getState(),
+    dispatch: action => store.dispatch(action),
+  });
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
   const store: AppStore = configureStore({
     reducer: appReducer,
     preloadedState: { startup: { isLoaded: false, defaultServerUrl: platform.defaultServerUrl } },
     middleware: getDefaultMiddleware =>
       // Both development checks traverse the whole library on every action.
-      getDefaultMiddleware({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false })
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      })
         .prepend(listeners.middleware)
         .concat(serverApi.middleware),
   });

@@ -7,7 +7,10 @@ export const localTablesSlice = createSlice({
   name: 'localTables',
   initialState,
   reducers: {
-    entrySet(state, { payload }: PayloadAction<{ tableName: string; key: string; value: unknown }>) {
+    entrySet(
+      state,
+      { payload }: PayloadAction<{ tableName: string; key: string; value: unknown }>,
+    ) {
       const table = (state[payload.tableName] ??= {});
       table[payload.key] = payload.value;
     },

@@ -13,7 +13,19 @@ import { serverApi } from './serverApi';
 import { startupSlice } from './startupSlice';
 
 /** A feature adds its slice with `slice.injectInto(rootReducer)`. */
-export const rootReducer = combineSlices(startupSlice, sessionSlice, settingsSlice, { records: recordsReducer }, outboxSlice, feedSlice, roomSelectionSlice, localTablesSlice, liveSlice, navigationSlice, serverApi);
+export const rootReducer = combineSlices(
+  startupSlice,
+  sessionSlice,
+  settingsSlice,
+  { records: recordsReducer },
+  outboxSlice,
+  feedSlice,
+  roomSelectionSlice,
+  localTablesSlice,
+  liveSlice,
+  navigationSlice,
+  serverApi,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 

@@ -3,13 +3,18 @@ import type { AxiosRequestConfig } from 'axios';
 import { toRequestError, type RequestError } from '../api';
 import type { RootState, Services } from './types';
 
-const sendRequest: BaseQueryFn<AxiosRequestConfig, unknown, RequestError> = async (request, { extra, getState, signal }) => {
+const sendRequest: BaseQueryFn<AxiosRequestConfig, unknown, RequestError> = async (
+  request,
+  { extra, getState, signal },
+) => {
   const { http, sync } = extra as Services;
   const { session, roomSelection } = getState() as RootState;
   try {
     if (session.ownerId !== null) {
       // A guest or a room created offline must reach the server before a request can name it.
-      await sync.waitForRecords(roomSelection.currentRoomId === null ? [] : [roomSelection.currentRoomId]);
+      await sync.waitForRecords(
+        roomSelection.currentRoomId === null ? [] : [roomSelection.currentRoomId],
+      );
     }
     const response = await http.request({ signal, ...request });
     return { data: response.data };

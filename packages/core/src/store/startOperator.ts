@@ -7,7 +7,11 @@ import { serverApi } from './serverApi';
 import type { RootState } from './types';
 
 /** Calls `onChange` now, and whenever the selected value is no longer shallowly equal. */
-function observeStore<Value>(store: AppStore, selectValue: (state: RootState) => Value, onChange: (value: Value) => void): Unsubscribe {
+function observeStore<Value>(
+  store: AppStore,
+  selectValue: (state: RootState) => Value,
+  onChange: (value: Value) => void,
+): Unsubscribe {
   let value = selectValue(store.getState());
   onChange(value);
   return store.subscribe(() => {
@@ -29,7 +33,11 @@ function selectSocketTarget(state: RootState): SocketTarget | null {
     return null;
   }
   const isRoomOnServer = roomId in state.records.rooms;
-  return { serverUrl: selectServerUrl(state), roomId, token: isRoomOnServer ? (state.session.auth?.token ?? null) : null };
+  return {
+    serverUrl: selectServerUrl(state),
+    roomId,
+    token: isRoomOnServer ? (state.session.auth?.token ?? null) : null,
+  };
 }
 
 function connectServices({ store, services }: Operator): Unsubscribe[] {

@@ -1,4 +1,9 @@
-import type { ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
 import type { AxiosInstance } from 'axios';
 import type { i18n as I18n } from 'i18next';
 import type { FeedbackStore } from '../feedback';

@@ -11,10 +11,17 @@ export interface FeedState {
   firstSync: { receivedCount: number; totalCount: number | null } | null;
 }
 
-const initialState: FeedState = { cursor: 0, syncEpoch: null, firstSync: { receivedCount: 0, totalCount: null } };
+const initialState: FeedState = {
+  cursor: 0,
+  syncEpoch: null,
+  firstSync: { receivedCount: 0, totalCount: null },
+};
 
 function countChanges(page: ChangePage): number {
-  return collections.reduce((count, collection) => count + page[collection].length, page.deletions.length);
+  return collections.reduce(
+    (count, collection) => count + page[collection].length,
+    page.deletions.length,
+  );
 }
 
 export const feedSlice = createSlice({
@@ -29,7 +36,15 @@ export const feedSlice = createSlice({
           return { cursor, syncEpoch, firstSync: null };
         }
         const receivedCount = state.firstSync.receivedCount + countChanges(page);
-        return { cursor, syncEpoch, firstSync: { receivedCount, totalCount: receivedCount + page.remainingCount } };
+        return {
+          cursor,
+          syncEpoch,
+          firstSync: { receivedCount, totalCount: receivedCount + page.remainingCount },
+        };
       })
-      .addCase(snapshotPulled, (_state, { payload: { cursor, syncEpoch } }) => ({ cursor, syncEpoch, firstSync: null })),
+      .addCase(snapshotPulled, (_state, { payload: { cursor, syncEpoch } }) => ({
+        cursor,
+        syncEpoch,
+        firstSync: null,
+      })),
 });

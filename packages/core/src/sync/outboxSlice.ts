@@ -2,7 +2,12 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { RequestError } from '../api';
 import { isPutWrite, type Write } from '../records/writes';
 import { snapshotPulled, writesAcknowledged, type Acknowledgement } from './actions';
-import { extendVersionRange, rebaseSongWrite, redirectSongWrite, type VersionRange } from './songRebase';
+import {
+  extendVersionRange,
+  rebaseSongWrite,
+  redirectSongWrite,
+  type VersionRange,
+} from './songRebase';
 
 /** `sequence` restores the order of the outbox, whose writes are stored under separate keys. */
 export type QueuedWrite = Write & { sequence: number };
@@ -25,7 +30,10 @@ function numberWrites(writes: Write[], firstSequence: number): QueuedWrite[] {
   return writes.map((write, index) => ({ ...write, sequence: firstSequence + index }));
 }
 
-function removeAcknowledgedWrites(state: OutboxState, acknowledgements: Acknowledgement[]): OutboxState {
+function removeAcknowledgedWrites(
+  state: OutboxState,
+  acknowledgements: Acknowledgement[],
+): OutboxState {
   const acknowledgedIds = new Set(acknowledgements.map(({ write }) => write.id));
   const ownSongVersions = { ...state.ownSongVersions };
   let writes = state.writes.filter(write => !acknowledgedIds.has(write.id));
@@ -37,10 +45,18 @@ function removeAcknowledgedWrites(state: OutboxState, acknowledgements: Acknowle
     if (conflictCopy) {
       writes = writes.map(write => redirectSongWrite(write, sentWrite.record, conflictCopy));
     } else {
-      ownSongVersions[song.id] = extendVersionRange(ownSongVersions[song.id], sentWrite.record, song);
+      ownSongVersions[song.id] = extendVersionRange(
+        ownSongVersions[song.id],
+        sentWrite.record,
+        song,
+      );
     }
   }
-  return { ...state, ownSongVersions, writes: writes.map(write => rebaseSongWrite(write, ownSongVersions)) };
+  return {
+    ...state,
+    ownSongVersions,
+    writes: writes.map(write => rebaseSongWrite(write, ownSongVersions)),
+  };
 }
 
 export const outboxSlice = createSlice({
@@ -49,7 +65,9 @@ export const outboxSlice = createSlice({
   reducers: {
     writesQueued(draft, action: PayloadAction<Write[]>) {
       const state = unwrapDraft(draft);
-      const rebasedWrites = action.payload.map(write => rebaseSongWrite(write, state.ownSongVersions));
+      const rebasedWrites = action.payload.map(write =>
+        rebaseSongWrite(write, state.ownSongVersions),
+      );
       const nextSequence = (state.writes.at(-1)?.sequence ?? 0) + 1;
       return { ...state, writes: [...state.writes, ...numberWrites(rebasedWrites, nextSequence)] };
     },
@@ -67,12 +85,18 @@ export const outboxSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(writesAcknowledged, (draft, action) => removeAcknowledgedWrites(unwrapDraft(draft), action.payload))
+      .addCase(writesAcknowledged, (draft, action) =>
+        removeAcknowledgedWrites(unwrapDraft(draft), action.payload),
+      )
       .addCase(snapshotPulled, (draft, { payload: { recoveryWrites } }) => {
         const state = unwrapDraft(draft);
         // Recovered records go first, because pending writes may refer to them.
         const firstSequence = (state.writes[0]?.sequence ?? 0) - recoveryWrites.length;
-        return { ...state, ownSongVersions: {}, writes: [...numberWrites(recoveryWrites, firstSequence), ...state.writes] };
+        return {
+          ...state,
+          ownSongVersions: {},
+          writes: [...numberWrites(recoveryWrites, firstSequence), ...state.writes],
+        };
       }),
 });
 

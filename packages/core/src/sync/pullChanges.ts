@@ -21,7 +21,9 @@ async function pullSnapshot(context: SyncContext): Promise<void> {
     page.deletions.forEach(deletion => deletedIds.add(deletion.id));
   } while (page.hasMore);
   const recoveryWrites = createRecoveryWrites(context.getState().records, records, deletedIds);
-  context.dispatch(snapshotPulled({ records, recoveryWrites, cursor: page.cursor, syncEpoch: page.syncEpoch }));
+  context.dispatch(
+    snapshotPulled({ records, recoveryWrites, cursor: page.cursor, syncEpoch: page.syncEpoch }),
+  );
 }
 
 /**

@@ -23,7 +23,11 @@ function shouldRetry(write: QueuedWrite, error: RequestError): boolean {
  * Sends a prefix of `writes` in order and dispatches their acknowledgements as one action, so that
  * a large import does not render the library once per song. It rejects on a retryable error.
  */
-export async function pushWrites({ dispatch, http, signal }: SyncContext, writes: QueuedWrite[], shouldYield: () => boolean): Promise<void> {
+export async function pushWrites(
+  { dispatch, http, signal }: SyncContext,
+  writes: QueuedWrite[],
+  shouldYield: () => boolean,
+): Promise<void> {
   const deadline = Date.now() + MAX_BATCH_DURATION_MS;
   const acknowledgements: Acknowledgement[] = [];
   const sentRecordIds = new Set<string>();

@@ -8,7 +8,10 @@ function serializeContent({ version, updatedAt, ownerId, ...content }: Song): st
 }
 
 function recoverSongEdit(localSong: Song, serverSong: Song): Song | null {
-  if (localSong.updatedAt === serverSong.updatedAt || serializeContent(localSong) === serializeContent(serverSong)) {
+  if (
+    localSong.updatedAt === serverSong.updatedAt ||
+    serializeContent(localSong) === serializeContent(serverSong)
+  ) {
     return null;
   }
   // Both times come from the server's clock.
@@ -16,11 +19,17 @@ function recoverSongEdit(localSong: Song, serverSong: Song): Song | null {
     return { ...localSong, version: serverSong.version };
   }
   // A later edit without a higher version was made after the restore, so the histories diverged.
-  return localSong.version >= serverSong.version ? { ...localSong, id: createId(), version: 0 } : null;
+  return localSong.version >= serverSong.version
+    ? { ...localSong, id: createId(), version: 0 }
+    : null;
 }
 
 /** Returns the uploads that give a server, restored from a backup, what only this device has. */
-export function createRecoveryWrites(localRecords: RecordsState, serverRecords: RecordsState, deletedIds: Set<string>): Write[] {
+export function createRecoveryWrites(
+  localRecords: RecordsState,
+  serverRecords: RecordsState,
+  deletedIds: Set<string>,
+): Write[] {
   const missingRecordWrites = collections.flatMap(collection =>
     Object.values<AnyRecord>(localRecords[collection])
       .filter(record => !(record.id in serverRecords[collection]) && !deletedIds.has(record.id))

@@ -7,13 +7,23 @@ export interface VersionRange {
   latestVersion: number;
 }
 
-export function extendVersionRange(range: VersionRange | undefined, sentSong: Song, storedSong: Song): VersionRange {
+export function extendVersionRange(
+  range: VersionRange | undefined,
+  sentSong: Song,
+  storedSong: Song,
+): VersionRange {
   const isContiguous = range?.latestVersion === sentSong.version;
-  return { baseVersion: isContiguous ? range.baseVersion : sentSong.version, latestVersion: storedSong.version };
+  return {
+    baseVersion: isContiguous ? range.baseVersion : sentSong.version,
+    latestVersion: storedSong.version,
+  };
 }
 
 /** Moves a song write past this device's own acknowledged writes, which it cannot conflict with. */
-export function rebaseSongWrite<Entry extends Write>(write: Entry, ownVersions: Record<string, VersionRange>): Entry {
+export function rebaseSongWrite<Entry extends Write>(
+  write: Entry,
+  ownVersions: Record<string, VersionRange>,
+): Entry {
   if (!isPutWrite(write, 'songs')) {
     return write;
   }
@@ -26,8 +36,16 @@ export function rebaseSongWrite<Entry extends Write>(write: Entry, ownVersions: 
 }
 
 /** Sends a later edit of `sentSong` to its conflict copy, so that one conflict makes one copy. */
-export function redirectSongWrite<Entry extends Write>(write: Entry, sentSong: Song, conflictCopy: NonNullable<SongWriteResult['conflictCopy']>): Entry {
-  if (!isPutWrite(write, 'songs') || write.recordId !== sentSong.id || write.record.version !== sentSong.version) {
+export function redirectSongWrite<Entry extends Write>(
+  write: Entry,
+  sentSong: Song,
+  conflictCopy: NonNullable<SongWriteResult['conflictCopy']>,
+): Entry {
+  if (
+    !isPutWrite(write, 'songs') ||
+    write.recordId !== sentSong.id ||
+    write.record.version !== sentSong.version
+  ) {
     return write;
   }
   const { id, version } = conflictCopy;

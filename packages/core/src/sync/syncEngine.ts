@@ -92,7 +92,11 @@ export class SyncEngine {
   }
 
   private findWrites(recordIds: string[]): QueuedWrite[] {
-    return this.store.getState().outbox.writes.filter(write => write.type !== 'request' && recordIds.includes(write.recordId));
+    return this.store
+      .getState()
+      .outbox.writes.filter(
+        write => write.type !== 'request' && recordIds.includes(write.recordId),
+      );
   }
 
   private hasSentRecords(recordIds: string[]): boolean {
@@ -135,7 +139,9 @@ export class SyncEngine {
         if (signal.aborted) {
           return;
         }
-        this.resolveWaiters(({ recordIds }) => recordIds !== null && this.hasSentRecords(recordIds));
+        this.resolveWaiters(
+          ({ recordIds }) => recordIds !== null && this.hasSentRecords(recordIds),
+        );
       }
       this.abortController = null;
       this.failureCount = 0;
@@ -156,7 +162,9 @@ export class SyncEngine {
   private async runStep(context: SyncContext): Promise<void> {
     const { session, outbox, feed } = context.getState();
     if (session.auth === null) {
-      const response = await context.http.post<AuthSession>('/auth/guest', undefined, { signal: context.signal });
+      const response = await context.http.post<AuthSession>('/auth/guest', undefined, {
+        signal: context.signal,
+      });
       context.dispatch(authReceived(response.data));
       // If the token were lost after an upload, the uploaded ids would belong to another guest.
       await this.flushStorage();

@@ -10,7 +10,11 @@ export function addSyncListeners(startListening: AppStartListening): void {
   startListening({
     actionCreator: writeFailed,
     effect(_action, { extra: { feedback, i18n } }) {
-      feedback.showToast({ tone: 'error', title: i18n.t('sync:writeFailedTitle'), message: i18n.t('sync:writeFailedMessage') });
+      feedback.showToast({
+        tone: 'error',
+        title: i18n.t('sync:writeFailedTitle'),
+        message: i18n.t('sync:writeFailedMessage'),
+      });
     },
   });
   startListening({
@@ -18,7 +22,11 @@ export function addSyncListeners(startListening: AppStartListening): void {
     effect({ payload: acknowledgements }, { extra: { feedback, i18n } }) {
       for (const { songResult } of acknowledgements) {
         if (songResult?.conflictCopy) {
-          feedback.showToast({ tone: 'error', title: i18n.t('sync:conflictTitle', { title: songResult.song.title }), message: i18n.t('sync:conflictMessage') });
+          feedback.showToast({
+            tone: 'error',
+            title: i18n.t('sync:conflictTitle', { title: songResult.song.title }),
+            message: i18n.t('sync:conflictMessage'),
+          });
         }
       }
     },

@@ -1,2 +1,3 @@
 export * from './fakePlatform';
 export * from './recordBuilders';
+export * from './testOperator';

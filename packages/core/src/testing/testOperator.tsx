@@ -4,10 +4,21 @@ import type { AuthSession, DisplayPresence, LiveCommand, LiveUpdate, Room } from
 import { liveUpdateReceived, presenceReceived } from '../live/liveSlice';
 import { createEmptyOwnerData } from '../persistence/ownerData';
 import { collections, type Collection, type RecordTypes } from '../records';
-import { createOperator, OperatorContexts, ownerOpened, storageLoaded, type Operator } from '../store';
+import {
+  createOperator,
+  OperatorContexts,
+  ownerOpened,
+  storageLoaded,
+  type Operator,
+} from '../store';
 import { createFakePlatform, type FakePlatform } from './fakePlatform';
 
-export const testRoom: Room = { id: 'room-1', name: 'Sunday AM', followCode: 'K7M2QX', timeZone: 'Europe/London' };
+export const testRoom: Room = {
+  id: 'room-1',
+  name: 'Sunday AM',
+  followCode: 'K7M2QX',
+  timeZone: 'Europe/London',
+};
 
 export type TestRole = 'guest' | 'account' | 'volunteer';
 
@@ -65,10 +76,21 @@ export function buildAuthSession(role: TestRole = 'account'): AuthSession {
 /** Returns the state of an idle room, as an operator receives it. */
 export function buildOperatorUpdate(overrides: Partial<LiveUpdate> = {}): LiveUpdate {
   return {
-    rev: 0, itemId: null, slideIndex: 0, blanked: false, blankMode: 'clear', autoAdvance: false,
+    rev: 0,
+    itemId: null,
+    slideIndex: 0,
+    blanked: false,
+    blankMode: 'clear',
+    autoAdvance: false,
     pad: { key: null, playing: false, fadeSec: 4, volume: 0.8, deviceId: null },
-    timerRunning: null, stageMessage: null, captionsOn: false, translationOn: false,
-    role: 'operator', roomName: testRoom.name, serverTime: new Date().toISOString(), slide: null,
+    timerRunning: null,
+    stageMessage: null,
+    captionsOn: false,
+    translationOn: false,
+    role: 'operator',
+    roomName: testRoom.name,
+    serverTime: new Date().toISOString(),
+    slide: null,
     ...overrides,
   };
 }
@@ -82,7 +104,10 @@ export function getNavigationChanges({ move, blank }: LiveCommand): Partial<Live
   };
 }
 
-function createHttpAdapter(respond: TestOperatorOptions['respond'], sentRequests: TestRequest[]): AxiosAdapter {
+function createHttpAdapter(
+  respond: TestOperatorOptions['respond'],
+  sentRequests: TestRequest[],
+): AxiosAdapter {
   return async config => {
     const request = {
       method: (config.method ?? 'get').toUpperCase(),
@@ -95,7 +120,13 @@ function createHttpAdapter(respond: TestOperatorOptions['respond'], sentRequests
     if (result === undefined) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
-    const response = { config, data: result.body ?? '', status: result.status ?? 200, statusText: '', headers: {} };
+    const response = {
+      config,
+      data: result.body ?? '',
+      status: result.status ?? 200,
+      statusText: '',
+      headers: {},
+    };
     if (response.status >= 400) {
       throw new AxiosError(`status ${response.status}`, undefined, config, null, response);
     }
@@ -113,7 +144,12 @@ export function createTestOperator(options: TestOperatorOptions = {}): TestOpera
 
   function receiveLiveUpdate(changes: Partial<LiveUpdate> = {}): LiveUpdate {
     const previousUpdate = store.getState().live.update ?? buildOperatorUpdate();
-    const update = { ...previousUpdate, rev: previousUpdate.rev + 1, serverTime: new Date().toISOString(), ...changes };
+    const update = {
+      ...previousUpdate,
+      rev: previousUpdate.rev + 1,
+      serverTime: new Date().toISOString(),
+      ...changes,
+    };
     store.dispatch(liveUpdateReceived(update));
     return update;
   }
@@ -133,7 +169,9 @@ export function createTestOperator(options: TestOperatorOptions = {}): TestOpera
     data.feed = { ...data.feed, firstSync: null };
     data.roomSelection = { currentRoomId: records.rooms?.[0]?.id ?? null };
     for (const collection of collections) {
-      records[collection]?.forEach(record => Object.assign(data.records[collection], { [record.id]: record }));
+      records[collection]?.forEach(record =>
+        Object.assign(data.records[collection], { [record.id]: record }),
+      );
     }
     store.dispatch(ownerOpened({ ownerId: 'owner-1', auth: buildAuthSession(role), data }));
   }
@@ -145,7 +183,11 @@ export function createTestOperator(options: TestOperatorOptions = {}): TestOpera
   }
 
   return {
-    ...operator, platform, sentCommands, sentRequests, receiveLiveUpdate,
+    ...operator,
+    platform,
+    sentCommands,
+    sentRequests,
+    receiveLiveUpdate,
     feedback: services.feedback,
     Wrapper: ({ children }) => <OperatorContexts operator={operator}>{children}</OperatorContexts>,
   };

@@ -1,4 +1,4 @@
 export default {
-  nameRequired: "Give your room a name.",
-  nameTooLong: "Use {{maxLength}} characters or fewer.",
+  nameRequired: 'Give your room a name.',
+  nameTooLong: 'Use {{maxLength}} characters or fewer.',
 };
