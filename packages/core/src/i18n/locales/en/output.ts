@@ -1,1 +1,97 @@
-export default {};
+export default {
+  layers: {
+    background: 'Background',
+    slide: 'Current slide',
+    copyright: 'Copyright notice',
+    caption: 'Captions',
+    header: 'Song and time',
+    notes: 'Presenter notes',
+    next: 'Next slide',
+    message: 'Stage message',
+    followCode: 'Follow along',
+    pairing: 'Connect this screen',
+    offline: 'Offline',
+  },
+  copyright: {
+    title: '“{{title}}”',
+    titleAndAuthor: '“{{title}}” by {{author}}',
+    licence: 'CCLI Licence {{licenceNumber}}',
+  },
+  stage: {
+    key: 'Key {{key}}',
+    next: 'Next',
+    endOfSetlist: 'End of the setlist',
+    clear: 'Cleared',
+    black: 'Black',
+    clearMessage: 'Clear the message',
+  },
+  pairing: {
+    heading: 'Connect\nthis screen',
+    instructions: 'On your phone, open Displays and\ntap Scan QR, or type this code.',
+    qrCode: 'Pairing QR code',
+    expiresIn: 'Code expires in {{duration}}',
+    offlineHeading: 'Waiting for\na connection',
+    offlineInstructions: 'Check this screen’s Wi-Fi or cable.\nA code will appear by itself.',
+  },
+  followCode: {
+    heading: 'Follow along\non your phone',
+    instructions: 'Scan the QR code, or type this code at\n{{address}}',
+    qrCode: 'Follower QR code',
+    footnote: 'No app, no account',
+  },
+  code: {
+    label: 'Code',
+    wrongLength: 'The code has {{length}} letters and numbers.',
+  },
+  display: {
+    fullScreen: 'Full screen',
+    haveCode: 'Have a browser link code?',
+    connect: 'Connect',
+    revoked: 'This screen is no longer connected to a room.',
+    connecting: 'Waiting for a connection…',
+    pairAgain: 'Connect it again',
+    errors: {
+      code_expired: 'That code has expired. Make a new link on the phone.',
+      code_unknown: 'We don’t know that code. Check it and try again.',
+      rate_limited: 'Too many tries. Wait a few minutes.',
+      unavailable: 'Can’t reach Versicle. Check the connection.',
+    },
+  },
+  follower: {
+    live: 'Live',
+    connecting: 'Connecting…',
+    offline: 'Offline · reconnecting',
+    textSize: 'Text size',
+    textSizes: {
+      small: 'Small',
+      medium: 'Medium',
+      large: 'Large',
+      huge: 'Huge',
+    },
+    machineTranslation: 'Automatic translation',
+    idleTitle: 'You’re in the right place',
+    idleMessage: 'The words will appear here as soon as they’re on screen.',
+    offlineTitle: 'Can’t connect yet',
+    offlineMessage: 'Check your Wi-Fi or mobile data. We’ll keep trying.',
+    join: 'Follow along',
+    prompts: {
+      initial: {
+        title: 'Follow the words',
+        message: 'Type the code from the screen. No app, no account.',
+      },
+      unknownCode: {
+        title: 'We can’t find that code',
+        message: 'Check it against the screen, or scan the QR code again.',
+      },
+      codeChanged: {
+        title: 'The code has changed',
+        message: 'Scan the new QR code, or type the new code here.',
+      },
+      roomClosed: {
+        title: 'This room has closed',
+        message: 'If you have a code for another room, type it here.',
+      },
+    },
+    captionsIdle: 'Spoken words will appear here.',
+  },
+};
