@@ -1,3 +1,4 @@
 export * from './feedbackStore';
 export * from './types';
+export * from './useConfirmDiscard';
 export * from './useFeedback';

@@ -1,3 +1,38 @@
 import type english from '../en/panel';
 
-export default {} satisfies typeof english;
+export default {
+  errorTitle: 'Algo ha fallado',
+  followerCount: '{{count, number}} siguiendo',
+  sections: {
+    live: 'En vivo',
+    library: 'Biblioteca',
+    playlists: 'Listas',
+    displays: 'Pantallas',
+    styles: 'Estilos',
+    report: 'Informe',
+    rooms: 'Gestionar salas',
+    team: 'Equipo',
+    settings: 'Ajustes',
+  },
+  connection: {
+    connected: 'Conectado',
+    reconnecting: 'Reconectando…',
+    offline: 'Sin conexión',
+    pendingCount: '{{count, number}} por enviar',
+  },
+  inactiveTab: {
+    title: 'Abierto en otra pestaña',
+    message:
+      'Versicle funciona en una sola pestaña a la vez para que tus cambios sigan en orden. Las pantallas no cambian al pasar a esta.',
+    activate: 'Usar esta pestaña',
+  },
+  notFound: {
+    title: 'Página no encontrada',
+    message: 'No hay nada en esta dirección',
+    openLive: 'Ir a En vivo',
+  },
+  crash: {
+    message: 'Tus canciones están a salvo y las pantallas siguen mostrando la última diapositiva.',
+    reload: 'Recargar Versicle',
+  },
+} satisfies typeof english;

@@ -1,3 +1,38 @@
 import type english from '../en/panel';
 
-export default {} satisfies typeof english;
+export default {
+  errorTitle: 'Algo deu errado',
+  followerCount: '{{count, number}} acompanhando',
+  sections: {
+    live: 'Ao vivo',
+    library: 'Biblioteca',
+    playlists: 'Playlists',
+    displays: 'Telas',
+    styles: 'Estilos',
+    report: 'Relatório',
+    rooms: 'Gerenciar salas',
+    team: 'Equipe',
+    settings: 'Configurações',
+  },
+  connection: {
+    connected: 'Conectado',
+    reconnecting: 'Reconectando…',
+    offline: 'Sem conexão',
+    pendingCount: '{{count, number}} para enviar',
+  },
+  inactiveTab: {
+    title: 'Aberto em outra aba',
+    message:
+      'O Versicle funciona em uma aba por vez, para manter suas alterações em ordem. As telas não mudam quando você troca de aba.',
+    activate: 'Usar esta aba',
+  },
+  notFound: {
+    title: 'Página não encontrada',
+    message: 'Não há nada neste endereço',
+    openLive: 'Ir para Ao vivo',
+  },
+  crash: {
+    message: 'Suas músicas estão seguras, e as telas continuam mostrando o último slide.',
+    reload: 'Recarregar o Versicle',
+  },
+} satisfies typeof english;

@@ -1,0 +1,39 @@
+import { createBrowserRouter, Outlet } from 'react-router';
+import { accountRoutes, publicRoutes } from '../features/account/routes';
+import { displaysRoutes } from '../features/displays/routes';
+import { importRoutes } from '../features/import/routes';
+import { languageRoutes } from '../features/language/routes';
+import { libraryRoutes } from '../features/library/routes';
+import { mediaRoutes } from '../features/media/routes';
+import { reportRoutes } from '../features/report/routes';
+import { FeedbackHost } from '../ui';
+import { CrashPage, NotFoundPage } from './ErrorPages';
+import { Workspace } from './Workspace';
+
+export const router = createBrowserRouter([
+  {
+    element: (
+      <>
+        <Outlet />
+        <FeedbackHost />
+      </>
+    ),
+    ErrorBoundary: CrashPage,
+    children: [
+      ...publicRoutes,
+      {
+        Component: Workspace,
+        children: [
+          ...accountRoutes,
+          ...libraryRoutes,
+          ...mediaRoutes,
+          ...importRoutes,
+          ...displaysRoutes,
+          ...languageRoutes,
+          ...reportRoutes,
+          { path: '*', Component: NotFoundPage },
+        ],
+      },
+    ],
+  },
+]);

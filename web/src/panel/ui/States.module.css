@@ -1,0 +1,11 @@
+.state {
+  --size-tile: 80px;
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  gap: var(--space-lg);
+  max-width: 460px;
+  margin: auto;
+  padding: var(--space-xxl) var(--space-lg);
+  text-align: center;
+}
