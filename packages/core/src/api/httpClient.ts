@@ -2,6 +2,9 @@ import axios, { isAxiosError, type AxiosInstance } from 'axios';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
+/** Request headers that keep the session token out of a request. */
+export const ANONYMOUS_HEADERS = { Authorization: false };
+
 export interface HttpClientOptions {
   getServerUrl: () => string;
   getToken: () => string | null;

@@ -2,3 +2,4 @@ export { roomOpened } from './roomSelectionSlice';
 export * from './selectors';
 export * from './thunks';
 export * from './useRoomNameForm';
+export * from './useRooms';

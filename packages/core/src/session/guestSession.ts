@@ -25,7 +25,7 @@ function openNewGuest(replacedOwnerId?: string): AppThunk {
 
 /**
  * Handles Get Started without a connection; the sync engine registers the guest on first contact.
- * The device's previous guest is resumed, or its records are adopted if its session is unusable.
+ * The device's previous guest is resumed, or its records are adopted if its session was revoked.
  */
 export function startGuestSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { persistor }) => {
@@ -36,7 +36,7 @@ export function startGuestSession(): AppThunk<Promise<void>> {
     }
     if (previousGuest === null || data === null) {
       dispatch(openNewGuest());
-    } else if (previousGuest.auth !== null) {
+    } else if (!previousGuest.isRevoked) {
       dispatch(ownerOpened({ ...previousGuest, data }));
     } else {
       dispatch(openNewGuest(previousGuest.ownerId));

@@ -4,6 +4,12 @@ import type { AuthSession, User } from '../api';
 import { ownerClosed, ownerOpened } from '../store/lifecycleActions';
 import { changesPulled } from '../sync/actions';
 
+export interface GuestSession {
+  ownerId: string;
+  auth: AuthSession | null;
+  isRevoked: boolean;
+}
+
 export interface SessionState {
   /**
    * Names the open owner's data on this device. It is not the server's user id, which a guest who
@@ -14,8 +20,8 @@ export interface SessionState {
   auth: AuthSession | null;
   /** The `ownerId` of each user who has data on this device, by `getIdentityKey`. */
   ownerIdsByIdentity: Record<string, string>;
-  /** A guest whose data is on this device but not open. `auth` is null if it is unusable. */
-  previousGuest: { ownerId: string; auth: AuthSession | null } | null;
+  /** A guest whose data is on this device but not open. */
+  previousGuest: GuestSession | null;
   /** Whether the server ended the last session. */
   isRevoked: boolean;
 }
@@ -48,7 +54,7 @@ function setAuth(state: SessionState, auth: AuthSession | null): void {
 
 function closeOwner(state: SessionState): void {
   if (state.ownerId !== null && isGuestSession(state)) {
-    state.previousGuest = { ownerId: state.ownerId, auth: state.isRevoked ? null : state.auth };
+    state.previousGuest = { ownerId: state.ownerId, auth: state.auth, isRevoked: state.isRevoked };
   }
   state.ownerId = null;
   state.auth = null;

@@ -14,6 +14,11 @@ export const localTablesSlice = createSlice({
       const table = (state[payload.tableName] ??= {});
       table[payload.key] = payload.value;
     },
+    tablesMerged(state, action: PayloadAction<OwnerData['localTables']>) {
+      for (const [tableName, table] of Object.entries(action.payload)) {
+        state[tableName] = { ...table, ...state[tableName] };
+      }
+    },
     entryRemoved(state, { payload }: PayloadAction<{ tableName: string; key: string }>) {
       delete state[payload.tableName]?.[payload.key];
     },

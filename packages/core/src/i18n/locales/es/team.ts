@@ -1,3 +1,39 @@
 import type english from '../en/team';
 
-export default {} satisfies typeof english;
+export default {
+  title: 'Equipo',
+  summary: 'Deja que los voluntarios manejen esta sala',
+  emptyTitle: 'Aún no hay voluntarios',
+  explanation:
+    'Los voluntarios pueden manejar esta sala, preparar su repertorio y editar canciones. No necesitan cuenta ni tu contraseña.',
+  loadFailed: 'No se pudo cargar tu equipo',
+  invite: 'Invitar a un voluntario',
+  invitationHint: 'En Versicle, elige «Unirse con una invitación» y escanea o escribe este código.',
+  invitationQr: 'Código QR de la invitación',
+  invitationCaption: 'Vale una vez, hasta el {{time}}',
+  shareLink: 'Compartir enlace',
+  copyLink: 'Copiar enlace',
+  joined: '{{name}} se ha unido',
+  lastActive: 'Última actividad: {{date}}',
+  removeVolunteer: 'Quitar a {{name}}',
+  removeTitle: '¿Quitar a {{name}}?',
+  removeMessage:
+    'Perderá el acceso a esta sala de inmediato. Las canciones que añadió siguen en tu Biblioteca.',
+  joinTitle: 'Unirse con una invitación',
+  joinSummary: 'Ayuda en la sala de otra persona',
+  joinIntro: 'Pide una invitación a quien dirige tu equipo. No necesitas cuenta.',
+  scan: 'Escanear código QR',
+  typeInstead: 'Escribir el código',
+  scanInvalid: 'Ese código QR no es una invitación.',
+  code: 'Código de invitación',
+  codeRequired: 'Escribe el código de tu invitación.',
+  codeUnknown: 'Ese código no es correcto o ya se usó.',
+  name: 'Tu nombre',
+  nameHint: 'Lo verá quien dirige tu equipo.',
+  nameRequired: 'Escribe tu nombre.',
+  nameTooLong: 'Usa {{maxLength}} caracteres o menos.',
+  join: 'Unirse a la sala',
+  joinConfirmTitle: '¿Unirte a esta sala?',
+  joinOtherServer: 'Este dispositivo pasará a usar el servidor {{serverUrl}}.',
+  joinSignsOut: 'Antes se cerrará tu sesión en este dispositivo.',
+} satisfies typeof english;

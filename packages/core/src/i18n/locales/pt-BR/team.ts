@@ -1,3 +1,40 @@
 import type english from '../en/team';
 
-export default {} satisfies typeof english;
+export default {
+  title: 'Equipe',
+  summary: 'Deixe voluntários operarem esta sala',
+  emptyTitle: 'Ainda não há voluntários',
+  explanation:
+    'Voluntários podem operar esta sala, montar o repertório e editar músicas. Não precisam de conta nem da sua senha.',
+  loadFailed: 'Não foi possível carregar sua equipe',
+  invite: 'Convidar um voluntário',
+  invitationHint:
+    'No Versicle, a pessoa escolhe “Entrar com um convite” e escaneia ou digita este código.',
+  invitationQr: 'QR code do convite',
+  invitationCaption: 'Vale uma vez, até {{time}}',
+  shareLink: 'Compartilhar link',
+  copyLink: 'Copiar link',
+  joined: '{{name}} entrou na equipe',
+  lastActive: 'Última atividade: {{date}}',
+  removeVolunteer: 'Remover {{name}}',
+  removeTitle: 'Remover {{name}}?',
+  removeMessage:
+    'A pessoa perde o acesso a esta sala na hora. As músicas que ela adicionou continuam na Biblioteca.',
+  joinTitle: 'Entrar com um convite',
+  joinSummary: 'Ajude na sala de outra pessoa',
+  joinIntro: 'Peça um convite a quem lidera sua equipe. Você não precisa de conta.',
+  scan: 'Escanear QR code',
+  typeInstead: 'Digitar o código',
+  scanInvalid: 'Esse QR code não é um convite.',
+  code: 'Código do convite',
+  codeRequired: 'Digite o código do seu convite.',
+  codeUnknown: 'Esse código está errado ou já foi usado.',
+  name: 'Seu nome',
+  nameHint: 'Quem lidera sua equipe vai ver este nome.',
+  nameRequired: 'Digite seu nome.',
+  nameTooLong: 'Use até {{maxLength}} caracteres.',
+  join: 'Entrar na sala',
+  joinConfirmTitle: 'Entrar nesta sala?',
+  joinOtherServer: 'Este dispositivo passará a usar o servidor {{serverUrl}}.',
+  joinSignsOut: 'Antes, sua sessão neste dispositivo será encerrada.',
+} satisfies typeof english;

@@ -1,0 +1,3 @@
+export * from './joinRoom';
+export * from './useJoinRoomForm';
+export * from './useTeam';
