@@ -1,0 +1,5 @@
+package app
+
+func (a *App) wirePDFImport() error {
+	return nil
+}
