@@ -1,4 +1,9 @@
-import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  type ParamListBase,
+  type Theme,
+} from '@react-navigation/native';
 import { colors } from '@versicle/core/theme';
 import type { ComponentProps, ReactElement } from 'react';
 import { StatusBar } from 'react-native';
@@ -15,7 +20,7 @@ const navigationTheme: Theme = {
 export function AppShell({
   children,
   ...containerProps
-}: ComponentProps<typeof NavigationContainer>): ReactElement {
+}: ComponentProps<typeof NavigationContainer<ParamListBase>>): ReactElement {
   return (
     <GestureHandlerRootView style={commonStyles.fill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

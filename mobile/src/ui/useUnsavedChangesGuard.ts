@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useFeedback } from '@versicle/core/feedback';
+import { useConfirmDiscard } from '@versicle/core/feedback';
 import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface UnsavedChangesGuard {
   /** Goes back without a confirmation, for use after a save. */
@@ -13,21 +12,13 @@ export function useUnsavedChangesGuard(
   hasChanges: boolean,
   onDiscard?: () => void,
 ): UnsavedChangesGuard {
-  const { t } = useTranslation();
-  const { confirm } = useFeedback();
+  const confirmDiscard = useConfirmDiscard();
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
     if (!isLeavingAllowed.current) {
-      const isConfirmed = await confirm({
-        title: t('discardTitle'),
-        message: t('discardMessage'),
-        confirmLabel: t('discard'),
-        cancelLabel: t('keepEditing'),
-        isDestructive: true,
-      });
-      if (!isConfirmed) {
+      if (!(await confirmDiscard())) {
         return;
       }
       onDiscard?.();

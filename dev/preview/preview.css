@@ -1,0 +1,48 @@
+@font-face {
+  font-family: 'BricolageGrotesque-Bold';
+  src: url('../../packages/native-ui/fonts/BricolageGrotesque-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'BricolageGrotesque-ExtraBold';
+  src: url('../../packages/native-ui/fonts/BricolageGrotesque-ExtraBold.ttf');
+}
+
+@font-face {
+  font-family: 'BricolageGrotesque-Medium';
+  src: url('../../packages/native-ui/fonts/BricolageGrotesque-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'MartianMono-SemiBold';
+  src: url('../../packages/native-ui/fonts/MartianMono-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'NotoSans-Bold';
+  src: url('../../packages/native-ui/fonts/NotoSans-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'NotoSerif-Bold';
+  src: url('../../packages/native-ui/fonts/NotoSerif-Bold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  color-scheme: dark;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A device's scroll indicators take no space. */
+* {
+  scrollbar-width: none;
+}

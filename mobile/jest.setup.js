@@ -1,0 +1,8 @@
+const { configure } = require('@testing-library/react-native');
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 10_000 });
