@@ -46,3 +46,8 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/* A native multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -10,6 +10,8 @@ type CardStatus = 'idle' | 'pending' | 'notSent' | 'live' | 'hidden';
 export interface SlideCardModel {
   /** True from the tap onwards, before the server confirms the move. */
   isHighlighted: boolean;
+  /** True while the displays show the slide. */
+  isLive: boolean;
   /** "Live", "Hidden" (Clear or Black is on), "Not sent", or null. */
   badge: string | null;
   bandColor: string;
@@ -45,6 +47,7 @@ export function useSlideCard(itemId: string, slideIndex: number, slide: Slide): 
   ];
   return {
     isHighlighted: status !== 'idle',
+    isLive: status === 'live',
     badge,
     bandColor: sectionColors[slide.sectionType ?? 'other'],
     accessibleName: nameParts.filter(Boolean).join(', '),
