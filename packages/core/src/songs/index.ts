@@ -1,6 +1,7 @@
 export * from './arrangementEdits';
 export * from './createSong';
 export * from './keys';
+export * from './languages';
 export * from './limits';
 export * from './longSlides';
 export * from './moveElement';

@@ -1,4 +1,4 @@
-/** The limits that the server enforces on a song. */
+/** The limits that the server enforces on songs and text slides. */
 export const songLimits = {
   byteCount: 100_000,
   sectionCount: 200,
@@ -10,6 +10,7 @@ export const songLimits = {
   ccliNumberLength: 12,
   labelLength: 60,
   notesLength: 2000,
+  textSlideLength: 20_000,
   minAutoAdvanceSec: 1,
   maxAutoAdvanceSec: 600,
 } as const;

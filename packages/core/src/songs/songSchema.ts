@@ -11,6 +11,8 @@ export const titleSchema = z
   .min(1, 'titleRequired')
   .max(songLimits.titleLength, 'titleTooLong');
 
+export const nameSchema = z.string().trim().min(1, 'nameRequired').max(songLimits.labelLength, 'nameTooLong');
+
 export const notesSchema = z.string().max(songLimits.notesLength, 'notesTooLong');
 
 export const autoAdvanceSchema = z
@@ -30,7 +32,7 @@ const sectionSchema = z.object({
 
 const arrangementSchema = z.object({
   id: z.string(),
-  name: z.string().trim().min(1, 'nameRequired').max(songLimits.labelLength, 'nameTooLong'),
+  name: nameSchema,
   sectionIds: z
     .array(z.string())
     .min(1, 'arrangementEmpty')

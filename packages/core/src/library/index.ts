@@ -1,0 +1,5 @@
+export * from './useDeleteContent';
+export * from './useItemPicker';
+export * from './useMatchDescription';
+export * from './useSongActions';
+export * from './useSongSearch';

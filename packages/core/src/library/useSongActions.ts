@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import type { Song } from '../api';
+import { useFeedback, type MenuAction } from '../feedback';
+import { saveRecord } from '../records';
+import { selectSetlistItems } from '../setlist';
+import { useAddToSetlist } from '../setlistEditor';
+import { duplicateSong, songLimits } from '../songs';
+import { useAppDispatch, useAppSelector } from '../store';
+import { useDeleteContent } from './useDeleteContent';
+
+/** Returns the menu of a song in the Library. */
+export function useSongActions(song: Song, onEdit: () => void): MenuAction[] {
+  const { t } = useTranslation(['library', 'common']);
+  const { showToast } = useFeedback();
+  const dispatch = useAppDispatch();
+  const addToSetlist = useAddToSetlist();
+  const deleteContent = useDeleteContent();
+
+  function saveDuplicate(): void {
+    const copyTitle = t('copyTitle', { title: song.title });
+    const title = copyTitle.length <= songLimits.titleLength ? copyTitle : song.title;
+    dispatch(saveRecord('songs', duplicateSong(song, title)));
+    showToast({ message: t('duplicated', { title: song.title }) });
+  }
+
+  const actions: MenuAction[] = [
+    { id: 'edit', label: t('common:edit'), onSelect: onEdit },
+    { id: 'add', label: t('addToSetlist'), onSelect: () => addToSetlist('song', song.id) },
+    { id: 'duplicate', label: t('common:duplicate'), onSelect: saveDuplicate },
+  ];
+  if (deleteContent) {
+    actions.push({ id: 'delete', label: t('common:delete'), isDestructive: true, onSelect: () => deleteContent('song', song.id, song.title) });
+  }
+  return actions;
+}
+
+/** Returns the state of a Library row's add button. */
+export function useAddSongButton(song: Song): { label: string; isInSetlist: boolean; addSong: () => void } {
+  const { t } = useTranslation('library');
+  const addToSetlist = useAddToSetlist();
+  const isInSetlist = useAppSelector(state => selectSetlistItems(state).some(item => item.refId === song.id));
+  return {
+    label: t(isInSetlist ? 'addNamedAgain' : 'addNamedToSetlist', { title: song.title }),
+    isInSetlist,
+    addSong: () => addToSetlist('song', song.id),
+  };
+}

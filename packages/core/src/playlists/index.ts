@@ -1,0 +1,3 @@
+export * from './useLoadPlaylist';
+export * from './usePlaylistEditor';
+export * from './usePlaylists';
