@@ -1,8 +1,63 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCreatePlaylist } from '@versicle/core/playlists';
+import { recordSelectors } from '@versicle/core/records';
+import type { NamePrompt } from '@versicle/core/songEditor';
+import { useAppSelector } from '@versicle/core/store';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, Screen } from '../../ui';
+import { Header, IconButton, Screen, SearchField, SegmentedControl } from '../../ui';
+import { NameSheet } from './NameSheet';
+import { PlaylistsSegment } from './PlaylistsSegment';
+import { SongsSegment } from './SongsSegment';
+import { useSheet } from './useSheet';
+
+const segments = ['songs', 'playlists'] as const;
+
+type Segment = (typeof segments)[number];
 
 export function LibraryScreen(): ReactElement {
-  const { t } = useTranslation('live');
-  return <Screen header={<Header title={t('tabs.Library')} />} />;
+  const { t } = useTranslation(['library', 'playlists']);
+  const navigation = useNavigation();
+  const [segment, setSegment] = useState<Segment>('songs');
+  const [query, setQuery] = useState('');
+  const songCount = useAppSelector(state => recordSelectors.songs.selectAll(state).length);
+  const createPlaylist = useCreatePlaylist();
+  const nameSheet = useSheet<NamePrompt>();
+
+  function selectSegment(nextSegment: Segment): void {
+    setSegment(nextSegment);
+    setQuery('');
+  }
+
+  function promptForPlaylist(): void {
+    nameSheet.open({
+      title: t('playlists:new'),
+      onSubmit: name => navigation.navigate('Playlist', { playlistId: createPlaylist(name).id }),
+    });
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <Header title={t('title')} subtitle={t('songCount', { count: songCount })}>
+          {segment === 'songs' && (
+            <>
+              <IconButton icon={FileUp} label={t('import')} onPress={() => navigation.navigate('Import')} />
+              <IconButton icon={Plus} label={t('newSong')} variant="primary" onPress={() => navigation.navigate('SongEditor')} />
+            </>
+          )}
+          {segment === 'playlists' && <IconButton icon={Plus} label={t('playlists:new')} variant="primary" onPress={promptForPlaylist} />}
+        </Header>
+      }
+    >
+      <SegmentedControl label={t('title')} options={segments.map(value => ({ value, label: t(`segments.${value}`) }))} value={segment} onChange={selectSegment} />
+      <SearchField label={t('search')} placeholder={t(segment === 'songs' ? 'searchSongs' : 'searchNames')} value={query} onChangeText={setQuery} />
+      {segment === 'songs' && <SongsSegment query={query} />}
+      {segment === 'playlists' && <PlaylistsSegment query={query} onCreate={promptForPlaylist} />}
+      <NameSheet sheet={nameSheet} />
+    </Screen>
+  );
 }

@@ -1,5 +1,14 @@
 import type { ScreenMap } from '../../navigation/screenMap';
+import { SongEditorScreen } from './SongEditorScreen';
+import { TextSlideEditorScreen } from './TextSlideEditorScreen';
 
-export type LibraryParamList = Record<never, never>;
+/** An editor without an id creates a record. */
+export type LibraryParamList = {
+  SongEditor: { songId?: string } | undefined;
+  TextSlideEditor: { textSlideId?: string } | undefined;
+};
 
-export const libraryScreens: ScreenMap<LibraryParamList> = {};
+export const libraryScreens: ScreenMap<LibraryParamList> = {
+  SongEditor: SongEditorScreen,
+  TextSlideEditor: TextSlideEditorScreen,
+};

@@ -8,8 +8,14 @@ import { duplicateSong, songLimits } from '../songs';
 import { useAppDispatch, useAppSelector } from '../store';
 import { useDeleteContent } from './useDeleteContent';
 
-/** Returns the menu of a song in the Library. */
-export function useSongActions(song: Song, onEdit: () => void): MenuAction[] {
+export interface SongActionCallbacks {
+  /** Adds an Edit action. */
+  onEdit?: () => void;
+  onDeleted?: () => void;
+}
+
+/** Returns the menu of a song in the library. */
+export function useSongActions(song: Song, { onEdit, onDeleted }: SongActionCallbacks): MenuAction[] {
   const { t } = useTranslation(['library', 'common']);
   const { showToast } = useFeedback();
   const dispatch = useAppDispatch();
@@ -23,13 +29,17 @@ export function useSongActions(song: Song, onEdit: () => void): MenuAction[] {
     showToast({ message: t('duplicated', { title: song.title }) });
   }
 
+  async function deleteSong(): Promise<void> {
+    if (await deleteContent?.('song', song.id, song.title)) onDeleted?.();
+  }
+
   const actions: MenuAction[] = [
-    { id: 'edit', label: t('common:edit'), onSelect: onEdit },
     { id: 'add', label: t('addToSetlist'), onSelect: () => addToSetlist('song', song.id) },
     { id: 'duplicate', label: t('common:duplicate'), onSelect: saveDuplicate },
   ];
+  if (onEdit) actions.unshift({ id: 'edit', label: t('common:edit'), onSelect: onEdit });
   if (deleteContent) {
-    actions.push({ id: 'delete', label: t('common:delete'), isDestructive: true, onSelect: () => deleteContent('song', song.id, song.title) });
+    actions.push({ id: 'delete', label: t('common:delete'), isDestructive: true, onSelect: deleteSong });
   }
   return actions;
 }

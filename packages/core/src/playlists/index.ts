@@ -1,3 +1,4 @@
 export * from './useLoadPlaylist';
+export * from './usePlaylistActions';
 export * from './usePlaylistEditor';
 export * from './usePlaylists';

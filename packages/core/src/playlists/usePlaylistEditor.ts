@@ -1,9 +1,6 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Playlist, SetlistItem } from '../api';
-import { useFeedback } from '../feedback';
-import { deleteRecord, recordSelectors, saveRecord } from '../records';
-import { selectIsVolunteer } from '../session';
+import { recordSelectors, saveRecord } from '../records';
 import { createItem, renumberItems, resolveEntries, selectLibraryRecords, sortItems } from '../setlist';
 import { useItemListFeedback, type ItemList } from '../setlistEditor';
 import { moveElement } from '../songs';
@@ -11,18 +8,12 @@ import { useAppSelector, useAppStore } from '../store';
 
 export interface PlaylistEditor extends ItemList {
   playlist: Playlist;
-  renamePlaylist: (name: string) => void;
-  /** Confirms first and reports whether it deleted the playlist. Null for a volunteer. */
-  deletePlaylist: (() => Promise<boolean>) | null;
 }
 
 /** Returns null if there is no playlist with `playlistId`. */
 export function usePlaylistEditor(playlistId = ''): PlaylistEditor | null {
-  const { t } = useTranslation(['playlists', 'library', 'common']);
-  const { confirm } = useFeedback();
   const { checkItemCount, offerUndo } = useItemListFeedback();
   const { dispatch, getState } = useAppStore();
-  const isVolunteer = useAppSelector(selectIsVolunteer);
   const library = useAppSelector(selectLibraryRecords);
   const playlist = useAppSelector(state => recordSelectors.playlists.selectById(state, playlistId));
   const entries = useMemo(() => resolveEntries(sortItems(playlist?.items ?? []), library), [playlist, library]);
@@ -35,22 +26,9 @@ export function usePlaylistEditor(playlistId = ''): PlaylistEditor | null {
     dispatch(saveRecord('playlists', { ...stored, items: renumberItems(edit(sortItems(stored.items))) }));
   }
 
-  async function deletePlaylist(): Promise<boolean> {
-    const isConfirmed = await confirm({
-      title: t('library:deleteTitle', { title: playlist?.name }),
-      message: t('deleteMessage'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) dispatch(deleteRecord('playlists', playlistId));
-    return isConfirmed;
-  }
-
   return {
     playlist,
     entries,
-    deletePlaylist: isVolunteer ? null : deletePlaylist,
-    renamePlaylist: name => dispatch(saveRecord('playlists', { ...playlist, name })),
     addItems(templates) {
       if (!checkItemCount(playlist.items.length + templates.length)) return false;
       editItems(items => [...items, ...templates.map(template => createItem(template, null))]);

@@ -12,12 +12,3 @@ const contentProperties = [
 export function hasSameContent(first: Song, second: Song): boolean {
   return JSON.stringify(first, contentProperties) === JSON.stringify(second, contentProperties);
 }
-
-/**
- * Returns the version that an edit of `baseSong` is based on. The acknowledgement of this device's
- * own write changes only the stored version, and is no conflict. If the stored content changed,
- * the old version is kept, so that the server saves the edit as a copy instead of overwriting.
- */
-export function getBaseVersion(baseSong: Song, storedSong: Song | undefined): number {
-  return storedSong && hasSameContent(baseSong, storedSong) ? storedSong.version : baseSong.version;
-}

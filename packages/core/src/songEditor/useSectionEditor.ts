@@ -3,12 +3,17 @@ import { useTranslation } from 'react-i18next';
 import type { Section } from '../api';
 import { useFeedback, type MenuAction } from '../feedback';
 import { splitSlides } from '../slides';
-import { addSection, changeSectionType, createSection, moveSection, removeSection, sectionTypes, updateSection, type SectionTypeNames } from '../songs';
+import { addSection, changeSectionType, createSection, moveSection, removeSection, sectionTypes, updateSection, type SectionType, type SectionTypeNames } from '../songs';
 import { bindSeconds, type TextBinding } from './textBinding';
 import type { SongFormState } from './useSongForm';
 
 export function useSectionTypeNames(): SectionTypeNames {
   return useTranslation('songEditor').t('sectionTypes', { returnObjects: true });
+}
+
+/** An action that is shown in the colour of a section type. */
+export interface SectionAction extends MenuAction {
+  sectionType: SectionType;
 }
 
 export interface SectionEditor {
@@ -77,11 +82,11 @@ export function useSectionEditor(editor: SongFormState, section: Section, index:
 }
 
 /** Returns one action per section type, and the id of the section added last, which takes the focus. */
-export function useAddSection(editor: SongFormState): { addActions: MenuAction[]; addedSectionId: string | null } {
+export function useAddSection(editor: SongFormState): { addActions: SectionAction[]; addedSectionId: string | null } {
   const typeNames = useSectionTypeNames();
   const [addedSectionId, setAddedSectionId] = useState<string | null>(null);
-  const addActions = sectionTypes.map<MenuAction>(type => ({
-    id: type,
+  const addActions = sectionTypes.map<SectionAction>(type => ({
+ id: type, sectionType: type,
     label: typeNames[type],
     onSelect() {
       const section = createSection({ type });

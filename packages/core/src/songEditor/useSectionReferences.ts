@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Arrangement, Section } from '../api';
 import type { MenuAction } from '../feedback';
 import { moveElement, updateArrangement, type SectionType } from '../songs';
-import { useSectionTypeNames } from './useSectionEditor';
+import { useSectionTypeNames, type SectionAction } from './useSectionEditor';
 import type { SongFormState } from './useSongForm';
 
 export interface SectionReference {
@@ -18,7 +18,7 @@ export interface SectionReference {
 export interface SectionReferences {
   references: SectionReference[];
   /** One action per section of the song, which appends a reference to it. */
-  addActions: (MenuAction & { sectionType: SectionType })[];
+  addActions: SectionAction[];
   moveReference: (fromIndex: number, toIndex: number) => void;
 }
 

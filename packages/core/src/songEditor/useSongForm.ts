@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { useForm, type Control } from 'react-hook-form';
+import { useForm, useWatch, type Control } from 'react-hook-form';
 import type { Song } from '../api';
 import { repairArrangements, songSchema } from '../songs';
 import { hasSameContent } from './songContent';
@@ -14,8 +14,8 @@ export interface SongFormState {
   isDirty: boolean;
   /** Applies one of the pure edit operations of `core/songs`. */
   editSong: (edit: (song: Song) => Song) => void;
-  /** Starts again from `baseSong`, optionally with the edits of `song`. */
-  resetSong: (baseSong: Song, song?: Song) => void;
+  /** Drops every edit and starts again from `baseSong`. */
+  resetSong: (baseSong: Song) => void;
   /** Returns the message for a dotted path, such as "sections.0.text", after a failed submit. */
   getError: (path: string) => string | undefined;
   /** The path of the first invalid field. */
@@ -25,21 +25,22 @@ export interface SongFormState {
 }
 
 /** Edits and validates a song in memory. The song does not have to be in the library. */
-export function useSongForm(initialSong: Song): SongFormState {
+export function useSongForm(initialSong: Song, draftSong?: Song): SongFormState {
   const [baseSong, setBaseSong] = useState(initialSong);
   const [pristineSong, setPristineSong] = useState(() => repairArrangements(initialSong));
   const { resolver, findErrors } = useValidation<Song>(songSchema);
-  const { control, formState, getValues, handleSubmit, reset, watch } = useForm<Song>({ defaultValues: pristineSong, resolver });
-  const song = watch();
+  const { control, formState, handleSubmit, reset, setValues } = useForm<Song>({ defaultValues: draftSong ?? pristineSong, resolver });
+  // A copy, because the form mutates its own values and the store freezes a draft.
+  const song = useWatch({ control, compute: (values: Song) => ({ ...values }) });
   // Derived from the values, because stored errors would not follow a section to its new index.
   const errors = formState.isSubmitted ? findErrors(song) : {};
 
   const resetSong = useCallback(
-    (nextBaseSong: Song, editedSong?: Song) => {
+    (nextBaseSong: Song) => {
       const nextPristineSong = repairArrangements(nextBaseSong);
       setBaseSong(nextBaseSong);
       setPristineSong(nextPristineSong);
-      reset(editedSong ?? nextPristineSong);
+      reset(nextPristineSong);
     },
     [reset],
   );
@@ -49,7 +50,7 @@ export function useSongForm(initialSong: Song): SongFormState {
     song,
     baseSong,
     isDirty: !hasSameContent(song, pristineSong),
-    editSong: edit => reset(edit(getValues()), { keepErrors: true, keepIsSubmitted: true, keepSubmitCount: true, keepFieldsRef: true }),
+    editSong: edit => setValues(edit),
     resetSong,
     getError: path => errors[path]?.message,
     firstErrorPath: Object.keys(errors)[0],

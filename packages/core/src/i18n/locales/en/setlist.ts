@@ -24,7 +24,8 @@ export default {
     media: 'No images or videos yet',
     timer: 'No timers yet',
   },
-  pickerEmptyMessage: 'Make one now, and it stays in your Library.',
+  pickerEmptyMessage: 'Whatever you make here stays in your Library.',
+  createFirst: 'Make one now',
   create: {
     song: 'New song',
     text: 'New text slide',

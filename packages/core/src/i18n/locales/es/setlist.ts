@@ -27,7 +27,8 @@ export default {
     media: 'Aún no hay imágenes ni vídeos',
     timer: 'Aún no hay relojes',
   },
-  pickerEmptyMessage: 'Lo que crees ahora se queda en tu biblioteca.',
+  pickerEmptyMessage: 'Lo que crees aquí se queda en tu biblioteca.',
+  createFirst: 'Crear ahora',
   create: {
     song: 'Nueva canción',
     text: 'Nuevo texto',

@@ -26,7 +26,8 @@ export default {
     media: 'Nenhuma imagem ou vídeo ainda',
     timer: 'Nenhum timer ainda',
   },
-  pickerEmptyMessage: 'O que você criar agora fica na sua biblioteca.',
+  pickerEmptyMessage: 'O que você criar aqui fica na sua biblioteca.',
+  createFirst: 'Criar agora',
   create: {
     song: 'Nova música',
     text: 'Novo slide de texto',

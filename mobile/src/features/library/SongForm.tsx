@@ -1,0 +1,31 @@
+import { useAddSection, type SongFormState } from '@versicle/core/songEditor';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice } from '../../ui';
+import { ArrangementCard } from './ArrangementCard';
+import { SectionCard } from './SectionCard';
+import { SectionChipSheet } from './SectionChipSheet';
+import { SongCopyrightCard, SongDetailsCard } from './SongDetailsCard';
+import { useSheet } from './useSheet';
+
+/** The fields of a song, as blocks for the body of a scrollable Screen. */
+export function SongForm({ editor }: { editor: SongFormState }): ReactElement {
+  const { t } = useTranslation('songEditor');
+  const { addActions, addedSectionId } = useAddSection(editor);
+  const addSheet = useSheet();
+  const sectionsError = editor.getError('sections');
+  return (
+    <>
+      <SongDetailsCard editor={editor} />
+      {editor.song.sections.map((section, index) => (
+        <SectionCard key={section.id} editor={editor} section={section} index={index} autoFocus={section.id === addedSectionId} />
+      ))}
+      {sectionsError !== undefined && <Notice tone="error" message={sectionsError} />}
+      <Button label={t('addSection')} variant="link" icon={Plus} onPress={addSheet.open} />
+      <ArrangementCard editor={editor} />
+      <SongCopyrightCard editor={editor} />
+      <SectionChipSheet sheet={addSheet} title={t('addSection')} actions={addActions} />
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSongIndex } from '@versicle/core/library';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../ui';
+
+/** Opens the search for an unplanned song, and builds the search index before it is needed. */
+export function FindSongButton(): ReactElement {
+  const { t } = useTranslation('setlist');
+  const navigation = useNavigation();
+  useSongIndex();
+  return <IconButton icon={Search} label={t('findSong')} onPress={() => navigation.navigate('FindSong')} />;
+}

@@ -1,0 +1,33 @@
+import { useLoadPlaylist, usePlaylists } from '@versicle/core/playlists';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet, EmptyState } from '../../ui';
+import { PlaylistRow } from '../library/PlaylistRow';
+import type { SheetState } from '../library/useSheet';
+import { LoadModeSheet } from './LoadModeSheet';
+
+export function LoadPlaylistSheet({ sheet }: { sheet: SheetState<void> }): ReactElement {
+  const { t } = useTranslation('playlists');
+  const playlists = usePlaylists();
+  const loader = useLoadPlaylist();
+  return (
+    <>
+      <BottomSheet title={t('load')} isVisible={sheet.isVisible} onClose={sheet.close}>
+        {playlists.length === 0 && <EmptyState icon={ListMusic} title={t('playlistCount', { count: 0 })} message={t('nothingToLoad')} />}
+        {playlists.map(playlist => (
+          <PlaylistRow
+            key={playlist.id}
+            playlist={playlist}
+            isDisabled={playlist.items.length === 0}
+            onPress={() => {
+              sheet.close();
+              loader.loadPlaylist(playlist);
+            }}
+          />
+        ))}
+      </BottomSheet>
+      <LoadModeSheet loader={loader} />
+    </>
+  );
+}

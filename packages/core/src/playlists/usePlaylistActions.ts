@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import type { Playlist } from '../api';
+import { useFeedback, type MenuAction } from '../feedback';
+import { createId, deleteRecord, saveRecord } from '../records';
+import { selectIsVolunteer } from '../session';
+import { createItem, renumberItems, type ItemTemplate } from '../setlist';
+import { useSetlist } from '../setlistEditor';
+import type { NamePrompt } from '../songEditor';
+import { useAppDispatch, useAppSelector } from '../store';
+
+type PromptForName = (prompt: NamePrompt) => void;
+
+export function useCreatePlaylist(): (name: string, templates?: ItemTemplate[]) => Playlist {
+  const dispatch = useAppDispatch();
+  return (name, templates = []) => {
+    const items = renumberItems(templates.map(template => createItem(template, null)));
+    const playlist = { id: createId(), name, items };
+    dispatch(saveRecord('playlists', playlist));
+    return playlist;
+  };
+}
+
+/** Returns a playlist's menu. A volunteer gets no Delete, which the server would refuse. */
+export function usePlaylistActions(playlist: Playlist, promptForName: PromptForName, onDeleted: () => void): MenuAction[] {
+  const { t } = useTranslation(['playlists', 'library', 'common']);
+  const { confirm } = useFeedback();
+  const dispatch = useAppDispatch();
+  const isVolunteer = useAppSelector(selectIsVolunteer);
+
+  function renamePlaylist(): void {
+    promptForName({ title: t('rename'), initialName: playlist.name, onSubmit: name => dispatch(saveRecord('playlists', { ...playlist, name })) });
+  }
+
+  async function deletePlaylist(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('library:deleteTitle', { title: playlist.name }),
+      message: t('deleteMessage'),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    dispatch(deleteRecord('playlists', playlist.id));
+    onDeleted();
+  }
+
+  const renameAction = { id: 'edit', label: t('rename'), onSelect: renamePlaylist };
+  const deleteAction = { id: 'delete', label: t('delete'), isDestructive: true, onSelect: deletePlaylist };
+  return isVolunteer ? [renameAction] : [renameAction, deleteAction];
+}
+
+/** Returns the setlist's menu: Save as playlist and Clear. */
+export function useSetlistActions(promptForName: PromptForName): MenuAction[] {
+  const { t } = useTranslation(['playlists', 'setlist']);
+  const { showToast } = useFeedback();
+  const { entries, replaceItems } = useSetlist();
+  const createPlaylist = useCreatePlaylist();
+  const isDisabled = entries.length === 0;
+
+  function saveAsPlaylist(name: string): void {
+    createPlaylist(name, entries.map(entry => entry.item));
+    showToast({ message: t('saved', { name }) });
+  }
+
+  return [
+    { id: 'savePlaylist', label: t('saveSetlist'), isDisabled, onSelect: () => promptForName({ title: t('saveSetlist'), onSubmit: saveAsPlaylist }) },
+    { id: 'delete', label: t('setlist:clear'), isDisabled, isDestructive: true, onSelect: () => replaceItems([]) },
+  ];
+}
