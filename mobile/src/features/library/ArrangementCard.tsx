@@ -1,4 +1,10 @@
-import { useArrangementMenu, useSectionReferences, type NamePrompt, type SectionReference, type SongFormState } from '@versicle/core/songEditor';
+import {
+  useArrangementMenu,
+  useSectionReferences,
+  type NamePrompt,
+  type SectionReference,
+  type SongFormState,
+} from '@versicle/core/songEditor';
 import { colors, radii, sectionColors, sizes, spacing } from '@versicle/core/theme';
 import { Text } from '@versicle/native-ui/text';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -30,9 +36,17 @@ export function ArrangementCard({ editor }: { editor: SongFormState }): ReactEle
   return (
     <Card style={[commonStyles.floating, styles.card]}>
       <View style={commonStyles.row}>
-        <Text role="heading" variant="overline" color="textMuted">{t('arrangement')}</Text>
-        <Touchable aria-label={t('arrangementNamed', { name: arrangement.name })} style={styles.menuButton} onPress={menuSheet.open}>
-          <Text variant="captionBold" numberOfLines={1} style={commonStyles.shrink}>{arrangement.name}</Text>
+        <Text role="heading" variant="overline" color="textMuted">
+          {t('arrangement')}
+        </Text>
+        <Touchable
+          aria-label={t('arrangementNamed', { name: arrangement.name })}
+          style={styles.menuButton}
+          onPress={menuSheet.open}
+        >
+          <Text variant="captionBold" numberOfLines={1} style={commonStyles.shrink}>
+            {arrangement.name}
+          </Text>
           <ChevronDown size={18} color={colors.textMuted} />
         </Touchable>
       </View>
@@ -58,12 +72,22 @@ export function ArrangementCard({ editor }: { editor: SongFormState }): ReactEle
             </Sortable.Handle>
           ))}
           <Sortable.Handle key="add" mode="fixed-order">
-            <IconButton icon={Plus} label={t('addToArrangement')} hitSlop={3} style={styles.addButton} onPress={addSheet.open} />
+            <IconButton
+              icon={Plus}
+              label={t('addToArrangement')}
+              hitSlop={3}
+              style={styles.addButton}
+              onPress={addSheet.open}
+            />
           </Sortable.Handle>
         </Sortable.Flex>
       </Field>
       <MenuSheet sheet={menuSheet} title={t('arrangements')} actions={actions} />
-      <MenuSheet sheet={referenceSheet} title={referenceSheet.value?.label ?? ''} actions={referenceSheet.value?.actions ?? []} />
+      <MenuSheet
+        sheet={referenceSheet}
+        title={referenceSheet.value?.label ?? ''}
+        actions={referenceSheet.value?.actions ?? []}
+      />
       <SectionChipSheet sheet={addSheet} title={t('addToArrangement')} actions={addActions} />
       <NameSheet sheet={nameSheet} />
     </Card>
@@ -72,6 +96,13 @@ export function ArrangementCard({ editor }: { editor: SongFormState }): ReactEle
 
 const styles = StyleSheet.create({
   card: { gap: 0, marginTop: 'auto', paddingTop: 0, borderRadius: radii.dock },
-  menuButton: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.sm, minHeight: sizes.touchTarget },
+  menuButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
   addButton: { height: 38 },
 });

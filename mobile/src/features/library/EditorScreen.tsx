@@ -23,7 +23,12 @@ export function EditorScreen({ title, isLive, onSave, children }: EditorScreenPr
   return (
     <Screen
       header={
-        <Header title={title} subtitle={isLive ? t('liveNow') : undefined} dotColor={colors.primary} onBack={navigation.goBack}>
+        <Header
+          title={title}
+          subtitle={isLive ? t('liveNow') : undefined}
+          dotColor={colors.primary}
+          onBack={navigation.goBack}
+        >
           <Button label={t('common:save')} size="small" onPress={onSave} />
         </Header>
       }

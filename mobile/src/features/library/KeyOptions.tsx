@@ -26,7 +26,14 @@ export function KeyOptions({ value, emptyLabel, onSelect }: KeyOptionsProps): Re
         <Field key={mode} label={t(mode)}>
           <View style={commonStyles.wrap}>
             {keys.map(key => (
-              <Chip key={key} label={key} isSelected={key === value} style={styles.key} labelStyle={textStyles.mono} onPress={() => onSelect(key)} />
+              <Chip
+                key={key}
+                label={key}
+                isSelected={key === value}
+                style={styles.key}
+                labelStyle={textStyles.mono}
+                onPress={() => onSelect(key)}
+              />
             ))}
           </View>
         </Field>

@@ -45,16 +45,42 @@ export function LibraryScreen(): ReactElement {
         <Header title={t('title')} subtitle={t('songCount', { count: songCount })}>
           {segment === 'songs' && (
             <>
-              <IconButton icon={FileUp} label={t('import')} onPress={() => navigation.navigate('Import')} />
-              <IconButton icon={Plus} label={t('newSong')} variant="primary" onPress={() => navigation.navigate('SongEditor')} />
+              <IconButton
+                icon={FileUp}
+                label={t('import')}
+                onPress={() => navigation.navigate('Import')}
+              />
+              <IconButton
+                icon={Plus}
+                label={t('newSong')}
+                variant="primary"
+                onPress={() => navigation.navigate('SongEditor')}
+              />
             </>
           )}
-          {segment === 'playlists' && <IconButton icon={Plus} label={t('playlists:new')} variant="primary" onPress={promptForPlaylist} />}
+          {segment === 'playlists' && (
+            <IconButton
+              icon={Plus}
+              label={t('playlists:new')}
+              variant="primary"
+              onPress={promptForPlaylist}
+            />
+          )}
         </Header>
       }
     >
-      <SegmentedControl label={t('title')} options={segments.map(value => ({ value, label: t(`segments.${value}`) }))} value={segment} onChange={selectSegment} />
-      <SearchField label={t('search')} placeholder={t(segment === 'songs' ? 'searchSongs' : 'searchNames')} value={query} onChangeText={setQuery} />
+      <SegmentedControl
+        label={t('title')}
+        options={segments.map(value => ({ value, label: t(`segments.${value}`) }))}
+        value={segment}
+        onChange={selectSegment}
+      />
+      <SearchField
+        label={t('search')}
+        placeholder={t(segment === 'songs' ? 'searchSongs' : 'searchNames')}
+        value={query}
+        onChangeText={setQuery}
+      />
       {segment === 'songs' && <SongsSegment query={query} />}
       {segment === 'playlists' && <PlaylistsSegment query={query} onCreate={promptForPlaylist} />}
       <NameSheet sheet={nameSheet} />

@@ -13,5 +13,11 @@ interface LongSlideNoticeProps {
 export function LongSlideNotice({ text, onSplit }: LongSlideNoticeProps): ReactElement | null {
   const { t } = useTranslation('songEditor');
   if (!hasLongSlide(text)) return null;
-  return <Notice icon={Scissors} message={t('longSlide')} action={{ label: t('split'), onSelect: () => onSplit(splitLongSlides(text)) }} />;
+  return (
+    <Notice
+      icon={Scissors}
+      message={t('longSlide')}
+      action={{ label: t('split'), onSelect: () => onSplit(splitLongSlides(text)) }}
+    />
+  );
 }

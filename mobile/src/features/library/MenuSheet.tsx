@@ -17,7 +17,19 @@ import { ActionSheet } from '../../ui';
 import type { SheetState } from './useSheet';
 
 const iconsByActionId = {
-  add: Plus, append: ListPlus, delete: Trash, duplicate: Copy, edit: Pencil, makeDefault: Star, moveDown: ArrowDown, moveEarlier: ArrowLeft, moveLater: ArrowRight, moveUp: ArrowUp, options: StickyNote, replace: ListRestart, savePlaylist: ListMusic,
+  add: Plus,
+  append: ListPlus,
+  delete: Trash,
+  duplicate: Copy,
+  edit: Pencil,
+  makeDefault: Star,
+  moveDown: ArrowDown,
+  moveEarlier: ArrowLeft,
+  moveLater: ArrowRight,
+  moveUp: ArrowUp,
+  options: StickyNote,
+  replace: ListRestart,
+  savePlaylist: ListMusic,
 };
 
 interface MenuSheetProps {
@@ -28,5 +40,12 @@ interface MenuSheetProps {
 
 /** An ActionSheet with the icons of the planning screens. */
 export function MenuSheet({ sheet, ...sheetProps }: MenuSheetProps): ReactElement {
-  return <ActionSheet {...sheetProps} icons={iconsByActionId} isVisible={sheet.isVisible} onClose={sheet.close} />;
+  return (
+    <ActionSheet
+      {...sheetProps}
+      icons={iconsByActionId}
+      isVisible={sheet.isVisible}
+      onClose={sheet.close}
+    />
+  );
 }

@@ -22,7 +22,14 @@ function NameForm({ prompt, onSubmitted }: NameFormProps): ReactElement {
   const { control, submit } = useNameForm(prompt, onSubmitted);
   return (
     <>
-      <FormTextField control={control} name="name" label={t('name')} autoFocus enterKeyHint="done" onSubmitEditing={() => submit()} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('name')}
+        autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={() => submit()}
+      />
       <Button label={t('common:save')} onPress={submit} />
     </>
   );

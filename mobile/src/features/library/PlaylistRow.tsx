@@ -10,5 +10,12 @@ interface PlaylistRowProps extends Omit<ListRowProps, 'title'> {
 
 export function PlaylistRow({ playlist, ...rowProps }: PlaylistRowProps): ReactElement {
   const { t } = useTranslation('setlist');
-  return <ListRow title={playlist.name} subtitle={t('itemCount', { count: playlist.items.length })} leading={<IconTile icon={ListMusic} />} {...rowProps} />;
+  return (
+    <ListRow
+      title={playlist.name}
+      subtitle={t('itemCount', { count: playlist.items.length })}
+      leading={<IconTile icon={ListMusic} />}
+      {...rowProps}
+    />
+  );
 }

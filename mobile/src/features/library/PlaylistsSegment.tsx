@@ -22,7 +22,11 @@ export function PlaylistsSegment({ query, onCreate }: PlaylistsSegmentProps): Re
       query={query}
       keyExtractor={playlist => playlist.id}
       renderItem={({ item: playlist }) => (
-        <PlaylistRow playlist={playlist} hasChevron onPress={() => navigation.navigate('Playlist', { playlistId: playlist.id })} />
+        <PlaylistRow
+          playlist={playlist}
+          hasChevron
+          onPress={() => navigation.navigate('Playlist', { playlistId: playlist.id })}
+        />
       )}
       emptyState={
         <EmptyState icon={ListMusic} title={t('emptyTitle')} message={t('emptyMessage')}>

@@ -3,7 +3,14 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { BOTTOM_FADE_HEIGHT, BottomFade, commonStyles, EmptyState, ListSeparator, LoadingState } from '../../ui';
+import {
+  BOTTOM_FADE_HEIGHT,
+  BottomFade,
+  commonStyles,
+  EmptyState,
+  ListSeparator,
+  LoadingState,
+} from '../../ui';
 
 interface RowListProps<Row> extends Pick<FlashListProps<Row>, 'renderItem' | 'keyExtractor'> {
   rows: Row[];
@@ -16,7 +23,13 @@ interface RowListProps<Row> extends Pick<FlashListProps<Row>, 'renderItem' | 'ke
 }
 
 /** A virtualised list of search results, with its empty and loading states. */
-export function RowList<Row>({ rows, query, isPartial = false, emptyState, ...listProps }: RowListProps<Row>): ReactElement {
+export function RowList<Row>({
+  rows,
+  query,
+  isPartial = false,
+  emptyState,
+  ...listProps
+}: RowListProps<Row>): ReactElement {
   const { t } = useTranslation('library');
   const listRef = useRef<FlashListRef<Row>>(null);
   useEffect(() => {
@@ -25,7 +38,9 @@ export function RowList<Row>({ rows, query, isPartial = false, emptyState, ...li
 
   const loadingState = isPartial ? <LoadingState message={t('searchingLyrics')} /> : null;
   if (rows.length === 0) {
-    const noMatches = <EmptyState icon={SearchX} title={t('noMatchesTitle')} message={t('noMatchesMessage')} />;
+    const noMatches = (
+      <EmptyState icon={SearchX} title={t('noMatchesTitle')} message={t('noMatchesMessage')} />
+    );
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
         {query.trim() === '' ? emptyState : (loadingState ?? noMatches)}

@@ -30,13 +30,26 @@ export function SectionCard({ editor, section, index, autoFocus }: SectionCardPr
   return (
     <Card style={[styles.card, text.error !== undefined && styles.invalid]}>
       <View style={styles.header}>
-        <Touchable aria-label={t('changeTypeOf', { label: name })} style={styles.typeButton} onPress={typeSheet.open}>
+        <Touchable
+          aria-label={t('changeTypeOf', { label: name })}
+          style={styles.typeButton}
+          onPress={typeSheet.open}
+        >
           <Dot color={sectionColors[section.type]} size={12} />
-          <Text variant="bodyBold" numberOfLines={1} style={commonStyles.shrink}>{name}</Text>
+          <Text variant="bodyBold" numberOfLines={1} style={commonStyles.shrink}>
+            {name}
+          </Text>
           <ChevronDown size={18} color={colors.textMuted} />
         </Touchable>
-        <Text variant="caption" color="textMuted">{t('slideCount', { count: sectionEditor.slideCount })}</Text>
-        <IconButton icon={Ellipsis} label={t('common:optionsFor', { name })} variant="muted" onPress={menuSheet.open} />
+        <Text variant="caption" color="textMuted">
+          {t('slideCount', { count: sectionEditor.slideCount })}
+        </Text>
+        <IconButton
+          icon={Ellipsis}
+          label={t('common:optionsFor', { name })}
+          variant="muted"
+          onPress={menuSheet.open}
+        />
       </View>
       <Field label={lyricsLabel} isLabelHidden error={text.error}>
         <TextInput
@@ -59,9 +72,22 @@ export function SectionCard({ editor, section, index, autoFocus }: SectionCardPr
         <View style={styles.options}>
           <View style={styles.optionRow}>
             <TextField {...sectionEditor.label} label={t('label')} style={commonStyles.fill} />
-            <TextField {...sectionEditor.autoAdvance} label={t('autoAdvance')} placeholder={t('autoAdvanceOff')} inputMode="numeric" maxLength={4} style={commonStyles.fill} />
+            <TextField
+              {...sectionEditor.autoAdvance}
+              label={t('autoAdvance')}
+              placeholder={t('autoAdvanceOff')}
+              inputMode="numeric"
+              maxLength={4}
+              style={commonStyles.fill}
+            />
           </View>
-          <TextField {...sectionEditor.notes} label={t('notes')} hint={t('notesHint')} multiline inputStyle={styles.notes} />
+          <TextField
+            {...sectionEditor.notes}
+            label={t('notes')}
+            hint={t('notesHint')}
+            multiline
+            inputStyle={styles.notes}
+          />
         </View>
       )}
       <MenuSheet sheet={typeSheet} title={t('sectionType')} actions={sectionEditor.typeOptions} />
@@ -73,10 +99,33 @@ export function SectionCard({ editor, section, index, autoFocus }: SectionCardPr
 const styles = StyleSheet.create({
   card: { paddingTop: 0 },
   invalid: { borderColor: colors.error },
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md, marginBottom: -spacing.md },
-  typeButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: sizes.touchTarget },
-  lyrics: { minHeight: sizes.touchTarget, padding: 0, color: colors.text, textAlignVertical: 'top', outlineWidth: 0, outlineStyle: 'solid' },
-  options: { gap: spacing.md, paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.md,
+    marginBottom: -spacing.md,
+  },
+  typeButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+  lyrics: {
+    minHeight: sizes.touchTarget,
+    padding: 0,
+    color: colors.text,
+    textAlignVertical: 'top',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  options: {
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   optionRow: { flexDirection: 'row', gap: spacing.sm },
   notes: { minHeight: sizes.touchTarget },
 });

@@ -24,9 +24,26 @@ export function SongDetailsCard({ editor }: { editor: SongFormState }): ReactEle
     <Card>
       <FormTextField control={control} name="title" label={t('title')} autoCapitalize="words" />
       <View style={styles.row}>
-        <FormTextField control={control} name="author" label={t('author')} autoCapitalize="words" style={styles.wideField} />
-        <SelectField label={t('key')} value={song.key || t('noKeyShort')} style={styles.keyField} onPress={keySheet.open} />
-        <FormTextField control={control} name="ccliNumber" label={t('ccliNumber')} inputMode="numeric" style={styles.numberField} />
+        <FormTextField
+          control={control}
+          name="author"
+          label={t('author')}
+          autoCapitalize="words"
+          style={styles.wideField}
+        />
+        <SelectField
+          label={t('key')}
+          value={song.key || t('noKeyShort')}
+          style={styles.keyField}
+          onPress={keySheet.open}
+        />
+        <FormTextField
+          control={control}
+          name="ccliNumber"
+          label={t('ccliNumber')}
+          inputMode="numeric"
+          style={styles.numberField}
+        />
       </View>
       <BottomSheet title={t('key')} isVisible={keySheet.isVisible} onClose={keySheet.close}>
         <KeyOptions value={song.key} emptyLabel={t('noKey')} onSelect={selectKey} />
@@ -48,8 +65,18 @@ export function SongCopyrightCard({ editor }: { editor: SongFormState }): ReactE
   }));
   return (
     <Card style={styles.row}>
-      <FormTextField control={control} name="copyright" label={t('copyright')} style={styles.wideField} />
-      <SelectField label={t('language')} value={songLanguageNames[song.language] ?? song.language} style={styles.languageField} onPress={languageSheet.open} />
+      <FormTextField
+        control={control}
+        name="copyright"
+        label={t('copyright')}
+        style={styles.wideField}
+      />
+      <SelectField
+        label={t('language')}
+        value={songLanguageNames[song.language] ?? song.language}
+        style={styles.languageField}
+        onPress={languageSheet.open}
+      />
       <MenuSheet sheet={languageSheet} title={t('language')} actions={languageOptions} />
     </Card>
   );

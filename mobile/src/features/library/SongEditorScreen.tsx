@@ -11,7 +11,9 @@ import { SongForm } from './SongForm';
 import { SongMenuSheet } from './SongMenuSheet';
 import { useSheet } from './useSheet';
 
-export function SongEditorScreen({ route }: ScreenProps<LibraryParamList, 'SongEditor'>): ReactElement {
+export function SongEditorScreen({
+  route,
+}: ScreenProps<LibraryParamList, 'SongEditor'>): ReactElement {
   const { t } = useTranslation(['songEditor', 'common']);
   const editor = useSongEditor(route.params?.songId);
   const { leaveScreen } = useUnsavedChangesGuard(editor.isDirty, editor.discardDraft);
@@ -24,15 +26,29 @@ export function SongEditorScreen({ route }: ScreenProps<LibraryParamList, 'SongE
   }
 
   return (
-    <EditorScreen title={t(storedSong ? 'editTitle' : 'newTitle')} isLive={editor.isLive} onSave={() => editor.saveSong(leaveScreen)}>
+    <EditorScreen
+      title={t(storedSong ? 'editTitle' : 'newTitle')}
+      isLive={editor.isLive}
+      onSave={() => editor.saveSong(leaveScreen)}
+    >
       {editor.hasRestoredDraft && (
-        <Notice message={t('draftRestored')} action={{ label: t('common:discard'), onSelect: editor.discardDraft }} />
+        <Notice
+          message={t('draftRestored')}
+          action={{ label: t('common:discard'), onSelect: editor.discardDraft }}
+        />
       )}
       <SongForm editor={editor} />
       {storedSong && (
-        <Button label={t('common:moreOptions')} variant="muted" icon={Ellipsis} onPress={() => menuSheet.open(storedSong)} />
+        <Button
+          label={t('common:moreOptions')}
+          variant="muted"
+          icon={Ellipsis}
+          onPress={() => menuSheet.open(storedSong)}
+        />
       )}
-      {menuSheet.value && <SongMenuSheet sheet={menuSheet} song={menuSheet.value} onDeleted={leaveAfterDeletion} />}
+      {menuSheet.value && (
+        <SongMenuSheet sheet={menuSheet} song={menuSheet.value} onDeleted={leaveAfterDeletion} />
+      )}
     </EditorScreen>
   );
 }

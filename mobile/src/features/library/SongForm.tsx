@@ -19,7 +19,13 @@ export function SongForm({ editor }: { editor: SongFormState }): ReactElement {
     <>
       <SongDetailsCard editor={editor} />
       {editor.song.sections.map((section, index) => (
-        <SectionCard key={section.id} editor={editor} section={section} index={index} autoFocus={section.id === addedSectionId} />
+        <SectionCard
+          key={section.id}
+          editor={editor}
+          section={section}
+          index={index}
+          autoFocus={section.id === addedSectionId}
+        />
       ))}
       {sectionsError !== undefined && <Notice tone="error" message={sectionsError} />}
       <Button label={t('addSection')} variant="link" icon={Plus} onPress={addSheet.open} />

@@ -10,6 +10,12 @@ interface SongRowProps extends Omit<ListRowProps, 'title'> {
 export function SongRow({ match, ...rowProps }: SongRowProps): ReactElement {
   const { title, sections, key } = match.song;
   return (
-    <ListRow title={title} subtitle={useMatchDescription(match)} leading={<SongTile sections={sections} />} accessory={<KeyBadge musicalKey={key} />} {...rowProps} />
+    <ListRow
+      title={title}
+      subtitle={useMatchDescription(match)}
+      leading={<SongTile sections={sections} />}
+      accessory={<KeyBadge musicalKey={key} />}
+      {...rowProps}
+    />
   );
 }

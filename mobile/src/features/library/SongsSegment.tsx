@@ -26,16 +26,31 @@ export function SongsSegment({ query }: { query: string }): ReactElement {
         isPartial={isPartial}
         keyExtractor={match => match.song.id}
         renderItem={({ item: match }) => (
-          <SongRow match={match} trailing={<AddSongButton song={match.song} />} onPress={() => openEditor(match.song)} onLongPress={() => menuSheet.open(match.song)} />
+          <SongRow
+            match={match}
+            trailing={<AddSongButton song={match.song} />}
+            onPress={() => openEditor(match.song)}
+            onLongPress={() => menuSheet.open(match.song)}
+          />
         )}
         emptyState={
           <EmptyState title={t('emptyTitle')} message={t('emptyMessage')}>
             <Button label={t('addSong')} icon={Plus} onPress={openEditor} />
-            <Button label={t('importSongs')} variant="link" onPress={() => navigation.navigate('Import')} />
+            <Button
+              label={t('importSongs')}
+              variant="link"
+              onPress={() => navigation.navigate('Import')}
+            />
           </EmptyState>
         }
       />
-      {menuSheet.value && <SongMenuSheet sheet={menuSheet} song={menuSheet.value} onEdit={() => openEditor(menuSheet.value)} />}
+      {menuSheet.value && (
+        <SongMenuSheet
+          sheet={menuSheet}
+          song={menuSheet.value}
+          onEdit={() => openEditor(menuSheet.value)}
+        />
+      )}
     </>
   );
 }

@@ -10,7 +10,9 @@ import { EditorScreen } from './EditorScreen';
 import { LongSlideNotice } from './LongSlideNotice';
 import type { LibraryParamList } from './screens';
 
-export function TextSlideEditorScreen({ route }: ScreenProps<LibraryParamList, 'TextSlideEditor'>): ReactElement {
+export function TextSlideEditorScreen({
+  route,
+}: ScreenProps<LibraryParamList, 'TextSlideEditor'>): ReactElement {
   const { t } = useTranslation(['songEditor', 'library']);
   const editor = useTextSlideEditor(route.params?.textSlideId);
   const { leaveScreen } = useUnsavedChangesGuard(editor.isDirty);
@@ -18,18 +20,52 @@ export function TextSlideEditorScreen({ route }: ScreenProps<LibraryParamList, '
   const slideCount = t('slideCount', { count: splitSlides(textSlide.text).length });
 
   return (
-    <EditorScreen title={t(editor.isNew ? 'library:textSlide.newTitle' : 'library:textSlide.editTitle')} isLive={editor.isLive} onSave={() => editor.saveTextSlide(leaveScreen)}>
+    <EditorScreen
+      title={t(editor.isNew ? 'library:textSlide.newTitle' : 'library:textSlide.editTitle')}
+      isLive={editor.isLive}
+      onSave={() => editor.saveTextSlide(leaveScreen)}
+    >
       <Card>
-        <FormTextField control={control} name="title" label={t('title')} placeholder={t('library:textSlide.titlePlaceholder')} />
-        <FormTextField control={control} name="text" label={t('library:textSlide.text')} hint={`${slideCount} · ${t('library:textSlide.textHint')}`} multiline scrollEnabled={false} inputStyle={styles.text} />
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('title')}
+          placeholder={t('library:textSlide.titlePlaceholder')}
+        />
+        <FormTextField
+          control={control}
+          name="text"
+          label={t('library:textSlide.text')}
+          hint={`${slideCount} · ${t('library:textSlide.textHint')}`}
+          multiline
+          scrollEnabled={false}
+          inputStyle={styles.text}
+        />
         <LongSlideNotice text={textSlide.text} onSplit={editor.setText} />
       </Card>
       <Card>
-        <FormTextField control={control} name="notes" label={t('notes')} hint={t('notesHint')} multiline />
-        <TextField {...editor.autoAdvance} label={t('autoAdvance')} placeholder={t('autoAdvanceOff')} inputMode="numeric" maxLength={4} />
+        <FormTextField
+          control={control}
+          name="notes"
+          label={t('notes')}
+          hint={t('notesHint')}
+          multiline
+        />
+        <TextField
+          {...editor.autoAdvance}
+          label={t('autoAdvance')}
+          placeholder={t('autoAdvanceOff')}
+          inputMode="numeric"
+          maxLength={4}
+        />
       </Card>
       {deleteTextSlide && (
-        <Button label={t('library:textSlide.delete')} variant="destructive" icon={Trash} onPress={() => deleteTextSlide(leaveScreen)} />
+        <Button
+          label={t('library:textSlide.delete')}
+          variant="destructive"
+          icon={Trash}
+          onPress={() => deleteTextSlide(leaveScreen)}
+        />
       )}
     </EditorScreen>
   );

@@ -9,7 +9,16 @@ import TimerIcon from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/screenMap';
-import { Button, EmptyState, Header, IconButton, Screen, SearchField, SegmentedControl, type ListRowProps } from '../../ui';
+import {
+  Button,
+  EmptyState,
+  Header,
+  IconButton,
+  Screen,
+  SearchField,
+  SegmentedControl,
+  type ListRowProps,
+} from '../../ui';
 import { RowList } from '../library/RowList';
 import { SongRow } from '../library/SongRow';
 import { EntryRow } from './EntryRow';
@@ -44,9 +53,19 @@ export function AddItemsScreen({ route }: ScreenProps<SetlistParamList, 'AddItem
   }
 
   const emptyState = (
-    <EmptyState icon={emptyStateIcons[kind]} title={t(`pickerEmpty.${kind}`)} message={t('pickerEmptyMessage')}>
+    <EmptyState
+      icon={emptyStateIcons[kind]}
+      title={t(`pickerEmpty.${kind}`)}
+      message={t('pickerEmptyMessage')}
+    >
       <Button label={t('createFirst')} icon={Plus} onPress={() => openEditor(kind)} />
-      {kind === 'song' && <Button label={t('library:importSongs')} variant="link" onPress={() => navigation.navigate('Import')} />}
+      {kind === 'song' && (
+        <Button
+          label={t('library:importSongs')}
+          variant="link"
+          onPress={() => navigation.navigate('Import')}
+        />
+      )}
     </EmptyState>
   );
 
@@ -58,10 +77,21 @@ export function AddItemsScreen({ route }: ScreenProps<SetlistParamList, 'AddItem
           <IconButton icon={Plus} label={t(`create.${kind}`)} onPress={() => openEditor(kind)} />
         </Header>
       }
-      footer={<Button label={t('addSelected', { count: selection.length })} isDisabled={selection.length === 0} onPress={addSelection} />}
+      footer={
+        <Button
+          label={t('addSelected', { count: selection.length })}
+          isDisabled={selection.length === 0}
+          onPress={addSelection}
+        />
+      }
     >
       <SegmentedControl options={picker.kindOptions} value={kind} onChange={picker.setKind} />
-      <SearchField label={t('library:search')} placeholder={t(kind === 'song' ? 'library:searchSongs' : 'library:searchNames')} value={query} onChangeText={picker.setQuery} />
+      <SearchField
+        label={t('library:search')}
+        placeholder={t(kind === 'song' ? 'library:searchSongs' : 'library:searchNames')}
+        value={query}
+        onChangeText={picker.setQuery}
+      />
       {kind === 'song' ? (
         <RowList
           key={kind}
@@ -70,7 +100,9 @@ export function AddItemsScreen({ route }: ScreenProps<SetlistParamList, 'AddItem
           isPartial={songSearch.isPartial}
           emptyState={emptyState}
           keyExtractor={match => match.song.id}
-          renderItem={({ item: match }) => <SongRow match={match} {...getSelectionProps(match.song.id)} />}
+          renderItem={({ item: match }) => (
+            <SongRow match={match} {...getSelectionProps(match.song.id)} />
+          )}
         />
       ) : (
         <RowList
@@ -79,7 +111,9 @@ export function AddItemsScreen({ route }: ScreenProps<SetlistParamList, 'AddItem
           query={query}
           emptyState={emptyState}
           keyExtractor={entry => entry.item.refId}
-          renderItem={({ item: entry }) => <EntryRow entry={entry} {...getSelectionProps(entry.item.refId)} />}
+          renderItem={({ item: entry }) => (
+            <EntryRow entry={entry} {...getSelectionProps(entry.item.refId)} />
+          )}
         />
       )}
     </Screen>

@@ -16,12 +16,21 @@ export function EntryRow({ entry, ...rowProps }: EntryRowProps): ReactElement {
   const { isLive, description } = useEntrySummary(entry);
   const liveSubtitle = (
     <>
-      <Text variant="caption" color="primary">{t('live')}</Text>
+      <Text variant="caption" color="primary">
+        {t('live')}
+      </Text>
       {` · ${description}`}
     </>
   );
   return (
-    <ListRow title={entry.title} subtitle={isLive ? liveSubtitle : description} leading={<EntryTile entry={entry} />} accessory={<KeyBadge musicalKey={entry.key} />} isHighlighted={isLive} {...rowProps} />
+    <ListRow
+      title={entry.title}
+      subtitle={isLive ? liveSubtitle : description}
+      leading={<EntryTile entry={entry} />}
+      accessory={<KeyBadge musicalKey={entry.key} />}
+      isHighlighted={isLive}
+      {...rowProps}
+    />
   );
 }
 

@@ -10,5 +10,11 @@ export function FindSongButton(): ReactElement {
   const { t } = useTranslation('setlist');
   const navigation = useNavigation();
   useSongIndex();
-  return <IconButton icon={Search} label={t('findSong')} onPress={() => navigation.navigate('FindSong')} />;
+  return (
+    <IconButton
+      icon={Search}
+      label={t('findSong')}
+      onPress={() => navigation.navigate('FindSong')}
+    />
+  );
 }

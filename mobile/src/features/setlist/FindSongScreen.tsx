@@ -18,8 +18,19 @@ export function FindSongScreen(): ReactElement {
   const showSongMatch = useShowSongMatch();
 
   return (
-    <Screen isScrollable={false} header={<Header title={t('findSong')} subtitle={t('findSongHint')} onBack={navigation.goBack} />}>
-      <SearchField label={t('findSong')} placeholder={t('library:searchSongs')} value={query} onChangeText={setQuery} autoFocus />
+    <Screen
+      isScrollable={false}
+      header={
+        <Header title={t('findSong')} subtitle={t('findSongHint')} onBack={navigation.goBack} />
+      }
+    >
+      <SearchField
+        label={t('findSong')}
+        placeholder={t('library:searchSongs')}
+        value={query}
+        onChangeText={setQuery}
+        autoFocus
+      />
       <RowList
         rows={query.trim() === '' ? [] : matches}
         query={query}
@@ -35,7 +46,13 @@ export function FindSongScreen(): ReactElement {
             }}
           />
         )}
-        emptyState={<EmptyState icon={Search} title={t('findSongPromptTitle')} message={t('findSongPromptMessage')} />}
+        emptyState={
+          <EmptyState
+            icon={Search}
+            title={t('findSongPromptTitle')}
+            message={t('findSongPromptMessage')}
+          />
+        }
       />
     </Screen>
   );

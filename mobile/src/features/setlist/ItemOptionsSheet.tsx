@@ -21,7 +21,12 @@ interface ItemOptionsProps {
 export function ItemOptionsSheet(props: ItemOptionsProps): ReactElement {
   const { sheet, entry } = props;
   return (
-    <BottomSheet title={entry.title} subtitle={entry.song?.author} isVisible={sheet.isVisible} onClose={sheet.close}>
+    <BottomSheet
+      title={entry.title}
+      subtitle={entry.song?.author}
+      isVisible={sheet.isVisible}
+      onClose={sheet.close}
+    >
       <ItemOptions {...props} />
     </BottomSheet>
   );
@@ -50,7 +55,13 @@ function ItemOptions({ sheet, list, entry }: ItemOptionsProps): ReactElement {
   }
 
   if (isChoosingKey) {
-    return <KeyOptions value={item.keyOverride ?? ''} emptyLabel={options.defaultKeyLabel} onSelect={selectKey} />;
+    return (
+      <KeyOptions
+        value={item.keyOverride ?? ''}
+        emptyLabel={options.defaultKeyLabel}
+        onSelect={selectKey}
+      />
+    );
   }
   return (
     <>
@@ -63,16 +74,49 @@ function ItemOptions({ sheet, list, entry }: ItemOptionsProps): ReactElement {
           </View>
         </Field>
       )}
-      {entry.song && <SelectField label={t('keyThisWeek')} value={item.keyOverride ?? options.defaultKeyLabel} onPress={() => setIsChoosingKey(true)} />}
-      {options.canLoop && <SwitchRow title={t('loop')} subtitle={t('loopHint')} value={item.loop} onChange={options.setLoop} />}
+      {entry.song && (
+        <SelectField
+          label={t('keyThisWeek')}
+          value={item.keyOverride ?? options.defaultKeyLabel}
+          onPress={() => setIsChoosingKey(true)}
+        />
+      )}
+      {options.canLoop && (
+        <SwitchRow
+          title={t('loop')}
+          subtitle={t('loopHint')}
+          value={item.loop}
+          onChange={options.setLoop}
+        />
+      )}
       <View style={commonStyles.row}>
         {[moveUp, moveDown].map(action => (
-          <Button key={action.id} label={action.label} icon={action === moveUp ? ArrowUp : ArrowDown} variant="secondary" isDisabled={action.isDisabled} style={commonStyles.fill} onPress={action.onSelect} />
+          <Button
+            key={action.id}
+            label={action.label}
+            icon={action === moveUp ? ArrowUp : ArrowDown}
+            variant="secondary"
+            isDisabled={action.isDisabled}
+            style={commonStyles.fill}
+            onPress={action.onSelect}
+          />
         ))}
       </View>
       <View style={commonStyles.row}>
-        <Button label={t('common:edit')} icon={Pencil} variant="secondary" style={commonStyles.fill} onPress={editRecord} />
-        <Button label={t('common:remove')} icon={Trash} variant="destructive" style={commonStyles.fill} onPress={removeItem} />
+        <Button
+          label={t('common:edit')}
+          icon={Pencil}
+          variant="secondary"
+          style={commonStyles.fill}
+          onPress={editRecord}
+        />
+        <Button
+          label={t('common:remove')}
+          icon={Trash}
+          variant="destructive"
+          style={commonStyles.fill}
+          onPress={removeItem}
+        />
       </View>
     </>
   );

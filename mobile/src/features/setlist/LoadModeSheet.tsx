@@ -4,5 +4,11 @@ import { MenuSheet } from '../library/MenuSheet';
 
 /** Asks whether a playlist is appended to the setlist or replaces it. */
 export function LoadModeSheet({ loader }: { loader: PlaylistLoader }): ReactElement {
-  return <MenuSheet sheet={{ isVisible: loader.isChoosingMode, close: loader.dismissModes }} title={loader.modeTitle} actions={loader.modeActions} />;
+  return (
+    <MenuSheet
+      sheet={{ isVisible: loader.isChoosingMode, close: loader.dismissModes }}
+      title={loader.modeTitle}
+      actions={loader.modeActions}
+    />
+  );
 }

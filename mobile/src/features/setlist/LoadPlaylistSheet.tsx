@@ -14,7 +14,13 @@ export function LoadPlaylistSheet({ sheet }: { sheet: SheetState<void> }): React
   return (
     <>
       <BottomSheet title={t('load')} isVisible={sheet.isVisible} onClose={sheet.close}>
-        {playlists.length === 0 && <EmptyState icon={ListMusic} title={t('playlistCount', { count: 0 })} message={t('nothingToLoad')} />}
+        {playlists.length === 0 && (
+          <EmptyState
+            icon={ListMusic}
+            title={t('playlistCount', { count: 0 })}
+            message={t('nothingToLoad')}
+          />
+        )}
         {playlists.map(playlist => (
           <PlaylistRow
             key={playlist.id}

@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLoadPlaylist, usePlaylistActions, usePlaylistEditor, type PlaylistEditor } from '@versicle/core/playlists';
+import {
+  useLoadPlaylist,
+  usePlaylistActions,
+  usePlaylistEditor,
+  type PlaylistEditor,
+} from '@versicle/core/playlists';
 import type { NamePrompt } from '@versicle/core/songEditor';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListMusic from 'lucide-react-native/icons/list-music';
@@ -37,7 +42,9 @@ function PlaylistDetails({ editor }: { editor: PlaylistEditor }): ReactElement {
   const menuSheet = useSheet();
   const nameSheet = useSheet<NamePrompt>();
   const actions = usePlaylistActions(playlist, nameSheet.open, navigation.goBack);
-  const loader = useLoadPlaylist(() => navigation.navigate('Tabs', { screen: 'Setlist' }, { pop: true }));
+  const loader = useLoadPlaylist(() =>
+    navigation.navigate('Tabs', { screen: 'Setlist' }, { pop: true }),
+  );
   const isEmpty = entries.length === 0;
   const openPicker = (): void => navigation.navigate('AddItems', { playlistId: playlist.id });
 
@@ -45,15 +52,29 @@ function PlaylistDetails({ editor }: { editor: PlaylistEditor }): ReactElement {
     <Screen
       isScrollable={isEmpty}
       header={
-        <Header title={playlist.name} subtitle={t('setlist:itemCount', { count: entries.length })} onBack={navigation.goBack}>
+        <Header
+          title={playlist.name}
+          subtitle={t('setlist:itemCount', { count: entries.length })}
+          onBack={navigation.goBack}
+        >
           <IconButton icon={Ellipsis} label={t('options')} onPress={menuSheet.open} />
         </Header>
       }
       footer={
         !isEmpty && (
           <View style={commonStyles.row}>
-            <Button label={t('setlist:addItem')} icon={Plus} variant="secondary" style={commonStyles.fill} onPress={openPicker} />
-            <Button label={t('loadIntoSetlist')} style={commonStyles.fill} onPress={() => loader.loadPlaylist(playlist)} />
+            <Button
+              label={t('setlist:addItem')}
+              icon={Plus}
+              variant="secondary"
+              style={commonStyles.fill}
+              onPress={openPicker}
+            />
+            <Button
+              label={t('loadIntoSetlist')}
+              style={commonStyles.fill}
+              onPress={() => loader.loadPlaylist(playlist)}
+            />
           </View>
         )
       }

@@ -10,13 +10,21 @@ export function SelectionBadge({ selectionNumber }: { selectionNumber: number })
   return (
     <View style={[commonStyles.centered, styles.badge, isSelected && styles.selected]}>
       {isSelected && (
-        <Text variant="captionBold" color="onPrimary" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>{selectionNumber}</Text>
+        <Text variant="captionBold" color="onPrimary" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+          {selectionNumber}
+        </Text>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { minWidth: 28, height: 28, borderRadius: radii.pill, borderWidth: 1.5, borderColor: colors.textMuted },
+  badge: {
+    minWidth: 28,
+    height: 28,
+    borderRadius: radii.pill,
+    borderWidth: 1.5,
+    borderColor: colors.textMuted,
+  },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 });

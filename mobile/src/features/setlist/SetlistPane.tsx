@@ -19,7 +19,12 @@ export const SetlistPane = memo(function SetlistPane(props: SetlistPaneProps): R
   return (
     <View role="navigation" aria-label={t('title')} style={commonStyles.fill}>
       <SortableItemList list={useSetlist()} {...props} />
-      <Button label={t('addItem')} variant="link" icon={Plus} onPress={() => navigation.navigate('AddItems')} />
+      <Button
+        label={t('addItem')}
+        variant="link"
+        icon={Plus}
+        onPress={() => navigation.navigate('AddItems')}
+      />
     </View>
   );
 });

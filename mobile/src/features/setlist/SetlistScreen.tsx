@@ -33,15 +33,30 @@ export function SetlistScreen(): ReactElement {
       <Screen
         isScrollable={isEmpty}
         header={
-          <Header title={t('title')} subtitle={`${roomName} · ${t('itemCount', { count: setlist.entries.length })}`}>
-            {!isEmpty && <IconButton icon={Ellipsis} label={t('options')} onPress={menuSheet.open} />}
+          <Header
+            title={t('title')}
+            subtitle={`${roomName} · ${t('itemCount', { count: setlist.entries.length })}`}
+          >
+            {!isEmpty && (
+              <IconButton icon={Ellipsis} label={t('options')} onPress={menuSheet.open} />
+            )}
           </Header>
         }
         footer={
           !isEmpty && (
             <View style={commonStyles.row}>
-              <Button label={t('playlists:load')} variant="secondary" style={commonStyles.fill} onPress={loadSheet.open} />
-              <Button label={t('addItem')} icon={Plus} style={commonStyles.fill} onPress={openPicker} />
+              <Button
+                label={t('playlists:load')}
+                variant="secondary"
+                style={commonStyles.fill}
+                onPress={loadSheet.open}
+              />
+              <Button
+                label={t('addItem')}
+                icon={Plus}
+                style={commonStyles.fill}
+                onPress={openPicker}
+              />
             </View>
           )
         }

@@ -21,7 +21,11 @@ interface SortableItemListProps {
 }
 
 /** The rows of a setlist or playlist, which are dragged by their handles. */
-export function SortableItemList({ list, viewedItemId, onOpenItem }: SortableItemListProps): ReactElement {
+export function SortableItemList({
+  list,
+  viewedItemId,
+  onOpenItem,
+}: SortableItemListProps): ReactElement {
   const { triggerHaptic } = usePlatform();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const optionsSheet = useSheet<string>();
@@ -77,7 +81,9 @@ function DraggableRow({ list, entry, ...rowProps }: DraggableRowProps): ReactEle
         role="img"
         aria-label={t('reorder', { title: entry.title })}
         accessibilityActions={moveActions.map(({ id, label }) => ({ name: id, label }))}
-        onAccessibilityAction={event => moveActions.find(({ id }) => id === event.nativeEvent.actionName)?.onSelect()}
+        onAccessibilityAction={event =>
+          moveActions.find(({ id }) => id === event.nativeEvent.actionName)?.onSelect()
+        }
         style={[commonStyles.centered, styles.handle]}
       >
         <GripVertical size={20} color={colors.textMuted} />

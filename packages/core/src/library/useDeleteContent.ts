@@ -7,7 +7,12 @@ import type { ItemKind } from '../setlist';
 import { selectLiveEntry } from '../setlistEditor';
 import { useAppSelector, useAppStore, type RootState } from '../store';
 
-const collectionsByKind = { song: 'songs', text: 'textSlides', media: 'mediaSlides', timer: 'timers' } as const;
+const collectionsByKind = {
+  song: 'songs',
+  text: 'textSlides',
+  media: 'mediaSlides',
+  timer: 'timers',
+} as const;
 
 const maxListedNameCount = 6;
 
@@ -17,15 +22,25 @@ export type DeleteContent = (kind: ItemKind, id: string, title: string) => Promi
 type Translate = TFunction<['library', 'common']>;
 
 function listNames(records: { name: string }[], t: Translate): { count: number; names: string } {
-  const names = records.slice(0, maxListedNameCount).map(record => record.name).join(', ');
+  const names = records
+    .slice(0, maxListedNameCount)
+    .map(record => record.name)
+    .join(', ');
   const remainingCount = records.length - maxListedNameCount;
-  return { count: records.length, names: remainingCount > 0 ? t('namesAndMore', { names, remainingCount }) : names };
+  return {
+    count: records.length,
+    names: remainingCount > 0 ? t('namesAndMore', { names, remainingCount }) : names,
+  };
 }
 
 function describeReferences(state: RootState, refId: string, t: Translate): string[] {
   const items = recordSelectors.setlistItems.selectAll(state).filter(item => item.refId === refId);
-  const rooms = recordSelectors.rooms.selectAll(state).filter(room => items.some(item => item.roomId === room.id));
-  const playlists = recordSelectors.playlists.selectAll(state).filter(playlist => playlist.items.some(item => item.refId === refId));
+  const rooms = recordSelectors.rooms
+    .selectAll(state)
+    .filter(room => items.some(item => item.roomId === room.id));
+  const playlists = recordSelectors.playlists
+    .selectAll(state)
+    .filter(playlist => playlist.items.some(item => item.refId === refId));
   const sentences: string[] = [];
   if (rooms.length > 0) sentences.push(t('deleteFromSetlists', listNames(rooms, t)));
   if (playlists.length > 0) sentences.push(t('deleteFromPlaylists', listNames(playlists, t)));
@@ -52,7 +67,8 @@ export function useDeleteContent(): DeleteContent | null {
       confirmLabel: t('common:delete'),
       isDestructive: true,
     });
-    if (isConfirmed) store.dispatch(deleteRecord(collectionsByKind[kind], id, { confirmedLiveItemId }));
+    if (isConfirmed)
+      store.dispatch(deleteRecord(collectionsByKind[kind], id, { confirmedLiveItemId }));
     return isConfirmed;
   };
 }

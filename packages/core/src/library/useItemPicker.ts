@@ -1,7 +1,15 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { filterByQuery } from '../search';
-import { createItem, resolveEntries, selectLibraryRecords, type ItemKind, type ItemTemplate, type LibraryRecords, type SetlistEntry } from '../setlist';
+import {
+  createItem,
+  resolveEntries,
+  selectLibraryRecords,
+  type ItemKind,
+  type ItemTemplate,
+  type LibraryRecords,
+  type SetlistEntry,
+} from '../setlist';
 import { useAppSelector } from '../store';
 import { useSongSearch, type SongSearch } from './useSongSearch';
 
@@ -26,7 +34,9 @@ export interface ItemPicker {
 function listEntries(kind: Exclude<ItemKind, 'song'>, library: LibraryRecords): SetlistEntry[] {
   const records = { text: library.textSlides, media: library.mediaSlides, timer: library.timers };
   const items = Object.keys(records[kind]).map(refId => createItem({ kind, refId }, null));
-  return resolveEntries(items, library).sort((first, second) => first.title.localeCompare(second.title));
+  return resolveEntries(items, library).sort((first, second) =>
+    first.title.localeCompare(second.title),
+  );
 }
 
 /** Holds the state of the picker that adds several library records to a setlist or playlist. */
@@ -36,7 +46,10 @@ export function useItemPicker(): ItemPicker {
   const [query, setQuery] = useState('');
   const [selection, setSelection] = useState<ItemTemplate[]>([]);
   const library = useAppSelector(selectLibraryRecords);
-  const entries = useMemo(() => (kind === 'song' ? [] : listEntries(kind, library)), [kind, library]);
+  const entries = useMemo(
+    () => (kind === 'song' ? [] : listEntries(kind, library)),
+    [kind, library],
+  );
   return {
     kind,
     kindOptions: itemKinds.map(value => ({ value, label: t(`kinds.${value}`) })),

@@ -7,5 +7,7 @@ export function useMatchDescription(match: SongMatch): string {
   const line = getMatchedLine(match);
   if (line) return t('matchedLine', { line: line.text });
   const { author, ccliNumber } = match.song;
-  return [author, ccliNumber && t('ccliNumber', { number: ccliNumber })].filter(Boolean).join(' · ');
+  return [author, ccliNumber && t('ccliNumber', { number: ccliNumber })]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -15,7 +15,10 @@ export interface SongActionCallbacks {
 }
 
 /** Returns the menu of a song in the library. */
-export function useSongActions(song: Song, { onEdit, onDeleted }: SongActionCallbacks): MenuAction[] {
+export function useSongActions(
+  song: Song,
+  { onEdit, onDeleted }: SongActionCallbacks,
+): MenuAction[] {
   const { t } = useTranslation(['library', 'common']);
   const { showToast } = useFeedback();
   const dispatch = useAppDispatch();
@@ -39,16 +42,27 @@ export function useSongActions(song: Song, { onEdit, onDeleted }: SongActionCall
   ];
   if (onEdit) actions.unshift({ id: 'edit', label: t('common:edit'), onSelect: onEdit });
   if (deleteContent) {
-    actions.push({ id: 'delete', label: t('common:delete'), isDestructive: true, onSelect: deleteSong });
+    actions.push({
+      id: 'delete',
+      label: t('common:delete'),
+      isDestructive: true,
+      onSelect: deleteSong,
+    });
   }
   return actions;
 }
 
 /** Returns the state of a Library row's add button. */
-export function useAddSongButton(song: Song): { label: string; isInSetlist: boolean; addSong: () => void } {
+export function useAddSongButton(song: Song): {
+  label: string;
+  isInSetlist: boolean;
+  addSong: () => void;
+} {
   const { t } = useTranslation('library');
   const addToSetlist = useAddToSetlist();
-  const isInSetlist = useAppSelector(state => selectSetlistItems(state).some(item => item.refId === song.id));
+  const isInSetlist = useAppSelector(state =>
+    selectSetlistItems(state).some(item => item.refId === song.id),
+  );
   return {
     label: t(isInSetlist ? 'addNamedAgain' : 'addNamedToSetlist', { title: song.title }),
     isInSetlist,

@@ -1,7 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useEffect, useMemo, useState } from 'react';
 import { recordSelectors } from '../records';
-import { createSongIndex, indexLyrics, searchSongs, type IndexedSong, type SongMatch } from '../search';
+import {
+  createSongIndex,
+  indexLyrics,
+  searchSongs,
+  type IndexedSong,
+  type SongMatch,
+} from '../search';
 import { useAppSelector, type RootState } from '../store';
 
 /** Half of a 60 Hz frame, so that touches are handled while a large library is indexed. */
@@ -42,7 +48,11 @@ export function useSongIndex(): { index: IndexedSong[]; isComplete: boolean } {
 export function useSongSearch(query: string): SongSearch {
   const { index, isComplete } = useSongIndex();
   return useMemo(
-    () => ({ matches: searchSongs(index, query), songCount: index.length, isPartial: !isComplete && query.trim() !== '' }),
+    () => ({
+      matches: searchSongs(index, query),
+      songCount: index.length,
+      isPartial: !isComplete && query.trim() !== '',
+    }),
     [index, isComplete, query],
   );
 }

@@ -25,14 +25,19 @@ export function useLoadPlaylist(onLoaded?: () => void): PlaylistLoader {
 
   async function copyItems(playlist: Playlist, mode: 'append' | 'replace'): Promise<void> {
     const items = sortItems(playlist.items);
-    const isLoaded = mode === 'append' ? setlist.addItems(items) : await setlist.replaceItems(items);
+    const isLoaded =
+      mode === 'append' ? setlist.addItems(items) : await setlist.replaceItems(items);
     if (!isLoaded) return;
     showToast({ message: t('loaded', { name: playlist.name }) });
     onLoaded?.();
   }
 
   function listModeActions(playlist: Playlist): MenuAction[] {
-    return (['append', 'replace'] as const).map(mode => ({ id: mode, label: t(mode), onSelect: () => copyItems(playlist, mode) }));
+    return (['append', 'replace'] as const).map(mode => ({
+      id: mode,
+      label: t(mode),
+      onSelect: () => copyItems(playlist, mode),
+    }));
   }
 
   return {

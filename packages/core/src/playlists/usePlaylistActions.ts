@@ -21,14 +21,22 @@ export function useCreatePlaylist(): (name: string, templates?: ItemTemplate[]) 
 }
 
 /** Returns a playlist's menu. A volunteer gets no Delete, which the server would refuse. */
-export function usePlaylistActions(playlist: Playlist, promptForName: PromptForName, onDeleted: () => void): MenuAction[] {
+export function usePlaylistActions(
+  playlist: Playlist,
+  promptForName: PromptForName,
+  onDeleted: () => void,
+): MenuAction[] {
   const { t } = useTranslation(['playlists', 'library', 'common']);
   const { confirm } = useFeedback();
   const dispatch = useAppDispatch();
   const isVolunteer = useAppSelector(selectIsVolunteer);
 
   function renamePlaylist(): void {
-    promptForName({ title: t('rename'), initialName: playlist.name, onSubmit: name => dispatch(saveRecord('playlists', { ...playlist, name })) });
+    promptForName({
+      title: t('rename'),
+      initialName: playlist.name,
+      onSubmit: name => dispatch(saveRecord('playlists', { ...playlist, name })),
+    });
   }
 
   async function deletePlaylist(): Promise<void> {
@@ -44,7 +52,12 @@ export function usePlaylistActions(playlist: Playlist, promptForName: PromptForN
   }
 
   const renameAction = { id: 'edit', label: t('rename'), onSelect: renamePlaylist };
-  const deleteAction = { id: 'delete', label: t('delete'), isDestructive: true, onSelect: deletePlaylist };
+  const deleteAction = {
+    id: 'delete',
+    label: t('delete'),
+    isDestructive: true,
+    onSelect: deletePlaylist,
+  };
   return isVolunteer ? [renameAction] : [renameAction, deleteAction];
 }
 
@@ -57,12 +70,26 @@ export function useSetlistActions(promptForName: PromptForName): MenuAction[] {
   const isDisabled = entries.length === 0;
 
   function saveAsPlaylist(name: string): void {
-    createPlaylist(name, entries.map(entry => entry.item));
+    createPlaylist(
+      name,
+      entries.map(entry => entry.item),
+    );
     showToast({ message: t('saved', { name }) });
   }
 
   return [
-    { id: 'savePlaylist', label: t('saveSetlist'), isDisabled, onSelect: () => promptForName({ title: t('saveSetlist'), onSubmit: saveAsPlaylist }) },
-    { id: 'delete', label: t('setlist:clear'), isDisabled, isDestructive: true, onSelect: () => replaceItems([]) },
+    {
+      id: 'savePlaylist',
+      label: t('saveSetlist'),
+      isDisabled,
+      onSelect: () => promptForName({ title: t('saveSetlist'), onSubmit: saveAsPlaylist }),
+    },
+    {
+      id: 'delete',
+      label: t('setlist:clear'),
+      isDisabled,
+      isDestructive: true,
+      onSelect: () => replaceItems([]),
+    },
   ];
 }

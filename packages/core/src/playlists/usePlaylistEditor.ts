@@ -1,7 +1,13 @@
 import { useMemo } from 'react';
 import type { Playlist, SetlistItem } from '../api';
 import { recordSelectors, saveRecord } from '../records';
-import { createItem, renumberItems, resolveEntries, selectLibraryRecords, sortItems } from '../setlist';
+import {
+  createItem,
+  renumberItems,
+  resolveEntries,
+  selectLibraryRecords,
+  sortItems,
+} from '../setlist';
 import { useItemListFeedback, type ItemList } from '../setlistEditor';
 import { moveElement } from '../songs';
 import { useAppSelector, useAppStore } from '../store';
@@ -16,14 +22,19 @@ export function usePlaylistEditor(playlistId = ''): PlaylistEditor | null {
   const { dispatch, getState } = useAppStore();
   const library = useAppSelector(selectLibraryRecords);
   const playlist = useAppSelector(state => recordSelectors.playlists.selectById(state, playlistId));
-  const entries = useMemo(() => resolveEntries(sortItems(playlist?.items ?? []), library), [playlist, library]);
+  const entries = useMemo(
+    () => resolveEntries(sortItems(playlist?.items ?? []), library),
+    [playlist, library],
+  );
   if (!playlist) return null;
 
   // Reads the store, because Undo can run after later edits.
   function editItems(edit: (items: SetlistItem[]) => SetlistItem[]): void {
     const stored = recordSelectors.playlists.selectById(getState(), playlistId);
     if (!stored) return;
-    dispatch(saveRecord('playlists', { ...stored, items: renumberItems(edit(sortItems(stored.items))) }));
+    dispatch(
+      saveRecord('playlists', { ...stored, items: renumberItems(edit(sortItems(stored.items))) }),
+    );
   }
 
   return {
@@ -46,7 +57,9 @@ export function usePlaylistEditor(playlistId = ''): PlaylistEditor | null {
     removeEntry(entry) {
       const index = entries.indexOf(entry);
       editItems(items => items.filter(item => item.id !== entry.item.id));
-      offerUndo(entry, () => editItems(items => [...items.slice(0, index), entry.item, ...items.slice(index)]));
+      offerUndo(entry, () =>
+        editItems(items => [...items.slice(0, index), entry.item, ...items.slice(index)]),
+      );
     },
   };
 }

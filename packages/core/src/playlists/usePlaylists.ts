@@ -8,8 +8,10 @@ import { useAppSelector } from '../store';
 export function usePlaylists(query = ''): Playlist[] {
   const playlists = useAppSelector(recordSelectors.playlists.selectAll);
   return useMemo(
-    () => filterByQuery(playlists, query, playlist => playlist.name).sort((first, second) => first.name.localeCompare(second.name)),
+    () =>
+      filterByQuery(playlists, query, playlist => playlist.name).sort((first, second) =>
+        first.name.localeCompare(second.name),
+      ),
     [playlists, query],
   );
 }
-

@@ -29,7 +29,10 @@ export function useItemListFeedback(): ItemListFeedback {
       return false;
     },
     offerUndo({ title }, restoreItem) {
-      showToast({ message: t('removed', { title }), action: { label: t('common:undo'), onSelect: restoreItem } });
+      showToast({
+        message: t('removed', { title }),
+        action: { label: t('common:undo'), onSelect: restoreItem },
+      });
     },
   };
 }

@@ -47,6 +47,9 @@ export function useEntrySummary(entry: SetlistEntry): EntrySummary {
   const total = entry.slides.length;
   return {
     isLive,
-    description: isLive && total > 1 ? t('slidePosition', { number: liveSlideIndex + 1, total }) : describeEntry(entry, t),
+    description:
+      isLive && total > 1
+        ? t('slidePosition', { number: liveSlideIndex + 1, total })
+        : describeEntry(entry, t),
   };
 }

@@ -33,9 +33,22 @@ export function useItemOptions(list: ItemList, entry: SetlistEntry): ItemOptions
     })),
     defaultKeyLabel: song?.key ? t('songKey', { key: song.key }) : t('songEditor:noKey'),
     setKeyOverride: key => list.updateItem({ ...item, keyOverride: key || null }),
-    canLoop: item.loop || ['text', 'media'].includes(item.kind) || entry.slides.some(slide => slide.autoAdvanceSec),
+    canLoop:
+      item.loop ||
+      ['text', 'media'].includes(item.kind) ||
+      entry.slides.some(slide => slide.autoAdvanceSec),
     setLoop: loop => list.updateItem({ ...item, loop }),
-    moveUp: { id: 'moveUp', label: t('songEditor:moveUp'), isDisabled: index === 0, onSelect: () => list.moveItem(item.id, index - 1) },
-    moveDown: { id: 'moveDown', label: t('songEditor:moveDown'), isDisabled: index === list.entries.length - 1, onSelect: () => list.moveItem(item.id, index + 1) },
+    moveUp: {
+      id: 'moveUp',
+      label: t('songEditor:moveUp'),
+      isDisabled: index === 0,
+      onSelect: () => list.moveItem(item.id, index - 1),
+    },
+    moveDown: {
+      id: 'moveDown',
+      label: t('songEditor:moveDown'),
+      isDisabled: index === list.entries.length - 1,
+      onSelect: () => list.moveItem(item.id, index + 1),
+    },
   };
 }

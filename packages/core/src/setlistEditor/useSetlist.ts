@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../feedback';
 import { deleteRecord, saveRecord } from '../records';
-import { selectSetlistEntries, type ItemKind, type ItemTemplate, type SetlistEntry } from '../setlist';
+import {
+  selectSetlistEntries,
+  type ItemKind,
+  type ItemTemplate,
+  type SetlistEntry,
+} from '../setlist';
 import { useAppDispatch, useAppSelector, useAppStore } from '../store';
 import { useItemListFeedback, type ItemList } from './itemList';
 import { selectLiveEntry } from './liveEntry';
@@ -76,6 +81,8 @@ export function useAddToSetlist(): (kind: ItemKind, refId: string) => void {
   const store = useAppStore();
   return (kind, refId) => {
     if (!addItems([{ kind, refId }])) return;
-    showToast({ message: t('added', { title: selectSetlistEntries(store.getState()).at(-1)?.title }) });
+    showToast({
+      message: t('added', { title: selectSetlistEntries(store.getState()).at(-1)?.title }),
+    });
   };
 }

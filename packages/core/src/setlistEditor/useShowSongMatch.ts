@@ -13,7 +13,11 @@ import { insertSetlistItems } from './setlistThunks';
 
 /** Returns the index of the slide with `line`, 0 for a title match, or null if it is not arranged. */
 function findSlideIndex(slides: Slide[], line: LyricLine | undefined): number | null {
-  return resolveSlideIndex(slides, { slideIndex: 0, sectionId: line?.section.id, sectionSlideIndex: line?.sectionSlideIndex });
+  return resolveSlideIndex(slides, {
+    slideIndex: 0,
+    sectionId: line?.section.id,
+    sectionSlideIndex: line?.sectionSlideIndex,
+  });
 }
 
 /**
@@ -29,9 +33,13 @@ export function useShowSongMatch(): (match: SongMatch) => void {
 
   /** Saves an arrangement of all sections if no existing arrangement contains `line`. */
   function ensureLineIsArranged(song: Song, line: LyricLine | undefined): Song {
-    if (!line || song.arrangements.some(({ sectionIds }) => sectionIds.includes(line.section.id))) return song;
+    if (!line || song.arrangements.some(({ sectionIds }) => sectionIds.includes(line.section.id)))
+      return song;
     const sectionIds = song.sections.map(section => section.id);
-    const arrangedSong = addArrangement(song, createArrangement({ name: t('allSections'), sectionIds }));
+    const arrangedSong = addArrangement(
+      song,
+      createArrangement({ name: t('allSections'), sectionIds }),
+    );
     dispatch(saveRecord('songs', arrangedSong));
     return arrangedSong;
   }
@@ -44,8 +52,11 @@ export function useShowSongMatch(): (match: SongMatch) => void {
     // A reprise is sung in the key that was planned for this week.
     const keyOverride = entries.find(entry => entry.item.refId === song.id)?.item.keyOverride;
     const index = liveEntry ? entries.indexOf(liveEntry) + 1 : 0;
-    const [item] = dispatch(insertSetlistItems([{ kind: 'song', refId: song.id, arrangementId, keyOverride }], index));
-    if (item) dispatch(showSlide(item.id, findSlideIndex(buildSongSlides(song, arrangementId), line) ?? 0));
+    const [item] = dispatch(
+      insertSetlistItems([{ kind: 'song', refId: song.id, arrangementId, keyOverride }], index),
+    );
+    if (item)
+      dispatch(showSlide(item.id, findSlideIndex(buildSongSlides(song, arrangementId), line) ?? 0));
   }
 
   return match => {
@@ -58,6 +69,7 @@ export function useShowSongMatch(): (match: SongMatch) => void {
       dispatch(showSlide(entry.item.id, slideIndex));
       return;
     }
-    if (checkItemCount(entries.length + 1)) insertAndShow(ensureLineIsArranged(match.song, line), line);
+    if (checkItemCount(entries.length + 1))
+      insertAndShow(ensureLineIsArranged(match.song, line), line);
   };
 }

@@ -6,7 +6,11 @@ export interface TextBinding {
 }
 
 /** Binds a number of seconds to a text input. An input without digits means null. */
-export function bindSeconds(seconds: number | null, onChange: (seconds: number | null) => void, error: string | undefined): TextBinding {
+export function bindSeconds(
+  seconds: number | null,
+  onChange: (seconds: number | null) => void,
+  error: string | undefined,
+): TextBinding {
   return {
     value: seconds === null ? '' : String(seconds),
     error,

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import type { Arrangement } from '../api';
 import { useFeedback, type MenuAction } from '../feedback';
 import { findArrangement } from '../slides';
-import { addArrangement, createArrangement, removeArrangement, setDefaultArrangement, updateArrangement } from '../songs';
+import {
+  addArrangement,
+  createArrangement,
+  removeArrangement,
+  setDefaultArrangement,
+  updateArrangement,
+} from '../songs';
 import type { NamePrompt } from './useNameForm';
 import type { SongFormState } from './useSongForm';
 
@@ -18,13 +24,17 @@ export interface ArrangementMenu {
 
 function findArrangementError({ song, getError }: SongFormState): string | undefined {
   const errors = song.arrangements.flatMap(({ name }, index) => {
-    const error = getError(`arrangements.${index}.sectionIds`) ?? getError(`arrangements.${index}.name`);
+    const error =
+      getError(`arrangements.${index}.sectionIds`) ?? getError(`arrangements.${index}.name`);
     return error ? `${name}: ${error}` : [];
   });
   return getError('arrangements') ?? errors[0];
 }
 
-export function useArrangementMenu(editor: SongFormState, promptForName: (prompt: NamePrompt) => void): ArrangementMenu {
+export function useArrangementMenu(
+  editor: SongFormState,
+  promptForName: (prompt: NamePrompt) => void,
+): ArrangementMenu {
   const { t } = useTranslation(['songEditor', 'common']);
   const { confirm } = useFeedback();
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -55,19 +65,44 @@ export function useArrangementMenu(editor: SongFormState, promptForName: (prompt
 
   const actions = song.arrangements.map<MenuAction>(option => ({
     id: option.id,
-    label: option.isDefault && option.name !== t('defaultArrangementName') ? t('markedAsDefault', { name: option.name }) : option.name,
+    label:
+      option.isDefault && option.name !== t('defaultArrangementName')
+        ? t('markedAsDefault', { name: option.name })
+        : option.name,
     isSelected: option.id === id,
     onSelect: () => setSelectedId(option.id),
   }));
   actions.push(
-    { id: 'add', label: t('newArrangement'), onSelect: () => promptForName({ title: t('newArrangement'), onSubmit: createCopy }) },
-    { id: 'edit', label: t('renameArrangement'), onSelect: () => promptForName({ title: t('renameArrangement'), initialName: name, onSubmit: renameArrangement }) },
+    {
+      id: 'add',
+      label: t('newArrangement'),
+      onSelect: () => promptForName({ title: t('newArrangement'), onSubmit: createCopy }),
+    },
+    {
+      id: 'edit',
+      label: t('renameArrangement'),
+      onSelect: () =>
+        promptForName({
+          title: t('renameArrangement'),
+          initialName: name,
+          onSubmit: renameArrangement,
+        }),
+    },
   );
   if (!isDefault) {
-    actions.push({ id: 'makeDefault', label: t('makeDefault'), onSelect: () => editSong(current => setDefaultArrangement(current, id)) });
+    actions.push({
+      id: 'makeDefault',
+      label: t('makeDefault'),
+      onSelect: () => editSong(current => setDefaultArrangement(current, id)),
+    });
   }
   if (song.arrangements.length > 1) {
-    actions.push({ id: 'delete', label: t('deleteArrangement'), isDestructive: true, onSelect: deleteArrangement });
+    actions.push({
+      id: 'delete',
+      label: t('deleteArrangement'),
+      isDestructive: true,
+      onSelect: deleteArrangement,
+    });
   }
   return { arrangement, actions, error: findArrangementError(editor) };
 }

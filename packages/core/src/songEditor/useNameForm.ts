@@ -19,7 +19,10 @@ interface NameForm {
 
 export function useNameForm(prompt: NamePrompt, onSubmitted: () => void): NameForm {
   const { resolver } = useValidation(nameFormSchema);
-  const { control, handleSubmit } = useForm({ defaultValues: { name: prompt.initialName ?? '' }, resolver });
+  const { control, handleSubmit } = useForm({
+    defaultValues: { name: prompt.initialName ?? '' },
+    resolver,
+  });
   return {
     control,
     submit: handleSubmit(({ name }) => {

@@ -23,7 +23,10 @@ export interface SectionReferences {
 }
 
 /** Edits the order of sections in `arrangement`. */
-export function useSectionReferences(editor: SongFormState, arrangement: Arrangement): SectionReferences {
+export function useSectionReferences(
+  editor: SongFormState,
+  arrangement: Arrangement,
+): SectionReferences {
   const { t } = useTranslation(['songEditor', 'common']);
   const typeNames = useSectionTypeNames();
   const { sections } = editor.song;
@@ -31,7 +34,9 @@ export function useSectionReferences(editor: SongFormState, arrangement: Arrange
   const getLabel = (section: Section): string => section.label.trim() || typeNames[section.type];
 
   function setSectionIds(nextSectionIds: string[]): void {
-    editor.editSong(song => updateArrangement(song, arrangement.id, { sectionIds: nextSectionIds }));
+    editor.editSong(song =>
+      updateArrangement(song, arrangement.id, { sectionIds: nextSectionIds }),
+    );
   }
 
   function moveReference(fromIndex: number, toIndex: number): void {
@@ -48,16 +53,37 @@ export function useSectionReferences(editor: SongFormState, arrangement: Arrange
       accessibleName: t('referenceName', { label, number: index + 1, total: sectionIds.length }),
       sectionType: section.type,
       actions: [
-        { id: 'duplicate', label: t('common:duplicate'), onSelect: () => setSectionIds([...earlierIds, section.id, section.id, ...laterIds]) },
-        { id: 'moveEarlier', label: t('moveEarlier'), isDisabled: index === 0, onSelect: () => moveReference(index, index - 1) },
-        { id: 'moveLater', label: t('moveLater'), isDisabled: laterIds.length === 0, onSelect: () => moveReference(index, index + 1) },
-        { id: 'delete', label: t('common:remove'), isDestructive: true, onSelect: () => setSectionIds([...earlierIds, ...laterIds]) },
+        {
+          id: 'duplicate',
+          label: t('common:duplicate'),
+          onSelect: () => setSectionIds([...earlierIds, section.id, section.id, ...laterIds]),
+        },
+        {
+          id: 'moveEarlier',
+          label: t('moveEarlier'),
+          isDisabled: index === 0,
+          onSelect: () => moveReference(index, index - 1),
+        },
+        {
+          id: 'moveLater',
+          label: t('moveLater'),
+          isDisabled: laterIds.length === 0,
+          onSelect: () => moveReference(index, index + 1),
+        },
+        {
+          id: 'delete',
+          label: t('common:remove'),
+          isDestructive: true,
+          onSelect: () => setSectionIds([...earlierIds, ...laterIds]),
+        },
       ],
     };
   }
 
   return {
-    references: sectionIds.flatMap(id => sections.find(section => section.id === id) ?? []).map(buildReference),
+    references: sectionIds
+      .flatMap(id => sections.find(section => section.id === id) ?? [])
+      .map(buildReference),
     addActions: sections.map(section => ({
       id: section.id,
       label: getLabel(section),

@@ -35,7 +35,9 @@ function useBlankSong(): Song {
     return createSong({
       language: getPrimarySubtag(i18n.language),
       sections: numberSections([section], typeNames),
-      arrangements: [createArrangement({ name: t('defaultArrangementName'), sectionIds: [section.id] })],
+      arrangements: [
+        createArrangement({ name: t('defaultArrangementName'), sectionIds: [section.id] }),
+      ],
     });
   });
   return blankSong;
@@ -47,12 +49,16 @@ export function useSongEditor(songId = newSongDraftKey): SongEditor {
   const storedSong = useAppSelector(state => recordSelectors.songs.selectById(state, songId));
   const isLive = useAppSelector(state => selectLiveEntry(state)?.item.refId === songId);
   const blankSong = useBlankSong();
-  const [restoredDraft, setRestoredDraft] = useState(() => songDrafts.selectByKey(getState(), songId));
+  const [restoredDraft, setRestoredDraft] = useState(() =>
+    songDrafts.selectByKey(getState(), songId),
+  );
   const form = useSongForm(restoredDraft?.baseSong ?? storedSong ?? blankSong, restoredDraft?.song);
   const { baseSong, song, isDirty, resetSong } = form;
 
   useEffect(() => {
-    dispatch(isDirty ? songDrafts.setEntry(songId, { baseSong, song }) : songDrafts.removeEntry(songId));
+    dispatch(
+      isDirty ? songDrafts.setEntry(songId, { baseSong, song }) : songDrafts.removeEntry(songId),
+    );
   }, [baseSong, dispatch, isDirty, song, songId]);
 
   // An untouched form follows edits from other devices, which avoids a needless conflict.

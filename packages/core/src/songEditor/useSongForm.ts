@@ -29,7 +29,10 @@ export function useSongForm(initialSong: Song, draftSong?: Song): SongFormState 
   const [baseSong, setBaseSong] = useState(initialSong);
   const [pristineSong, setPristineSong] = useState(() => repairArrangements(initialSong));
   const { resolver, findErrors } = useValidation<Song>(songSchema);
-  const { control, formState, handleSubmit, reset, setValues } = useForm<Song>({ defaultValues: draftSong ?? pristineSong, resolver });
+  const { control, formState, handleSubmit, reset, setValues } = useForm<Song>({
+    defaultValues: draftSong ?? pristineSong,
+    resolver,
+  });
   // A copy, because the form mutates its own values and the store freezes a draft.
   const song = useWatch({ control, compute: (values: Song) => ({ ...values }) });
   // Derived from the values, because stored errors would not follow a section to its new index.

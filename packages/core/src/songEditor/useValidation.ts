@@ -14,13 +14,18 @@ interface Validation<Values extends FieldValues> {
 }
 
 /** Validates with a `schema` whose messages are keys under `songEditor:errors`, and translates them. */
-export function useValidation<Values extends FieldValues>(schema: z.ZodType<Values>): Validation<Values> {
+export function useValidation<Values extends FieldValues>(
+  schema: z.ZodType<Values>,
+): Validation<Values> {
   const { t } = useTranslation('songEditor');
 
   function translateIssues(error: z.ZodError | undefined): Record<string, FieldError> {
     const errors: Record<string, FieldError> = {};
     for (const { path, code, message } of error?.issues ?? []) {
-      errors[path.join('.')] ??= { type: code, message: t(`errors.${message as ErrorKey}`, songLimits) };
+      errors[path.join('.')] ??= {
+        type: code,
+        message: t(`errors.${message as ErrorKey}`, songLimits),
+      };
     }
     return errors;
   }

@@ -11,7 +11,11 @@ export const titleSchema = z
   .min(1, 'titleRequired')
   .max(songLimits.titleLength, 'titleTooLong');
 
-export const nameSchema = z.string().trim().min(1, 'nameRequired').max(songLimits.labelLength, 'nameTooLong');
+export const nameSchema = z
+  .string()
+  .trim()
+  .min(1, 'nameRequired')
+  .max(songLimits.labelLength, 'nameTooLong');
 
 export const notesSchema = z.string().max(songLimits.notesLength, 'notesTooLong');
 

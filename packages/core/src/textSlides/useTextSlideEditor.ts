@@ -37,7 +37,13 @@ export function useTextSlideEditor(textSlideId = ''): TextSlideEditor {
   const isLive = useAppSelector(state => selectLiveEntry(state)?.item.refId === textSlideId);
   const { resolver } = useValidation<TextSlide>(textSlideSchema);
   const { control, formState, handleSubmit, setValue, watch } = useForm<TextSlide>({
-    defaultValues: stored ?? { id: createId(), title: '', text: '', notes: '', autoAdvanceSec: null },
+    defaultValues: stored ?? {
+      id: createId(),
+      title: '',
+      text: '',
+      notes: '',
+      autoAdvanceSec: null,
+    },
     resolver,
   });
   const textSlide = watch();
@@ -51,7 +57,11 @@ export function useTextSlideEditor(textSlideId = ''): TextSlideEditor {
     control,
     textSlide,
     setText: text => setValue('text', text, setOptions),
-    autoAdvance: bindSeconds(textSlide.autoAdvanceSec, seconds => setValue('autoAdvanceSec', seconds, setOptions), formState.errors.autoAdvanceSec?.message),
+    autoAdvance: bindSeconds(
+      textSlide.autoAdvanceSec,
+      seconds => setValue('autoAdvanceSec', seconds, setOptions),
+      formState.errors.autoAdvanceSec?.message,
+    ),
     isNew: !stored,
     isLive,
     isDirty: formState.isDirty,
