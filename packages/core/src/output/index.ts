@@ -6,6 +6,7 @@ export * from './defaultStyles';
 export * from './outputState';
 export * from './scene/types';
 export * from './slideLines';
+export * from './textEffects';
 export * from './timers';
 export * from './useCrossfade';
 export * from './useLoadRetry';

@@ -21,3 +21,8 @@ export interface OutputState {
   caption: Caption | null;
   isOffline: boolean;
 }
+
+/** A preview may pass an absolute `url`, for a file that is still on the device. */
+export function resolveMediaUrl({ serverUrl }: OutputState, url: string): string {
+  return url.startsWith('/') ? serverUrl + url : url;
+}

@@ -1,6 +1,6 @@
 import { colors } from '../../theme';
 import { gradients, parseBackground } from '../backgrounds';
-import type { OutputState } from '../outputState';
+import { resolveMediaUrl, type OutputState } from '../outputState';
 import type { SceneContext } from './context';
 import type { BoxNode, SceneLayer, SceneNode } from './types';
 
@@ -8,14 +8,14 @@ export function buildBlackNode({ bounds }: SceneContext): BoxNode {
   return { type: 'box', frame: bounds, color: colors.black, radius: 0 };
 }
 
-function buildMediaNodes(context: SceneContext, { update, serverUrl }: OutputState): SceneNode[] {
+function buildMediaNodes(context: SceneContext, state: OutputState): SceneNode[] {
   const frame = context.bounds;
-  const media = update.backgroundMedia;
+  const media = state.update.backgroundMedia;
   if (!media) {
     // The media was deleted or has not finished uploading.
     return [{ type: 'gradient', frame, gradient: gradients.ember }];
   }
-  const source = { frame, url: serverUrl + media.url, fit: 'cover' } as const;
+  const source = { frame, url: resolveMediaUrl(state, media.url), fit: 'cover' } as const;
   return [
     buildBlackNode(context),
     media.kind === 'image'

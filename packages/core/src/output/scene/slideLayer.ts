@@ -1,7 +1,7 @@
 import type { LiveMedia, LiveSlide, SlideTranslation, Timer } from '../../api';
 import { colors } from '../../theme';
 import type { StyleSettings } from '../defaultStyles';
-import type { OutputState } from '../outputState';
+import { resolveMediaUrl, type OutputState } from '../outputState';
 import { getSlideLines } from '../slideLines';
 import { layoutText, monoTypeface, splitTextLines } from '../text/layoutText';
 import type { TextBlock, TextLine } from '../text/layoutText';
@@ -109,7 +109,7 @@ function buildTimerNodes(
 
 function buildMediaNode(state: OutputState, media: LiveMedia, frame: Frame): SceneNode {
   const { slide, slideStartedAt, playsSound = false } = state.update;
-  const source = { frame, url: state.serverUrl + media.url, fit: media.fit };
+  const source = { frame, url: resolveMediaUrl(state, media.url), fit: media.fit };
   if (media.kind === 'image') {
     return { type: 'image', ...source, description: slide?.title ?? '' };
   }

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDisplayAddress, usePairingForm } from '@versicle/core/displays';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Card, fontFamilies, FormTextField, Header, Notice, Screen } from '../../ui';
+import { ScannerCard } from '../../ui/ScannerCard';
+
+export function PairDisplayScreen(): ReactElement {
+  const { t } = useTranslation('displays');
+  const navigation = useNavigation();
+  const form = usePairingForm(navigation.goBack);
+  const address = useDisplayAddress();
+
+  return (
+    <Screen
+      header={
+        <Header title={t('pair.title')} subtitle={t('pair.subtitle')} onBack={navigation.goBack} />
+      }
+      footer={
+        <Card>
+          <FormTextField
+            control={form.control}
+            name="code"
+            label={t('pair.code')}
+            hint={t('pair.hint', { address })}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="go"
+            inputStyle={styles.codeInput}
+            onSubmitEditing={form.submit}
+          />
+          {form.submitError ? <Notice tone="error" message={form.submitError} /> : null}
+          <Button label={t('pair.submit')} isLoading={form.isSubmitting} onPress={form.submit} />
+        </Card>
+      }
+    >
+      <ScannerCard onScan={form.handleScan} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  codeInput: { fontFamily: fontFamilies.mono, fontSize: 22, letterSpacing: 2, textAlign: 'center' },
+});

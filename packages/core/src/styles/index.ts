@@ -1,0 +1,4 @@
+export * from './styleOptions';
+export * from './useColorForm';
+export * from './usePreview';
+export * from './useStyleEditor';
