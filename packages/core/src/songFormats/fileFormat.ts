@@ -1,0 +1,32 @@
+import { decodeUtf8 } from './decodeText';
+
+export type FileFormat =
+  'zip' | 'pdf' | 'rtf' | 'proPresenterXml' | 'proPresenter7' | 'text' | 'unknown';
+
+const SIGNATURE_LENGTH = 1024;
+// Text contains no control characters except whitespace, a DOS end-of-file mark and escape.
+// eslint-disable-next-line no-control-regex -- control characters are what identifies binary data
+const CONTROL_CHARACTER = /[\x01-\x08\x0e-\x19]/;
+// The protobuf tags of a presentation's application info, UUID and name.
+const PRESENTATION_FIRST_BYTES = [0x0a, 0x12, 0x1a];
+
+/** Identifies a file by its first bytes. Extensions are missing or wrong too often to be used. */
+export function detectFileFormat(bytes: Uint8Array): FileFormat {
+  const signature = decodeUtf8(bytes.subarray(0, SIGNATURE_LENGTH));
+  if (signature.startsWith('PK\x03\x04') || signature.startsWith('PK\x05\x06')) return 'zip';
+  if (signature.trimStart().startsWith('%PDF-')) return 'pdf';
+  if (signature.startsWith('{\\rtf')) return 'rtf';
+  if (signature.includes('<RVPresentationDocument')) return 'proPresenterXml';
+  if (!CONTROL_CHARACTER.test(signature)) return 'text';
+  return PRESENTATION_FIRST_BYTES.includes(bytes[0] ?? 0) ? 'proPresenter7' : 'unknown';
+}
+
+const NON_SONG_EXTENSION =
+  /\.(?:jpe?g|png|gif|bmp|tiff?|webp|heic|svg|psd|mp4|m4v|mov|avi|wmv|mkv|webm|mpe?g|mp3|m4a|wav|aiff?|aac|ogg|flac|ttf|otf|pro[456]pl|db|ini)$/i;
+// Directories, hidden files, and the index files of ProPresenter's playlists and libraries.
+const NON_SONG_PATH = /\/$|(?:^|\/)(?:\.[^./]|__MACOSX\/|(?:data|LibraryData)$)/;
+
+/** Whether a file found in an archive or a directory is worth reading. */
+export function isSongCandidate(path: string): boolean {
+  return !NON_SONG_PATH.test(path) && !NON_SONG_EXTENSION.test(path);
+}

@@ -1,0 +1,34 @@
+import type { Section, SongTranslation } from '../api';
+
+export interface ParsedSection {
+  /** Unique within the song. Arrangements refer to it. */
+  id: string;
+  /** As the file spells it. Empty when the section has no label. */
+  label: string;
+  /** Inferred from `label` when absent. */
+  type?: Section['type'];
+  slides: string[];
+  notes?: string[];
+}
+
+export interface ParsedArrangement {
+  name: string;
+  sectionIds: string[];
+  isDefault?: boolean;
+}
+
+export interface SongMetadata {
+  title?: string;
+  authors?: string[];
+  copyright?: string;
+  key?: string;
+  ccliNumber?: string;
+  language?: string;
+}
+
+/** The raw output of every format's parser. `normalizeSong` cleans and validates it. */
+export interface ParsedSong extends SongMetadata {
+  sections: ParsedSection[];
+  arrangements?: ParsedArrangement[];
+  translations?: SongTranslation[];
+}

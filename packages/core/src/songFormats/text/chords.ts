@@ -1,0 +1,61 @@
+// PDF fonts without a flat sign extract it as a black square.
+const ACCIDENTAL = '[#b♯♭■]?';
+const QUALITY = String.raw`(?:maj|min|dim|aug|sus|add|omit|no|mi|ma|[mM+°ºøΔ^()-]|[#b♯♭]?\d){0,10}`;
+
+function createChordPattern(root: string, quality = QUALITY): RegExp {
+  return new RegExp(String.raw`^\(?(?:${root}${quality}(?:/(?:${root}|\d))*|/${root})\)?[*,.]?$`);
+}
+
+const LETTER_CHORD = createChordPattern(`[A-H]${ACCIDENTAL}`);
+const SOLFEGE_CHORD = createChordPattern(
+  `(?:D[oOó]|R[eEé]|M[iI]|F[aAá]|Sol|SOL|L[aAá]|S[iI])${ACCIDENTAL}`,
+);
+const NASHVILLE_CHORD = createChordPattern('[#b]?[1-7]', String.raw`(?:(?:maj|sus|add|dim|m)\d?)?`);
+
+/**
+ * "A", "La" and "1" are also lyrics, so a notation applies to a song only if one of its chord
+ * lines matches `evidence`.
+ */
+const NOTATIONS = [
+  { chord: LETTER_CHORD, evidence: /^(?!(?:Am?|Em?)[,.]?(?: |$))|(?:^| )(\S+) (?!\1(?: |$))/ },
+  { chord: SOLFEGE_CHORD, evidence: /[\d#/]|[A-Z]m|Lam|Rem/ },
+  { chord: NASHVILLE_CHORD, evidence: /\d[ms/].* \d|\d .*\d[ms/]/ },
+];
+
+const CHART_SYMBOL = /^(?:[|:./\\%*()[\]–—>-]+|\(?N\.?C\.?\)?|\(?(?:[x×]\d+|\d+[x×])\)?)$/i;
+const BRACKETED_TEXT = /\[([^[\]]*)\]/g;
+
+function consistsOfChords(line: string, chord: RegExp): boolean {
+  const tokens = line
+    .split(/[\s|]+|[-–](?=[A-G])/)
+    .filter(token => token !== '' && !CHART_SYMBOL.test(token));
+  return tokens.length > 0 && tokens.every(token => chord.test(token));
+}
+
+/** Returns a predicate that identifies the chord lines of the song that consists of `lines`. */
+export function createChordLineMatcher(lines: string[]): (line: string) => boolean {
+  const notations = NOTATIONS.filter(({ chord, evidence }) =>
+    lines.some(line => consistsOfChords(line, chord) && evidence.test(line)),
+  );
+  return line => notations.some(({ chord }) => consistsOfChords(line, chord));
+}
+
+/** Whether `text`, found between square brackets, is chord notation. */
+export function isInlineChord(text: string): boolean {
+  return CHART_SYMBOL.test(text) || NOTATIONS.some(({ chord }) => consistsOfChords(text, chord));
+}
+
+/** Removes chords such as "[G]". Other bracketed text stays, since it can be lyrics. */
+export function removeInlineChords(line: string): string {
+  return line.replace(BRACKETED_TEXT, (match, text: string) => (isInlineChord(text) ? '' : match));
+}
+
+/** ChordPro reserves square brackets for chords and annotations. */
+export function removeBracketedText(line: string): string {
+  return line.replace(BRACKETED_TEXT, '');
+}
+
+/** Joins syllables that a chart spreads under its chords, as in "re - deeming". */
+export function joinSyllables(line: string): string {
+  return line.replace(/_+/g, '').replace(/(\p{L})(?: -)+ (?=\p{Ll})/gu, '$1');
+}

@@ -1,0 +1,88 @@
+import { parseLabelLine } from './labelLine';
+import { parseMetadataLine, type MetadataEntry } from './metadata';
+
+export interface ExtractedMetadata {
+  entries: MetadataEntry[];
+  remainingLines: string[];
+}
+
+// The licence number identifies the church, never the song.
+const LICENCE_LINE = /^(?!\{)(?=.*\bCCLI\b).*(?:licen[csçt]|lizenz|lisens)/i;
+const SONG_NUMBER_LINE = /^(?:n[uú]mero (?:\S+ ){0,3}|canci[oó]n |chant |\()?CCLI\b\D{0,30}(\d*)\)?$/i;
+const COPYRIGHT_LINE = /^(?:©|\(c\) ?\d{4}|copyright (?:©|\(c\)|\d{4})|public domain\.?$)/i;
+const TERMS_LINE = /^for use solely|^all rights reserved|^(?!\{).*(?:songselect|\bccli\.com)/i;
+const MAX_FOOTER_LINE_COUNT = 12;
+
+function isSongNumberLine(line: string): boolean {
+  return SONG_NUMBER_LINE.test(line) && !LICENCE_LINE.test(line);
+}
+
+function isBoilerplate(line: string): boolean {
+  return LICENCE_LINE.test(line) || (TERMS_LINE.test(line) && !COPYRIGHT_LINE.test(line));
+}
+
+/**
+ * Returns the lines of the footer that starts at `startIndex`. Only a closing licence or terms
+ * line, or a song number in the last paragraph, proves that the lines in between are not lyrics.
+ */
+function sliceFooter(lines: string[], startIndex: number): string[] {
+  const candidates = lines.slice(startIndex, startIndex + MAX_FOOTER_LINE_COUNT);
+  const labelIndex = candidates.findIndex(line => parseLabelLine(line) !== null);
+  let endIndex = candidates.slice(0, labelIndex < 0 ? undefined : labelIndex).findIndex(isBoilerplate);
+  if (endIndex >= 0) {
+    while (isBoilerplate(candidates[endIndex + 1] ?? '')) endIndex += 1;
+    return candidates.slice(0, endIndex + 1);
+  }
+  const paragraph = candidates.slice(0, [...candidates, ''].indexOf(''));
+  const isLastParagraph = lines.every((line, index) => index < startIndex + paragraph.length || !line);
+  const isWholeParagraph = lines[startIndex - 1] === '' && isLastParagraph && labelIndex < 0;
+  return isWholeParagraph ? paragraph : candidates.slice(0, 1);
+}
+
+function parseFooter(footerLines: string[]): MetadataEntry[] {
+  const entries: MetadataEntry[] = [];
+  const copyrightLines: string[] = [];
+  for (const line of footerLines.filter(text => text !== '' && !isBoilerplate(text))) {
+    const namedEntries = parseMetadataLine(line);
+    if (isSongNumberLine(line)) {
+      entries.push({ field: 'ccliNumber', value: SONG_NUMBER_LINE.exec(line)?.[1] ?? '' });
+    } else if (COPYRIGHT_LINE.test(line) || copyrightLines.length > 0) {
+      copyrightLines.push(line);
+    } else if (namedEntries.length > 0) {
+      entries.push(...namedEntries);
+    } else {
+      entries.push({ field: 'author', value: line });
+    }
+  }
+  return [...entries, { field: 'copyright', value: copyrightLines.join(' | ') }];
+}
+
+/** Since 2023, SongSelect prints the authors on the line above "CCLI Song #123". */
+function hasAuthorsAbove(footerLines: string[], linesAbove: string[]): boolean {
+  const [firstLine = '', secondLine = ''] = footerLines;
+  const hasNoAuthorsBelow = COPYRIGHT_LINE.test(secondLine) || isBoilerplate(secondLine);
+  if (!isSongNumberLine(firstLine) || !hasNoAuthorsBelow || !linesAbove.at(-1)) return false;
+  const hasNewLayout = /#\d/.test(firstLine) && footerLines.some(isBoilerplate);
+  return linesAbove.at(-2) === '' || hasNewLayout;
+}
+
+/** Removes CCLI and copyright footers. A PDF repeats its footer on every page. */
+export function extractFooters(lines: string[]): ExtractedMetadata {
+  const entries: MetadataEntry[] = [];
+  const remainingLines: string[] = [];
+  let nextIndex = 0;
+  for (const [index, line] of lines.entries()) {
+    if (index < nextIndex) continue;
+    if (!isSongNumberLine(line) && !COPYRIGHT_LINE.test(line) && !isBoilerplate(line)) {
+      remainingLines.push(line);
+      continue;
+    }
+    const footerLines = sliceFooter(lines, index);
+    if (hasAuthorsAbove(footerLines, remainingLines)) {
+      entries.push({ field: 'author', value: remainingLines.pop() ?? '' });
+    }
+    entries.push(...parseFooter(footerLines));
+    nextIndex = index + footerLines.length;
+  }
+  return { entries, remainingLines };
+}

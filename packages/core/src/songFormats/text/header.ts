@@ -1,0 +1,96 @@
+import { parseLabel } from '../sectionLabels';
+import type { ExtractedMetadata } from './footer';
+import { parseMetadataLine, type MetadataEntry } from './metadata';
+import type { Token } from './tokens';
+
+interface Line {
+  text: string;
+  token: Token | undefined;
+  entries: MetadataEntry[];
+}
+
+const KEY_AFTER_TITLE = /^(.+?)(?: [-–])? [([](?:[Kk]ey(?: of|:)? )?([A-G][#b]?m?)[)\]]$/;
+const MAX_TITLE_LINE_COUNT = 3;
+
+function isFreeText({ token, entries }: Line): boolean {
+  return token?.kind === 'lyrics' && entries.length === 0;
+}
+
+function isBlank({ token }: Line): boolean {
+  return token?.kind === 'blank';
+}
+
+function countLeading(lines: Line[], predicate: (line: Line) => boolean): number {
+  const index = lines.findIndex(line => !predicate(line));
+  return index < 0 ? lines.length : index;
+}
+
+function isOpeningLabel(token: Token | undefined): boolean {
+  const label = token?.kind === 'label' ? parseLabel(token.label) : null;
+  return label?.type === 'intro' || (label?.type === 'verse' && /^1?$/.test(label.number));
+}
+
+/** Decides whether `paragraph`, the text's first lines, names the song or is already its lyrics. */
+function isTitleParagraph(paragraph: Line[], followingLines: Line[]): boolean {
+  const freeLines = paragraph.filter(isFreeText);
+  const nextToken = followingLines.find(line => !isBlank(line) && line.entries.length === 0)?.token;
+  const hasChords = freeLines.some(({ text }) => /\[.*\]./.test(text));
+  const hasNamedTitle = paragraph.some(line => line.entries[0]?.field === 'title');
+  if (!nextToken || hasChords || hasNamedTitle || freeLines.length > MAX_TITLE_LINE_COUNT) {
+    return false;
+  }
+  if (freeLines.length < paragraph.length) return true;
+  if (freeLines.length > 1) {
+    const hasSubtitle = /^\(.*\)$/.test(freeLines[1]?.text ?? '');
+    const isShort = freeLines.length === 2 || hasSubtitle;
+    return nextToken.kind === 'chords' || (isShort && isOpeningLabel(nextToken));
+  }
+  // When every paragraph has one line, the first is a slide like the others.
+  return followingLines.some(
+    (line, index) =>
+      line.token?.kind === 'label' ||
+      (!isBlank(line) && followingLines[index + 1]?.token?.kind === 'lyrics'),
+  );
+}
+
+/** The first line is the title. As in OnSong, the second is the artist unless it is a subtitle. */
+function parseTitleLines([titleLine = '', ...creditLines]: string[]): MetadataEntry[] {
+  const [, title = titleLine, key = ''] = KEY_AFTER_TITLE.exec(titleLine) ?? [];
+  const artist = creditLines.find(line => !line.startsWith('(')) ?? '';
+  return [
+    { field: 'title', value: title.replace(/^#+ |\*\*/g, '') },
+    { field: 'key', value: key },
+    { field: 'artist', value: artist.replace(/^by /i, '') },
+  ];
+}
+
+/** Removes the title and the "Name: value" lines above the lyrics. */
+export function extractHeader(
+  texts: string[],
+  tokenizeLine: (line: string) => Token[],
+): ExtractedMetadata {
+  const lines = texts.map(text => ({
+    text,
+    token: tokenizeLine(text)[0],
+    entries: parseMetadataLine(text),
+  }));
+
+  function skipMetadata(startIndex: number): number {
+    const isSkipped = (line: Line): boolean => isBlank(line) || line.entries.length > 0;
+    return startIndex + countLeading(lines.slice(startIndex), isSkipped);
+  }
+
+  const startIndex = countLeading(lines, isBlank);
+  const endIndex =
+    startIndex + countLeading(lines.slice(startIndex), line => line.token?.kind === 'lyrics');
+  const paragraph = lines.slice(startIndex, endIndex);
+  const hasTitle = isTitleParagraph(paragraph, lines.slice(endIndex));
+  const headerLines = lines.slice(0, skipMetadata(hasTitle ? endIndex : startIndex));
+  return {
+    entries: [
+      ...headerLines.flatMap(line => line.entries),
+      ...parseTitleLines(headerLines.filter(isFreeText).map(line => line.text)),
+    ],
+    remainingLines: texts.slice(headerLines.length),
+  };
+}
