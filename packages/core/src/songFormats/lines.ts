@@ -2,8 +2,8 @@ import { ImportError } from './importError';
 import { MAX_LINE_COUNT, MAX_LINE_LENGTH } from './limits';
 
 const LINE_BREAK = /\r\r?\n|[\n\r\v\f\u0085\u2028\u2029]/;
-// Control characters, soft hyphens, zero-width spaces and direction marks. Joiners shape letters.
-const INVISIBLE_CHARACTER = /(?!\s)\p{Cc}|[\u00ad\u200b\u200e\u200f\ufeff\ufffc]/gu;
+// Controls, lone surrogates, soft hyphens, zero-width spaces and direction marks, but not joiners.
+const INVISIBLE_CHARACTER = /(?!\s)[\p{Cc}\p{Cs}]|[\u00ad\u200b\u200e\u200f\ufeff\ufffc]/gu;
 
 export function splitLines(text: string): string[] {
   const lines = text.split(LINE_BREAK);

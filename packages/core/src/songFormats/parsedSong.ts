@@ -1,7 +1,7 @@
 import type { Section, SongTranslation } from '../api';
 
 export interface ParsedSection {
-  /** Unique within the song. Arrangements refer to it. */
+  /** Arrangements refer to it. A reference to a repeated id means every section with that id. */
   id: string;
   /** As the file spells it. Empty when the section has no label. */
   label: string;

@@ -1,6 +1,4 @@
-import type { Section } from '../api';
-
-type SectionType = Section['type'];
+import type { SectionType } from '../songs';
 
 /** Comma-separated section names, in the languages that churches' files commonly use. */
 const NAMES: Record<SectionType, string> = {
@@ -73,8 +71,13 @@ export function parseLabel(label: string): ParsedLabel | null {
   return type ? { type, number, isAbbreviated: true } : null;
 }
 
+/** OpenLyrics names the parts of a section by a trailing letter, as in "v1a" and "cb". */
+export function removePartLetter(label: string): string {
+  return label.replace(/^([vcpbtieo]\d*)[a-z]$/, '$1');
+}
+
 /** An unlabelled section is a verse. A remark such as the one in "Chorus (quiet)" is ignored. */
 export function inferSectionType(label: string): SectionType {
   if (label === '') return 'verse';
-  return parseLabel(label.replace(/ ?[(:].*$/, ''))?.type ?? 'other';
+  return parseLabel(removePartLetter(label.replace(/ ?[(:].*$/, '')))?.type ?? 'other';
 }

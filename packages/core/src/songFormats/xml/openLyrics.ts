@@ -1,7 +1,6 @@
 import type { SongTranslation } from '../../api';
 import { normalizeSlideText } from '../lines';
 import type { ParsedSection, ParsedSong } from '../parsedSong';
-import { inferSectionType } from '../sectionLabels';
 import { findElements, findText, getText, isElement, type XmlElement } from './xmlDocument';
 
 /** Newlines in the source are indentation. Only `br`, and `line` before version 0.8, break lines. */
@@ -18,7 +17,6 @@ function readVerse(verse: XmlElement): ParsedSection {
   return {
     id: name.toLowerCase(),
     label: name.replaceAll('_', ' '),
-    type: inferSectionType(name),
     slides: findElements(verse, 'lines').map(readLyricText),
     notes: findElements(verse, 'comment').map(getText),
   };
