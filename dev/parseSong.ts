@@ -15,8 +15,8 @@ async function extractPdfText(bytes: Uint8Array): Promise<string> {
     reject: false,
   });
   if (result.failed) throw new ImportError('pdf_unavailable', result.message ?? result.stderr);
-  const { text, code, message } = JSON.parse(result.stdout);
-  if (code) throw new ImportError(code, message);
+  const { text, error } = JSON.parse(result.stdout);
+  if (error) throw new ImportError(error.code, error.message);
   return text;
 }
 

@@ -25,6 +25,10 @@ function countLeading(lines: Line[], predicate: (line: Line) => boolean): number
   return index < 0 ? lines.length : index;
 }
 
+function findNextToken(lines: Line[]): Token | undefined {
+  return lines.find(line => !isBlank(line) && line.entries.length === 0)?.token;
+}
+
 function isOpeningLabel(token: Token | undefined): boolean {
   const label = token?.kind === 'label' ? parseLabel(token.label) : null;
   return label?.type === 'intro' || (label?.type === 'verse' && /^1?$/.test(label.number));
@@ -33,7 +37,7 @@ function isOpeningLabel(token: Token | undefined): boolean {
 /** Decides whether `paragraph`, the text's first lines, names the song or is already its lyrics. */
 function isTitleParagraph(paragraph: Line[], followingLines: Line[]): boolean {
   const freeLines = paragraph.filter(isFreeText);
-  const nextToken = followingLines.find(line => !isBlank(line) && line.entries.length === 0)?.token;
+  const nextToken = findNextToken(followingLines);
   const hasChords = freeLines.some(({ text }) => /\[.*\]./.test(text));
   const hasNamedTitle = paragraph.some(line => line.entries[0]?.field === 'title');
   if (!nextToken || hasChords || hasNamedTitle || freeLines.length > MAX_TITLE_LINE_COUNT) {
@@ -51,6 +55,14 @@ function isTitleParagraph(paragraph: Line[], followingLines: Line[]): boolean {
       line.token?.kind === 'label' ||
       (!isBlank(line) && followingLines[index + 1]?.token?.kind === 'lyrics'),
   );
+}
+
+/** Credits can follow the title in a paragraph of their own. */
+function isCreditParagraph(paragraph: Line[], followingLines: Line[]): boolean {
+  const freeLineCount = paragraph.filter(isFreeText).length;
+  const hasMetadata = freeLineCount < paragraph.length;
+  if (hasMetadata) return isTitleParagraph(paragraph, followingLines);
+  return freeLineCount === 1 && isOpeningLabel(findNextToken(followingLines));
 }
 
 /** The first line is the title. As in OnSong, the second is the artist unless it is a subtitle. */
@@ -75,17 +87,19 @@ export function extractHeader(
     entries: parseMetadataLine(text),
   }));
 
-  function skipMetadata(startIndex: number): number {
-    const isSkipped = (line: Line): boolean => isBlank(line) || line.entries.length > 0;
-    return startIndex + countLeading(lines.slice(startIndex), isSkipped);
+  /** Skips the paragraph at `startIndex` if `isHeader` accepts it, and then any metadata lines. */
+  function skipParagraph(startIndex: number, isHeader: typeof isTitleParagraph): number {
+    const endIndex =
+      startIndex + countLeading(lines.slice(startIndex), line => line.token?.kind === 'lyrics');
+    const isSkipped = isHeader(lines.slice(startIndex, endIndex), lines.slice(endIndex));
+    const index = isSkipped ? endIndex : startIndex;
+    return index + countLeading(lines.slice(index), line => isBlank(line) || line.entries.length > 0);
   }
 
   const startIndex = countLeading(lines, isBlank);
-  const endIndex =
-    startIndex + countLeading(lines.slice(startIndex), line => line.token?.kind === 'lyrics');
-  const paragraph = lines.slice(startIndex, endIndex);
-  const hasTitle = isTitleParagraph(paragraph, lines.slice(endIndex));
-  const headerLines = lines.slice(0, skipMetadata(hasTitle ? endIndex : startIndex));
+  const titleEndIndex = skipParagraph(startIndex, isTitleParagraph);
+  const hasHeader = titleEndIndex > startIndex;
+  const headerLines = hasHeader ? lines.slice(0, skipParagraph(titleEndIndex, isCreditParagraph)) : [];
   return {
     entries: [
       ...headerLines.flatMap(line => line.entries),
