@@ -36,7 +36,10 @@ function listEntries(bytes: Uint8Array): UnzipFileInfo[] {
 function reserveExpansion(entries: UnzipFileInfo[], totals: ExpansionTotals): void {
   for (const { name, size, originalSize } of entries) {
     if (size > originalSize * 1.1 + MAX_DEFLATE_OVERHEAD_BYTES) {
-      throw new ImportError('malformed_file', `"${name}" declares ${originalSize} of ${size} bytes`);
+      throw new ImportError(
+        'malformed_file',
+        `"${name}" declares ${originalSize} of ${size} bytes`,
+      );
     }
     totals.byteCount += originalSize;
   }
@@ -75,7 +78,10 @@ export function openArchive(bytes: Uint8Array, totals: ExpansionTotals): PickedD
   }
   const entries = allEntries.filter(entry => isSongCandidate(entry.name));
   if (entries.length === 0) {
-    throw new ImportError('archive_without_songs', `none of ${allEntries.length} entries is a song`);
+    throw new ImportError(
+      'archive_without_songs',
+      `none of ${allEntries.length} entries is a song`,
+    );
   }
   reserveExpansion(entries, totals);
 

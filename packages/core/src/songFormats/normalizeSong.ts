@@ -29,7 +29,8 @@ function normalizeField(text: string | undefined, maxLength: number): string {
 }
 
 function normalizeKey(text = ''): string {
-  const [, letter = '', accidental = '', minor] = KEY.exec(text.trim().replace(/-(?=dur|moll)/i, ' ')) ?? [];
+  const [, letter = '', accidental = '', minor] =
+    KEY.exec(text.trim().replace(/-(?=dur|moll)/i, ' ')) ?? [];
   const tonic = letter.toUpperCase().replace('H', 'B');
   return tonic + accidental.replace('♯', '#').replace(/[♭B]/, 'b') + (minor ? 'm' : '');
 }
@@ -86,7 +87,8 @@ export function normalizeSong(song: ParsedSong, fallbackTitle: string): Imported
     author: normalizeField(joinAuthors(song.authors), songLimits.authorLength),
     copyright: copyright.replace(/^(?:(?:copyright(?= [©(\d])|©|\(c\)) ?)+/i, ''),
     key: normalizeKey(song.key),
-    ccliNumber: /\d+/.exec(song.ccliNumber ?? '')?.[0].slice(0, songLimits.ccliNumberLength) ?? null,
+    ccliNumber:
+      /\d+/.exec(song.ccliNumber ?? '')?.[0].slice(0, songLimits.ccliNumberLength) ?? null,
     language: song.language ?? '',
     sections: sections.map((section, index) => ({ ...section, id: String(index) })),
     arrangements: normalizeArrangements(song.arrangements ?? [], sections),

@@ -56,7 +56,9 @@ function parseBytes(bytes: Uint8Array): ParsedSong[] {
 }
 
 function normalizeSongs(parsedSongs: ParsedSong[], fileName: string): ImportedSong[] {
-  const fallbackTitle = fileName.replace(/(?:\.[a-z][a-z\d]{1,10}){1,2}$/i, '').replaceAll('_', ' ');
+  const fallbackTitle = fileName
+    .replace(/(?:\.[a-z][a-z\d]{1,10}){1,2}$/i, '')
+    .replaceAll('_', ' ');
   const songs = parsedSongs
     .map(song => normalizeSong(song, fallbackTitle))
     .filter(song => song.sections.length > 0);

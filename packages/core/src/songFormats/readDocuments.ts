@@ -26,7 +26,10 @@ interface QueuedDocument {
 
 async function readBytes(source: PickedDocument): Promise<Uint8Array> {
   if ((source.sizeBytes ?? 0) > MAX_ARCHIVE_BYTES) {
-    throw new ImportError('file_too_large', `size ${source.sizeBytes} exceeds ${MAX_ARCHIVE_BYTES}`);
+    throw new ImportError(
+      'file_too_large',
+      `size ${source.sizeBytes} exceeds ${MAX_ARCHIVE_BYTES}`,
+    );
   }
   try {
     return await source.readBytes();

@@ -15,7 +15,7 @@ const NAMES: Record<SectionType, string> = {
   intro: 'intro,introduction,introducción,introdução,vorspiel,вступление,전주,前奏',
   outro: 'outro,ending,coda,final,schluss,окончание,концовка,кода,结尾,結尾,尾声',
   other:
-    'other,misc,interlude,instrumental,turnaround,post-chorus,descant,interludio,zwischenspiel,' +
+    'other,misc,interlude,instrumental,breakdown,turnaround,post-chorus,descant,interludio,zwischenspiel,' +
     'teil,otro,проигрыш,간주,间奏,間奏',
 };
 
@@ -76,8 +76,14 @@ export function removePartLetter(label: string): string {
   return label.replace(/^([vcpbtieo]\d*)[a-z]$/, '$1');
 }
 
-/** An unlabelled section is a verse. A remark such as the one in "Chorus (quiet)" is ignored. */
+/** An unlabelled section is a verse. In "Alt Chorus (quiet)", the first known word decides. */
 export function inferSectionType(label: string): SectionType {
   if (label === '') return 'verse';
-  return parseLabel(removePartLetter(label.replace(/ ?[(:].*$/, '')))?.type ?? 'other';
+  const parsedLabel =
+    parseLabel(removePartLetter(label.replace(/ ?[(:].*$/, ''))) ??
+    label
+      .split(/[ /]/)
+      .map(parseLabel)
+      .find(word => word?.isAbbreviated === false);
+  return parsedLabel?.type ?? 'other';
 }

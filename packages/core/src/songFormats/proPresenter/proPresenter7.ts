@@ -66,7 +66,9 @@ function readSlide(action: ProtobufMessage): PresentationSlide {
 function readGroups(presentation: ProtobufMessage): SlideGroup[] {
   const slidesByCueId = new Map<string, PresentationSlide[]>();
   for (const cue of presentation.getMessages(PRESENTATION.cues)) {
-    const actions = cue.getMessages(CUE.actions).filter(action => action.hasField(ACTION.slideType));
+    const actions = cue
+      .getMessages(CUE.actions)
+      .filter(action => action.hasField(ACTION.slideType));
     slidesByCueId.set(readUuid(cue.getMessage(CUE.uuid)), actions.map(readSlide));
   }
 

@@ -22,7 +22,8 @@ function groupBlocks(tokens: Token[]): Block[] {
   // Where verses are labelled, an unlabelled paragraph is the section's next slide.
   // Elsewhere it is a new verse.
   const labelsVerses = tokens.some(
-    token => token.kind === 'label' && parseLabel(token.label)?.type === 'verse' && /\D/.test(token.label),
+    token =>
+      token.kind === 'label' && parseLabel(token.label)?.type === 'verse' && /\D/.test(token.label),
   );
   const labelsAreDetached = hasDetachedLabels(tokens);
   const blocks: Block[] = [];

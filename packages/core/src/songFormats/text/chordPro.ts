@@ -101,7 +101,7 @@ function parseSong(text: string): ParsedSong {
 }
 
 export function isChordPro(text: string): boolean {
-  return /^[ \t]*\{ ?(?:[\w-]+ ?:.*|so[vcb]|start_of_.+|title .+)\}[ \t]*$/im.test(text);
+  return /^[ \t]*\{ ?(?:[\w-]+ ?:.*|so[vcbt]|start_of_.+|title .+)\}[ \t]*$/im.test(text);
 }
 
 /** A file holds several songs when it separates them with `{new_song}`. */

@@ -1,9 +1,11 @@
 // PDF fonts without a flat sign extract it as a black square.
 const ACCIDENTAL = '[#b♯♭■]?';
-const QUALITY = String.raw`(?:maj|min|dim|aug|sus|add|omit|no|mi|ma|[mM+°ºøΔ^()-]|[#b♯♭]?\d){0,10}`;
+const QUALITY = String.raw`(?:[Mm]aj|[Mm]in|dim|aug|sus|add|omit|no|mi|ma|[mM+°ºøΔ^()-]|[#b♯♭]?\d){0,10}`;
 
 function createChordPattern(root: string, quality = QUALITY): RegExp {
-  return new RegExp(String.raw`^\(?(?:${root}${quality}(?:/(?:${root}|\d))*|/${root})\)?[*,.]?$`);
+  return new RegExp(
+    String.raw`^\(?(?:${root}${quality}(?:/(?:${root}m?|\d))*|/${root})\)?[*,./]*$`,
+  );
 }
 
 const LETTER_CHORD = createChordPattern(`[A-H]${ACCIDENTAL}`);
@@ -22,8 +24,11 @@ const NOTATIONS = [
   { chord: NASHVILLE_CHORD, evidence: /\d[ms/].* \d|\d .*\d[ms/]/ },
 ];
 
-const CHART_SYMBOL = /^(?:[|:./\\%*()[\]–—>-]+|\(?N\.?C\.?\)?|\(?(?:[x×]\d+|\d+[x×])\)?)$/i;
-const BRACKETED_TEXT = /\[([^[\]]*)\]/g;
+const CHART_SYMBOL = /^(?:[|:./\\%*()[\]–—>-]+|\(?N\.?C\.?\)?|sus\d?|\(?(?:[x×]\d+|\d+[x×])\)?)$/i;
+const TABLATURE_LINE = /^[A-Ga-g]?[#b]? ?[|:].*-{4}/;
+const ENCLOSED_TEXT = /\[[^[\]]*\]|\([A-H][^()\s]*\)/g;
+const BRACKETED_TEXT = /\[[^[\]]*\]/g;
+const UNBALANCED_CHORD = /\[[A-G][#b]?m?\d?[[}]?|\]/g;
 
 function consistsOfChords(line: string, chord: RegExp): boolean {
   const tokens = line
@@ -37,7 +42,8 @@ export function createChordLineMatcher(lines: string[]): (line: string) => boole
   const notations = NOTATIONS.filter(({ chord, evidence }) =>
     lines.some(line => consistsOfChords(line, chord) && evidence.test(line)),
   );
-  return line => notations.some(({ chord }) => consistsOfChords(line, chord));
+  return line =>
+    TABLATURE_LINE.test(line) || notations.some(({ chord }) => consistsOfChords(line, chord));
 }
 
 /** Whether `text`, found between square brackets, is chord notation. */
@@ -45,14 +51,19 @@ export function isInlineChord(text: string): boolean {
   return CHART_SYMBOL.test(text) || NOTATIONS.some(({ chord }) => consistsOfChords(text, chord));
 }
 
-/** Removes chords such as "[G]". Other bracketed text stays, since it can be lyrics. */
+/** Removes chords such as "[G]" and "(G)". Other enclosed text stays, since it can be lyrics. */
 export function removeInlineChords(line: string): string {
-  return line.replace(BRACKETED_TEXT, (match, text: string) => (isInlineChord(text) ? '' : match));
+  return line.replace(ENCLOSED_TEXT, match => (isInlineChord(match.slice(1, -1)) ? '' : match));
 }
 
 /** ChordPro reserves square brackets for chords and annotations. */
 export function removeBracketedText(line: string): string {
-  return line.replace(BRACKETED_TEXT, '');
+  return line.replace(BRACKETED_TEXT, '').replace(UNBALANCED_CHORD, '');
+}
+
+/** Whether `text` follows ChordPro's convention of a bracketed chord before its syllable. */
+export function hasBracketedChords(text: string): boolean {
+  return /\[[A-G][#b]?m?7?\]\p{L}/u.test(text);
 }
 
 /** Joins syllables that a chart spreads under its chords, as in "re - deeming". */

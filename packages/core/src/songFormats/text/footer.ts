@@ -8,7 +8,8 @@ export interface ExtractedMetadata {
 
 // The licence number identifies the church, never the song.
 const LICENCE_LINE = /^(?!\{)(?=.*\bCCLI\b).*(?:licen[csçt]|lizenz|lisens)/i;
-const SONG_NUMBER_LINE = /^(?:n[uú]mero (?:\S+ ){0,3}|canci[oó]n |chant |\()?CCLI\b\D{0,30}(\d*)\)?$/i;
+const SONG_NUMBER_LINE =
+  /^(?:n[uú]mero (?:\S+ ){0,3}|canci[oó]n |chant |\()?CCLI\b\D{0,30}(\d*)\)?$/i;
 const COPYRIGHT_LINE = /^(?:©|\(c\) ?\d{4}|copyright (?:©|\(c\)|\d{4})|public domain\.?$)/i;
 const TERMS_LINE = /^for use solely|^all rights reserved|^(?!\{).*(?:songselect|\bccli\.com)/i;
 const MAX_FOOTER_LINE_COUNT = 12;
@@ -28,13 +29,17 @@ function isBoilerplate(line: string): boolean {
 function sliceFooter(lines: string[], startIndex: number): string[] {
   const candidates = lines.slice(startIndex, startIndex + MAX_FOOTER_LINE_COUNT);
   const labelIndex = candidates.findIndex(line => parseLabelLine(line) !== null);
-  let endIndex = candidates.slice(0, labelIndex < 0 ? undefined : labelIndex).findIndex(isBoilerplate);
+  let endIndex = candidates
+    .slice(0, labelIndex < 0 ? undefined : labelIndex)
+    .findIndex(isBoilerplate);
   if (endIndex >= 0) {
     while (isBoilerplate(candidates[endIndex + 1] ?? '')) endIndex += 1;
     return candidates.slice(0, endIndex + 1);
   }
   const paragraph = candidates.slice(0, [...candidates, ''].indexOf(''));
-  const isLastParagraph = lines.every((line, index) => index < startIndex + paragraph.length || !line);
+  const isLastParagraph = lines.every(
+    (line, index) => index < startIndex + paragraph.length || !line,
+  );
   const isWholeParagraph = lines[startIndex - 1] === '' && isLastParagraph && labelIndex < 0;
   return isWholeParagraph ? paragraph : candidates.slice(0, 1);
 }

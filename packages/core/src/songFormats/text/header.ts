@@ -93,13 +93,17 @@ export function extractHeader(
       startIndex + countLeading(lines.slice(startIndex), line => line.token?.kind === 'lyrics');
     const isSkipped = isHeader(lines.slice(startIndex, endIndex), lines.slice(endIndex));
     const index = isSkipped ? endIndex : startIndex;
-    return index + countLeading(lines.slice(index), line => isBlank(line) || line.entries.length > 0);
+    return (
+      index + countLeading(lines.slice(index), line => isBlank(line) || line.entries.length > 0)
+    );
   }
 
   const startIndex = countLeading(lines, isBlank);
   const titleEndIndex = skipParagraph(startIndex, isTitleParagraph);
   const hasHeader = titleEndIndex > startIndex;
-  const headerLines = hasHeader ? lines.slice(0, skipParagraph(titleEndIndex, isCreditParagraph)) : [];
+  const headerLines = hasHeader
+    ? lines.slice(0, skipParagraph(titleEndIndex, isCreditParagraph))
+    : [];
   return {
     entries: [
       ...headerLines.flatMap(line => line.entries),

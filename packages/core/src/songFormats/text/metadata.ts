@@ -10,7 +10,7 @@ export interface MetadataEntry {
 
 /** Header and directive names, as regular expression alternatives. */
 const NAMES: Record<MetadataField, string> = {
-  title: 'title|song title|t[ií]tulo|titel|titre',
+  title: 'title|song(?: title)?|t[ií]tulo|titel|titre',
   author:
     'authors?|autor(?:es)?|auteur|composer|lyricist|writers?|written|letra|m[uú]sica|' +
     '(?:words|lyrics) (?:and|&) music|words|lyrics|music|text|translat(?:ed|ion)',
@@ -19,7 +19,7 @@ const NAMES: Record<MetadataField, string> = {
   key: 'key|tono|tom|tonart|tonalit[ée]|tonalidade?',
   ccliNumber: 'ccli(?: song)?(?: number| no\\.?| ?#)?',
   ignored:
-    'original key|tempo|bpm|time|time signature|capo|book|notes?|comments?|album|year|flow|' +
+    '\\w+ key|tempo|bpm|time|time signature|capo|book|notes?|comments?|album|year|flow|' +
     'themes?|topics?|keywords|tags|scriptures?|scripture reference(?:s|\\(s\\))?|duration|number|' +
     'subtitle|tuning|tune|meter|arranged|arrangement|source|presentation',
 };

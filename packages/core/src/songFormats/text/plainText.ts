@@ -1,7 +1,7 @@
 import { normalizeLine, splitLines } from '../lines';
 import type { ParsedSong } from '../parsedSong';
 import { assembleSections } from './assembleSections';
-import { removeInlineChords } from './chords';
+import { hasBracketedChords, removeBracketedText, removeInlineChords } from './chords';
 import { extractFooters } from './footer';
 import { extractHeader } from './header';
 import { collectMetadata } from './metadata';
@@ -10,7 +10,8 @@ import { createLineTokenizer } from './tokens';
 /** Parses typed lyrics, chord charts, OnSong files and SongSelect text. */
 export function parsePlainText(text: string): ParsedSong {
   const footers = extractFooters(splitLines(text).map(normalizeLine));
-  const tokenizeLine = createLineTokenizer(footers.remainingLines, removeInlineChords);
+  const removeChords = hasBracketedChords(text) ? removeBracketedText : removeInlineChords;
+  const tokenizeLine = createLineTokenizer(footers.remainingLines, removeChords);
   const header = extractHeader(footers.remainingLines, tokenizeLine);
   return {
     ...collectMetadata([...header.entries, ...footers.entries]),

@@ -19,6 +19,7 @@ export type Token =
 type LineTokenizer = (line: string) => Token[];
 
 const NUMBERED_VERSE = /^(\d{1,2})[.)] ?(\D.*)$/;
+const COLON_LABEL = /^[\p{L}\d-]+(?: [\p{L}\d-]+)?(?: \d)?:$/u;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const PLAY_COUNT_ONLY = /^[\s|:/.()-]*(?:[x×] ?\d|\d ?[x×])\)?$/i;
 
@@ -29,6 +30,12 @@ export function createLabelTokens({ label, playCount, isRepeat, remark }: LabelL
   return tokens;
 }
 
+/** Where labels end in a colon, a short line like them that opens a paragraph is a label too. */
+function findCustomLabels(lines: string[]): Set<string> {
+  const candidates = lines.filter((line, index) => !lines[index - 1] && COLON_LABEL.test(line));
+  return new Set(candidates.some(line => parseLabelLine(line)) ? candidates : []);
+}
+
 /** Returns a tokenizer for the members of `lines`, whose meaning depends on the whole song. */
 export function createLineTokenizer(
   lines: string[],
@@ -37,6 +44,7 @@ export function createLineTokenizer(
   const isChordLine = createChordLineMatcher(lines);
   const isChart = lines.some(line => isChordLine(line) || removeChords(line) !== line);
   const usesAbbreviations = lines.some(line => /^\[v\d?\]$/i.test(line));
+  const customLabels = findCustomLabels(lines);
 
   function tokenizeContent(line: string): Token {
     const text = normalizeLine(removeChords(line));
@@ -51,6 +59,7 @@ export function createLineTokenizer(
       return [...createLabelTokens(labelLine), tokenizeContent(labelLine.trailingText)];
     }
     if (labelLine) return createLabelTokens(labelLine);
+    if (customLabels.has(line)) return [{ kind: 'label', label: line.slice(0, -1), playCount: 1 }];
 
     const [, verseNumber, firstLine] = NUMBERED_VERSE.exec(line) ?? [];
     if (verseNumber && firstLine) {
