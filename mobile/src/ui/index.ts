@@ -20,6 +20,7 @@ export * from './Notice';
 export * from './Portal';
 export * from './ProgressBar';
 export * from './QrCard';
+export * from './ScannerCard';
 export * from './Screen';
 export * from './ScreenStates';
 export * from './SearchField';

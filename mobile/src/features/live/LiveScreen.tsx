@@ -1,8 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useViewedEntry, useWakeLock } from '@versicle/core/liveControl';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Header, Screen } from '../../ui';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen, SCREEN_GAP } from '../../ui';
+import { RoomPreview } from '../displays/RoomPreview';
+import { SetlistPane } from '../setlist/SetlistPane';
+import { Dock } from './Dock';
+import { LiveHeader } from './LiveHeader';
+import { getLiveLayout, PANE_GAP } from './liveLayout';
+import { PreviewPane } from './PreviewPane';
+import { SetlistRail } from './SetlistRail';
+import { SlidePane } from './SlidePane';
 
 export function LiveScreen(): ReactElement {
-  const { t } = useTranslation('live');
-  return <Screen header={<Header title={t('tabs.Live')} />} />;
+  const insets = useSafeAreaInsets();
+  const { setlistPaneWidth, previewPaneWidth, columnCount, isShort } = getLiveLayout({
+    ...useWindowDimensions(),
+    horizontalInset: insets.left + insets.right,
+  });
+  const { viewedEntry, openItem } = useViewedEntry();
+  useWakeLock(useIsFocused());
+
+  const hasSetlistPane = setlistPaneWidth > 0 && viewedEntry !== undefined;
+  const hasPreviewPane = previewPaneWidth > 0;
+  const isHeaderInPane = hasSetlistPane && isShort;
+  const header = <LiveHeader viewedEntry={viewedEntry} />;
+
+  return (
+    <Screen
+      isScrollable={false}
+      isFullWidth
+      header={!isHeaderInPane && header}
+      footer={<Dock isSingleRow={setlistPaneWidth > 0 || isShort} />}
+    >
+      {viewedEntry && !hasSetlistPane && <SetlistRail />}
+      <View style={styles.panes}>
+        {hasSetlistPane && (
+          <View style={[styles.setlistPane, { width: setlistPaneWidth }]}>
+            {isHeaderInPane && header}
+            <SetlistPane viewedItemId={viewedEntry.item.id} onOpenItem={openItem} />
+            {!hasPreviewPane && !isShort && (
+              <>
+                <RoomPreview role="main" />
+                <RoomPreview role="stage" />
+              </>
+            )}
+          </View>
+        )}
+        <SlidePane columnCount={columnCount} hasHeading={hasSetlistPane && !isShort} />
+        {hasPreviewPane && (
+          <View style={{ width: previewPaneWidth }}>
+            <PreviewPane />
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row', gap: PANE_GAP },
+  setlistPane: { gap: SCREEN_GAP },
+});

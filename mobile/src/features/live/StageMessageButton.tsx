@@ -1,0 +1,34 @@
+import { selectStageMessage } from '@versicle/core/liveControl';
+import { useAppSelector } from '@versicle/core/store';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet, DockButton } from '../../ui';
+import { StageMessageForm } from './StageMessageForm';
+
+export function StageMessageButton(): ReactElement {
+  const { t } = useTranslation('live', { keyPrefix: 'stageMessage' });
+  const text = useAppSelector(selectStageMessage);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const closeSheet = (): void => setIsSheetVisible(false);
+  return (
+    <>
+      <DockButton
+        icon={text === null ? MessageSquare : MessageSquareText}
+        label={t('button')}
+        aria-label={text === null ? t('title') : t('activeTitle', { text })}
+        isActive={text !== null}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <BottomSheet
+        isVisible={isSheetVisible}
+        title={t('title')}
+        subtitle={t('subtitle')}
+        onClose={closeSheet}
+      >
+        <StageMessageForm onApplied={closeSheet} />
+      </BottomSheet>
+    </>
+  );
+}
