@@ -4,6 +4,7 @@ import { displaysRoutes } from '../features/displays/routes';
 import { importRoutes } from '../features/import/routes';
 import { languageRoutes } from '../features/language/routes';
 import { libraryRoutes } from '../features/library/routes';
+import { LivePage } from '../features/live/LivePage';
 import { mediaRoutes } from '../features/media/routes';
 import { reportRoutes } from '../features/report/routes';
 import { FeedbackHost } from '../ui';
@@ -24,6 +25,7 @@ export const router = createBrowserRouter([
       {
         Component: Workspace,
         children: [
+          { index: true, Component: LivePage },
           ...accountRoutes,
           ...libraryRoutes,
           ...mediaRoutes,

@@ -1,0 +1,2 @@
+export * from './nextSlide';
+export * from './sectionJump';

@@ -1,0 +1,46 @@
+import { useEntryDetails } from '@versicle/core/liveControl';
+import type { SetlistEntry } from '@versicle/core/setlist';
+import { Pencil, Radio } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNavigate } from 'react-router';
+import { getSongEditorPath } from '../../paths';
+import { Button, Text } from '../../ui';
+import styles from './EntryHeader.module.css';
+
+interface EntryHeaderProps {
+  entry: SetlistEntry;
+  /** Set while another item is live. */
+  onReturnToLive?: () => void;
+}
+
+export function EntryHeader({ entry, onReturnToLive }: EntryHeaderProps): ReactElement {
+  const { t } = useTranslation(['common', 'live']);
+  const navigate = useNavigate();
+  const details = useEntryDetails(entry);
+  return (
+    <div className={styles.header}>
+      <div className={styles.titles}>
+        <Text as="h1" variant="title" isSingleLine>
+          {entry.title}
+        </Text>
+        <Text variant="caption" isSingleLine>
+          {details}
+        </Text>
+      </div>
+      <Button icon={Pencil} onClick={() => navigate(getSongEditorPath(entry.item.refId))}>
+        {t('edit')}
+      </Button>
+      {onReturnToLive && (
+        <Button
+          variant="primary"
+          icon={Radio}
+          className={styles.returnToLive}
+          onClick={onReturnToLive}
+        >
+          {t('live:returnToLive')}
+        </Button>
+      )}
+    </div>
+  );
+}
