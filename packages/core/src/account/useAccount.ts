@@ -11,6 +11,7 @@ export interface Account {
   /** The email address, or the name of the role. */
   displayName: string;
   signOutLabel: string;
+  deleteLabel: string;
   /** Signs out after a confirmation that warns about unsent changes. */
   requestSignOut: () => Promise<void>;
 }
@@ -50,5 +51,6 @@ export function useAccount(): Account {
     requestSignOut,
     displayName: role === 'account' ? email : t(role),
     signOutLabel: t(action),
+    deleteLabel: t(role === 'guest' ? 'deleteGuestData' : 'deleteAccount'),
   };
 }

@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { useFeedback } from '../feedback';
 import { useValidatedForm, type ValidatedForm } from '../forms';
 import { recordSelectors } from '../records';
-import { selectIsGuest } from '../session';
 import { useAppDispatch, useAppSelector } from '../store';
 import { createCurrentPasswordSchema } from './credentialSchemas';
 import { deleteAccount } from './thunks';
+import { useAccount } from './useAccount';
 
 export interface DeleteAccountForm extends ValidatedForm<{ password: string }> {
   title: string;
@@ -19,7 +19,8 @@ export function useDeleteAccountForm(): DeleteAccountForm {
   const { t, i18n } = useTranslation('account');
   const { confirm, showToast } = useFeedback();
   const dispatch = useAppDispatch();
-  const needsPassword = !useAppSelector(selectIsGuest);
+  const { role, deleteLabel } = useAccount();
+  const needsPassword = role !== 'guest';
   const songCount = useAppSelector(state => recordSelectors.songs.selectAll(state).length);
   const roomCount = useAppSelector(state => recordSelectors.rooms.selectAll(state).length);
 
@@ -44,7 +45,7 @@ export function useDeleteAccountForm(): DeleteAccountForm {
   return {
     ...form,
     needsPassword,
-    title: t(needsPassword ? 'deleteAccount' : 'deleteGuestData'),
+    title: deleteLabel,
     warning: t('deleteWarning', {
       songs: t('songCount', { count: songCount }),
       rooms: i18n.t('rooms:roomCount', { count: roomCount }),

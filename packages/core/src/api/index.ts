@@ -1,4 +1,5 @@
 export type * from './contract';
 export * from './errors';
+export type * from './generated';
 export * from './httpClient';
 export type * from './liveContract';

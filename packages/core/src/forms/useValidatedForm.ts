@@ -2,11 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
 import {
   useForm,
-  type Control,
   type DefaultValues,
   type FieldValues,
   type Path,
-  type UseFormSetValue,
+  type UseFormReturn,
 } from 'react-hook-form';
 import type { ZodType } from 'zod';
 import { toRequestError } from '../api';
@@ -21,13 +20,18 @@ export interface ValidatedFormOptions<Values extends FieldValues> {
   fieldErrors?: Record<string, { name: NoInfer<Path<Values>>; message?: string }>;
 }
 
-export interface ValidatedForm<Values extends FieldValues> {
-  control: Control<Values>;
-  setValue: UseFormSetValue<Values>;
+export interface FormSubmission {
   submit: () => Promise<void>;
-  isDirty: boolean;
   isSubmitting: boolean;
+  /** The message of an error that belongs to no field. */
   submitError: string | undefined;
+}
+
+export interface ValidatedForm<Values extends FieldValues>
+  extends
+    FormSubmission,
+    Pick<UseFormReturn<Values>, 'control' | 'getValues' | 'setValue' | 'setFocus'> {
+  isDirty: boolean;
 }
 
 /** A react-hook-form form that also shows the errors with which `onSubmit` rejects. */
@@ -39,10 +43,11 @@ export function useValidatedForm<Values extends FieldValues>({
 }: ValidatedFormOptions<Values>): ValidatedForm<Values> {
   const getErrorMessage = useErrorMessage();
   const isSubmittingRef = useRef(false);
-  const { control, formState, handleSubmit, setError, setValue } = useForm<Values>({
-    resolver: zodResolver(schema),
-    defaultValues,
-  });
+  const { control, formState, handleSubmit, setError, getValues, setValue, setFocus } =
+    useForm<Values>({
+      resolver: zodResolver(schema),
+      defaultValues,
+    });
 
   async function submit(): Promise<void> {
     // The keyboard's return key stays enabled while the submit button is busy.
@@ -64,7 +69,9 @@ export function useValidatedForm<Values extends FieldValues>({
 
   return {
     control,
+    getValues,
     setValue,
+    setFocus,
     submit,
     isDirty: formState.isDirty,
     isSubmitting: formState.isSubmitting,

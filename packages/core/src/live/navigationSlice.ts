@@ -8,6 +8,8 @@ export type NavigationCommand = Pick<LiveCommand, 'id' | 'move' | 'blank' | 'off
 
 export interface QueuedCommand {
   command: NavigationCommand;
+  /** The number of taps that `command` combines. */
+  tapCount: number;
   /** Set on acknowledgement. The command stays queued until the update with this rev arrives. */
   acknowledgedRev?: number;
 }
@@ -26,9 +28,11 @@ const initialState: NavigationState = {
 /** Leaves at most one command, with the final position and blank state, so no old tap flashes by. */
 function collapseQueue(state: NavigationState): void {
   let offlineCommand: NavigationCommand | undefined;
-  for (const { command, acknowledgedRev } of state.queue) {
+  let offlineTapCount = 0;
+  for (const { command, tapCount, acknowledgedRev } of state.queue) {
     if (acknowledgedRev === undefined) {
       offlineCommand = { offlineSinceRev: state.confirmed.rev, ...offlineCommand, ...command };
+      offlineTapCount += tapCount;
     } else {
       const { itemId, slideIndex } = command.move ?? state.confirmed;
       state.confirmed = {
@@ -39,7 +43,7 @@ function collapseQueue(state: NavigationState): void {
       };
     }
   }
-  state.queue = offlineCommand ? [{ command: offlineCommand }] : [];
+  state.queue = offlineCommand ? [{ command: offlineCommand, tapCount: offlineTapCount }] : [];
 }
 
 function removeConfirmedCommands(state: NavigationState): void {
@@ -56,7 +60,7 @@ export const navigationSlice = createSlice({
       state,
       { payload }: PayloadAction<{ command: NavigationCommand; isConnected: boolean }>,
     ) {
-      state.queue.push({ command: payload.command });
+      state.queue.push({ command: payload.command, tapCount: 1 });
       if (!payload.isConnected) {
         collapseQueue(state);
       }

@@ -63,7 +63,10 @@ export function selectNextCommand(state: RootState): NavigationCommand | undefin
   return state.liveNavigation.queue.find(entry => entry.acknowledgedRev === undefined)?.command;
 }
 
-/** The number of changes that wait for the server. All unsent moves count as one. */
+/** The number of writes, moves and blank changes that wait for the server. */
 export function selectPendingCount(state: RootState): number {
-  return state.outbox.writes.length + (selectNextCommand(state) === undefined ? 0 : 1);
+  return state.liveNavigation.queue.reduce(
+    (count, { tapCount }) => count + tapCount,
+    state.outbox.writes.length,
+  );
 }

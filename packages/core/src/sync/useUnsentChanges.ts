@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../errors';
 import { createId } from '../records';
@@ -23,6 +24,7 @@ export interface UnsentChanges {
   pendingRows: PendingRow[];
   overflowText: string | undefined;
   failedRows: FailedRow[];
+  isSending: boolean;
   sendNow: () => Promise<void>;
 }
 
@@ -50,7 +52,16 @@ export function useUnsentChanges(): UnsentChanges {
   const getErrorMessage = useErrorMessage();
   const pendingWrites = useAppSelector(selectPendingWrites);
   const failedWrites = useAppSelector(selectFailedWrites);
+  const [isSending, setIsSending] = useState(false);
   const overflowCount = pendingWrites.length - MAX_PENDING_ROW_COUNT;
+
+  async function sendNow(): Promise<void> {
+    setIsSending(true);
+    await sync
+      .waitForSync()
+      .catch(error => feedback.showToast({ tone: 'error', message: getErrorMessage(error) }));
+    setIsSending(false);
+  }
 
   function buildFailedRow({ error, ...write }: FailedWrite): FailedRow {
     return {
@@ -81,9 +92,7 @@ export function useUnsentChanges(): UnsentChanges {
       .map(write => ({ ...describeWrite(store.getState(), write, t), id: write.id })),
     overflowText: overflowCount > 0 ? t('overflow', { count: overflowCount }) : undefined,
     failedRows: failedWrites.map(buildFailedRow),
-    sendNow: () =>
-      sync
-        .waitForSync()
-        .catch(error => feedback.showToast({ tone: 'error', message: getErrorMessage(error) })),
+    isSending,
+    sendNow,
   };
 }

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useValidatedForm, type ValidatedForm } from '../forms';
+import { formatPairingCode } from '../output';
 import { useAppDispatch } from '../store';
-import { formatInvitationCode, parseInvitationLink, type InvitationLink } from './invitationCode';
+import { parseInvitationLink, type InvitationLink } from './invitationLink';
 import { joinRoom } from './joinRoom';
 
 const MAX_NAME_LENGTH = 60;
@@ -26,14 +27,14 @@ export function useJoinRoomForm(onJoined: () => void, initialCode = ''): JoinRoo
         .min(1, t('nameRequired'))
         .max(MAX_NAME_LENGTH, t('nameTooLong', { maxLength: MAX_NAME_LENGTH })),
     }),
-    defaultValues: { code: formatInvitationCode(initialCode), name: '' },
+    defaultValues: { code: formatPairingCode(initialCode), name: '' },
     fieldErrors: {
       code_unknown: { name: 'code', message: t('codeUnknown') },
       code_expired: { name: 'code' },
     },
     async onSubmit({ code, name }) {
       const serverUrl =
-        scannedLink && formatInvitationCode(scannedLink.code) === code
+        scannedLink && formatPairingCode(scannedLink.code) === code
           ? scannedLink.serverUrl
           : undefined;
       if (await dispatch(joinRoom({ code, name, serverUrl }))) {
@@ -46,7 +47,7 @@ export function useJoinRoomForm(onJoined: () => void, initialCode = ''): JoinRoo
     const link = parseInvitationLink(text);
     if (link !== null) {
       setScannedLink(link);
-      form.setValue('code', formatInvitationCode(link.code), { shouldValidate: true });
+      form.setValue('code', formatPairingCode(link.code), { shouldValidate: true });
     }
     return link !== null;
   }

@@ -5,9 +5,10 @@ import type { Invitation, Volunteer } from '../api';
 import { useDateFormatter, useFormatLocale } from '../dates';
 import { useErrorMessage } from '../errors';
 import { useFeedback } from '../feedback';
+import { formatPairingCode } from '../output';
 import { selectCurrentRoom } from '../session';
+import { useShareLink } from '../displays';
 import { useAppSelector } from '../store';
-import { formatInvitationCode } from './invitationCode';
 import { teamApi } from './teamApi';
 
 const INVITATION_POLL_INTERVAL_MS = 2_000;
@@ -26,7 +27,7 @@ export interface Team {
   loadError: string | undefined;
   reload: () => void;
   /** The invitation on show. It closes by itself when someone joins. */
-  invitation: { url: string; code: string; caption: string } | null;
+  invitation: { url: string; code: string; caption: string; share: () => Promise<void> } | null;
   isInviting: boolean;
   invite: () => Promise<void>;
   closeInvitation: () => void;
@@ -40,6 +41,7 @@ export function useTeam(): Team {
   const { t } = useTranslation(['team', 'common']);
   const { confirm, showToast } = useFeedback();
   const getErrorMessage = useErrorMessage();
+  const shareLink = useShareLink();
   const formatDate = useDateFormatter();
   const locale = useFormatLocale();
   const room = useAppSelector(selectCurrentRoom);
@@ -100,7 +102,8 @@ export function useTeam(): Team {
     reload: () => void refetch(),
     invitation: invitation && {
       url: invitation.url,
-      code: formatInvitationCode(invitation.code),
+      share: () => shareLink(invitation.url),
+      code: formatPairingCode(invitation.code),
       caption: t('invitationCaption', {
         time: new Date(invitation.expiresAt).toLocaleString(locale, {
           day: 'numeric',

@@ -12,7 +12,6 @@ export default {
   guestNotice:
     'You’re a guest. Your room is removed after 30 days without use; your songs stay on this device.',
   volunteerNotice: 'You’re a volunteer. You can run this room, plan its setlist and edit songs.',
-  signedIn: 'Signed in',
   email: 'Email',
   emailInvalid: 'Enter an email address like name@example.com.',
   password: 'Password',
@@ -95,4 +94,5 @@ export default {
   serverConfirmMessage:
     'Your sign-in will be sent to {{serverUrl}}, so only use a server you trust. If it doesn’t know you, you’ll be signed out and your songs will stay on this device.',
   serverConfirm: 'Switch',
+  panelHeadline: 'Every word, on <accent>every screen</accent>.',
 };

@@ -5,7 +5,6 @@ export default {
   roomCount_one: '{{count}} room',
   roomCount_other: '{{count}} rooms',
   roomName: 'Room name',
-  namePlaceholder: 'Sunday AM',
   newRoom: 'New room',
   createRoom: 'Create room',
   renameRoom: 'Rename room',

@@ -6,7 +6,8 @@ export default {
     'Volunteers can run this room, plan its setlist and edit songs. They don’t need an account or your password.',
   loadFailed: 'Couldn’t load your team',
   invite: 'Invite a volunteer',
-  invitationHint: 'They choose “Join with an invite” in Versicle, then scan or type this code.',
+  invitationHint:
+    'They choose “Join a room with an invite” in Versicle, then scan or type this code.',
   invitationQr: 'Invitation QR code',
   invitationCaption: 'Works once, until {{time}}',
   shareLink: 'Share link',
@@ -20,7 +21,6 @@ export default {
   joinSummary: 'Help run someone else’s room',
   joinIntro: 'Ask your team leader for an invite. You don’t need an account.',
   scan: 'Scan QR code',
-  typeInstead: 'Type the code instead',
   scanInvalid: 'That QR code isn’t an invite.',
   code: 'Invite code',
   codeRequired: 'Enter the code from your invite.',
@@ -33,4 +33,5 @@ export default {
   joinConfirmTitle: 'Join this room?',
   joinOtherServer: 'This device will switch to the server at {{serverUrl}}.',
   joinSignsOut: 'You’ll be signed out on this device first.',
+  joinLinkIntro: 'You’ve been invited to help run a room. You don’t need an account.',
 };

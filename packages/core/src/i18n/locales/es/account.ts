@@ -15,7 +15,6 @@ export default {
     'Eres un invitado. Tu sala se elimina tras 30 días sin uso; tus canciones siguen en este dispositivo.',
   volunteerNotice:
     'Eres voluntario. Puedes manejar esta sala, preparar su repertorio y editar canciones.',
-  signedIn: 'Sesión iniciada',
   email: 'Correo electrónico',
   emailInvalid: 'Escribe un correo como nombre@example.com.',
   password: 'Contraseña',
@@ -99,4 +98,5 @@ export default {
   serverConfirmMessage:
     'Tu sesión se enviará a {{serverUrl}}, así que usa solo un servidor de confianza. Si no te reconoce, se cerrará tu sesión y tus canciones seguirán en este dispositivo.',
   serverConfirm: 'Cambiar',
+  panelHeadline: 'Cada palabra, en <accent>cada pantalla</accent>.',
 } satisfies typeof english;

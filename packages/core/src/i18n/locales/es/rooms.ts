@@ -7,7 +7,6 @@ export default {
   roomCount_one: '{{count}} sala',
   roomCount_other: '{{count}} salas',
   roomName: 'Nombre de la sala',
-  namePlaceholder: 'Domingo por la mañana',
   newRoom: 'Nueva sala',
   createRoom: 'Crear sala',
   renameRoom: 'Cambiar nombre de la sala',

@@ -8,7 +8,8 @@ export default {
     'Los voluntarios pueden manejar esta sala, preparar su repertorio y editar canciones. No necesitan cuenta ni tu contraseña.',
   loadFailed: 'No se pudo cargar tu equipo',
   invite: 'Invitar a un voluntario',
-  invitationHint: 'En Versicle, elige «Unirse con una invitación» y escanea o escribe este código.',
+  invitationHint:
+    'En Versicle, elige «Unirse a una sala con invitación» y escanea o escribe este código.',
   invitationQr: 'Código QR de la invitación',
   invitationCaption: 'Vale una vez, hasta el {{time}}',
   shareLink: 'Compartir enlace',
@@ -23,7 +24,6 @@ export default {
   joinSummary: 'Ayuda en la sala de otra persona',
   joinIntro: 'Pide una invitación a quien dirige tu equipo. No necesitas cuenta.',
   scan: 'Escanear código QR',
-  typeInstead: 'Escribir el código',
   scanInvalid: 'Ese código QR no es una invitación.',
   code: 'Código de invitación',
   codeRequired: 'Escribe el código de tu invitación.',
@@ -36,4 +36,5 @@ export default {
   joinConfirmTitle: '¿Unirte a esta sala?',
   joinOtherServer: 'Este dispositivo pasará a usar el servidor {{serverUrl}}.',
   joinSignsOut: 'Antes se cerrará tu sesión en este dispositivo.',
+  joinLinkIntro: 'Te han invitado a ayudar en una sala. No necesitas cuenta.',
 } satisfies typeof english;

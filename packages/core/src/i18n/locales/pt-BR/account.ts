@@ -15,7 +15,6 @@ export default {
     'Você está como convidado. Sua sala é removida após 30 dias sem uso; suas músicas ficam neste dispositivo.',
   volunteerNotice:
     'Você é voluntário. Pode operar esta sala, montar o repertório e editar músicas.',
-  signedIn: 'Sessão iniciada',
   email: 'E-mail',
   emailInvalid: 'Digite um e-mail como nome@example.com.',
   password: 'Senha',
@@ -100,4 +99,5 @@ export default {
   serverConfirmMessage:
     'Sua sessão será enviada para {{serverUrl}}, então use só um servidor de confiança. Se ele não reconhecer você, a sessão é encerrada e suas músicas ficam neste dispositivo.',
   serverConfirm: 'Trocar',
+  panelHeadline: 'Cada palavra, em <accent>cada tela</accent>.',
 } satisfies typeof english;

@@ -7,7 +7,6 @@ export default {
   roomCount_one: '{{count}} sala',
   roomCount_other: '{{count}} salas',
   roomName: 'Nome da sala',
-  namePlaceholder: 'Domingo de manhã',
   newRoom: 'Nova sala',
   createRoom: 'Criar sala',
   renameRoom: 'Renomear sala',

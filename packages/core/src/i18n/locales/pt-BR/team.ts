@@ -9,7 +9,7 @@ export default {
   loadFailed: 'Não foi possível carregar sua equipe',
   invite: 'Convidar um voluntário',
   invitationHint:
-    'No Versicle, a pessoa escolhe “Entrar com um convite” e escaneia ou digita este código.',
+    'No Versicle, a pessoa escolhe “Entrar em uma sala com convite” e escaneia ou digita este código.',
   invitationQr: 'QR code do convite',
   invitationCaption: 'Vale uma vez, até {{time}}',
   shareLink: 'Compartilhar link',
@@ -24,7 +24,6 @@ export default {
   joinSummary: 'Ajude na sala de outra pessoa',
   joinIntro: 'Peça um convite a quem lidera sua equipe. Você não precisa de conta.',
   scan: 'Escanear QR code',
-  typeInstead: 'Digitar o código',
   scanInvalid: 'Esse QR code não é um convite.',
   code: 'Código do convite',
   codeRequired: 'Digite o código do seu convite.',
@@ -37,4 +36,5 @@ export default {
   joinConfirmTitle: 'Entrar nesta sala?',
   joinOtherServer: 'Este dispositivo passará a usar o servidor {{serverUrl}}.',
   joinSignsOut: 'Antes, sua sessão neste dispositivo será encerrada.',
+  joinLinkIntro: 'Você recebeu um convite para ajudar em uma sala. Não precisa de conta.',
 } satisfies typeof english;

@@ -5,10 +5,6 @@ export interface InvitationLink {
   code: string;
 }
 
-export function formatInvitationCode(code: string): string {
-  return code.replace(/.{4}(?=.)/g, '$&-');
-}
-
 /** Returns null if `text`, read from a QR code, is not an invitation link. */
 export function parseInvitationLink(text: string): InvitationLink | null {
   const serverUrl = parseServerUrl(text);
