@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { selectAppPhase } from '@versicle/core/session';
 import { useAppSelector } from '@versicle/core/store';
 import type { ComponentType, ReactElement } from 'react';
+import { FirstSyncScreen } from '../features/account/FirstSyncScreen';
 import { accountScreens } from '../features/account/screens';
 import { displaysScreens } from '../features/displays/screens';
 import { importScreens } from '../features/import/screens';
@@ -21,7 +22,7 @@ const Stack = createNativeStackNavigator<ParamListBase>();
 /** The first screen of each phase is its initial route. */
 const screensByPhase = {
   welcome: { Welcome: WelcomeScreen },
-  firstSync: { FirstSync: LaunchScreen },
+  firstSync: { FirstSync: FirstSyncScreen },
   nameRoom: { NameRoom: NameRoomScreen },
   ready: {
     Tabs: TabNavigator,

@@ -18,6 +18,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Welcome: undefined;
+  FirstSync: undefined;
   NameRoom: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & AccountParamList &
