@@ -58,6 +58,24 @@ components:
         - user
         - volunteerRoomId
       type: object
+    CaptionLine:
+      additionalProperties: false
+      properties:
+        at:
+          format: date-time
+          type: string
+        final:
+          type: boolean
+        roomId:
+          type: string
+        text:
+          type: string
+      required:
+        - roomId
+        - text
+        - final
+        - at
+      type: object
     ChangePage:
       additionalProperties: false
       properties:
@@ -127,6 +145,36 @@ components:
         - styles
         - deletions
       type: object
+    CommandAck:
+      additionalProperties: false
+      properties:
+        error:
+          $ref: "#/components/schemas/ApiError"
+          description: After the code unavailable, retry with the same command id.
+        rev:
+          format: int64
+          type: integer
+      required:
+        - rev
+      type: object
+    CopyrightNotice:
+      additionalProperties: false
+      properties:
+        author:
+          type: string
+        copyright:
+          type: string
+        licenceNumber:
+          description: The church's licence number; on the stream, its streaming licence number.
+          type: string
+        title:
+          type: string
+      required:
+        - title
+        - author
+        - copyright
+        - licenceNumber
+      type: object
     Deletion:
       additionalProperties: false
       properties:
@@ -146,6 +194,439 @@ components:
       required:
         - collection
         - id
+      type: object
+    Display:
+      additionalProperties: false
+      properties:
+        id:
+          type: string
+        kind:
+          enum:
+            - tv
+            - browser
+          type: string
+        lastSeen:
+          format: date-time
+          type:
+            - string
+            - "null"
+        name:
+          type: string
+        online:
+          type: boolean
+        role:
+          enum:
+            - main
+            - stage
+            - stream
+          type: string
+        roomId:
+          type: string
+        soundBlocked:
+          description: The browser refused to play a video's sound.
+          type: boolean
+      required:
+        - id
+        - roomId
+        - kind
+        - role
+        - name
+        - lastSeen
+        - online
+        - soundBlocked
+      type: object
+    DisplayClaim:
+      additionalProperties: false
+      properties:
+        code:
+          maxLength: 64
+          type: string
+        name:
+          description: Defaults to the display's kind and number.
+          maxLength: 60
+          type: string
+      required:
+        - code
+      type: object
+    DisplayCodeRequest:
+      additionalProperties: false
+      properties:
+        code:
+          maxLength: 64
+          type: string
+      required:
+        - code
+      type: object
+    DisplayCredential:
+      additionalProperties: false
+      properties:
+        displayToken:
+          type: string
+      required:
+        - displayToken
+      type: object
+    DisplayLink:
+      additionalProperties: false
+      properties:
+        code:
+          description: Can be typed once on /display instead of the URL.
+          type: string
+        display:
+          $ref: "#/components/schemas/Display"
+        expiresAt:
+          description: Expiry time of the code.
+          format: date-time
+          type: string
+        url:
+          description: Valid until the display is unpaired or gets a new link.
+          type: string
+      required:
+        - display
+        - url
+        - code
+        - expiresAt
+      type: object
+    DisplayLinkRequest:
+      additionalProperties: false
+      properties:
+        name:
+          maxLength: 60
+          minLength: 1
+          type: string
+        role:
+          enum:
+            - main
+            - stage
+            - stream
+          type: string
+      required:
+        - role
+        - name
+      type: object
+    DisplayList:
+      additionalProperties: false
+      properties:
+        displays:
+          items:
+            $ref: "#/components/schemas/Display"
+          type: array
+      required:
+        - displays
+      type: object
+    DisplayPatch:
+      additionalProperties: false
+      properties:
+        name:
+          maxLength: 60
+          minLength: 1
+          type: string
+        role:
+          enum:
+            - main
+            - stage
+            - stream
+          type: string
+      type: object
+    DisplayPresence:
+      additionalProperties: false
+      properties:
+        displays:
+          description: Oldest first.
+          items:
+            $ref: "#/components/schemas/Display"
+          type: array
+        followerCount:
+          format: int64
+          type: integer
+        followerLanguages:
+          additionalProperties:
+            format: int64
+            type: integer
+          description: Number of followers per chosen language.
+          type: object
+      required:
+        - displays
+        - followerCount
+        - followerLanguages
+      type: object
+    DisplayStatus:
+      additionalProperties: false
+      properties:
+        soundBlocked:
+          type: boolean
+      required:
+        - soundBlocked
+      type: object
+    FollowerLanguage:
+      additionalProperties: false
+      properties:
+        language:
+          pattern: ^[A-Za-z0-9_-]{0,35}$
+          type:
+            - string
+            - "null"
+      required:
+        - language
+      type: object
+    LiveCommand:
+      additionalProperties: false
+      properties:
+        autoAdvance:
+          type: boolean
+        blank:
+          enum:
+            - none
+            - clear
+            - black
+          type: string
+        captionsOn:
+          type: boolean
+        followCodeVisible:
+          type: boolean
+        id:
+          description: A repeated id is acknowledged and not applied again.
+          pattern: ^[A-Za-z0-9_-]{1,80}$
+          type: string
+        move:
+          $ref: "#/components/schemas/LiveMove"
+        offlineSinceRev:
+          description: Marks an offline replay, which is refused as superseded if another session moved or blanked after this rev.
+          format: int64
+          minimum: 0
+          type: integer
+        pad:
+          $ref: "#/components/schemas/PadChange"
+        soundDisplayId:
+          description: Empty selects the oldest online main display.
+          maxLength: 80
+          type: string
+        stageMessage:
+          description: Empty clears the message.
+          maxLength: 140
+          type: string
+        timer:
+          $ref: "#/components/schemas/TimerChange"
+        translationOn:
+          type: boolean
+      required:
+        - id
+      type: object
+    LiveMedia:
+      additionalProperties: false
+      properties:
+        fit:
+          enum:
+            - contain
+            - cover
+          type: string
+        kind:
+          enum:
+            - image
+            - video
+          type: string
+        url:
+          description: Signed, root-relative and stable between updates.
+          type: string
+      required:
+        - kind
+        - url
+        - fit
+      type: object
+    LiveMove:
+      additionalProperties: false
+      properties:
+        itemId:
+          maxLength: 80
+          minLength: 1
+          type: string
+        occurrenceIndex:
+          format: int64
+          minimum: 0
+          type: integer
+        sectionId:
+          maxLength: 80
+          type: string
+        sectionSlideIndex:
+          format: int64
+          minimum: 0
+          type: integer
+        slideIndex:
+          format: int64
+          minimum: 0
+          type: integer
+      required:
+        - itemId
+        - slideIndex
+      type: object
+    LiveSlide:
+      additionalProperties: false
+      properties:
+        itemId:
+          type: string
+        key:
+          type: string
+        kind:
+          enum:
+            - song
+            - text
+            - image
+            - video
+            - timer
+          type: string
+        label:
+          type: string
+        language:
+          type: string
+        media:
+          $ref: "#/components/schemas/LiveMedia"
+          description: Absent until the file is uploaded.
+        notes:
+          description: Stage and operators only.
+          type: string
+        sectionType:
+          enum:
+            - verse
+            - chorus
+            - bridge
+            - preChorus
+            - tag
+            - intro
+            - outro
+            - other
+          type: string
+        slideCount:
+          format: int64
+          type: integer
+        slideIndex:
+          format: int64
+          type: integer
+        text:
+          type: string
+        timer:
+          $ref: "#/components/schemas/Timer"
+        title:
+          type: string
+      required:
+        - itemId
+        - kind
+        - title
+        - text
+        - label
+        - slideIndex
+        - slideCount
+      type: object
+    LiveUpdate:
+      additionalProperties: false
+      properties:
+        autoAdvance:
+          type: boolean
+        autoAdvanceAt:
+          format: date-time
+          type: string
+        backgroundMedia:
+          $ref: "#/components/schemas/LiveMedia"
+        blankMode:
+          enum:
+            - clear
+            - black
+          type: string
+        blanked:
+          type: boolean
+        captionsOn:
+          type: boolean
+        copyright:
+          $ref: "#/components/schemas/CopyrightNotice"
+          description: On the first slide shown of a song and on its last.
+        followCode:
+          description: Only while followCodeVisible.
+          type: string
+        followCodeVisible:
+          type: boolean
+        followUrl:
+          description: Only while followCodeVisible.
+          type: string
+        itemId:
+          type:
+            - string
+            - "null"
+        itemSlideTexts:
+          description: Every slide of the live item, to size it as a whole.
+          items:
+            type: string
+          type: array
+        nextSlide:
+          $ref: "#/components/schemas/LiveSlide"
+        pad:
+          $ref: "#/components/schemas/PadState"
+        playsSound:
+          description: Whether this display plays the sound of videos.
+          type: boolean
+        preloadMediaUrl:
+          type: string
+        rev:
+          description: Clients ignore a lower rev, except in the first update of a connection.
+          format: int64
+          type: integer
+        role:
+          enum:
+            - operator
+            - main
+            - stage
+            - stream
+            - follower
+          type: string
+        roomName:
+          type: string
+        serverTime:
+          format: date-time
+          type: string
+        slide:
+          oneOf:
+            - $ref: "#/components/schemas/LiveSlide"
+            - type: "null"
+        slideIndex:
+          format: int64
+          type: integer
+        slideStartedAt:
+          format: date-time
+          type: string
+        soundDisplayId:
+          description: Operators only.
+          type: string
+        stageMessage:
+          description: Always null for main, stream and followers.
+          type:
+            - string
+            - "null"
+        style:
+          $ref: "#/components/schemas/Style"
+          description: Absent while the role has the default style. Operators get the main style.
+        timeZone:
+          type: string
+        timerRunning:
+          oneOf:
+            - $ref: "#/components/schemas/TimerRun"
+            - type: "null"
+        translation:
+          $ref: "#/components/schemas/SlideTranslation"
+        translationOn:
+          type: boolean
+      required:
+        - rev
+        - role
+        - roomName
+        - serverTime
+        - slide
+        - stageMessage
+        - itemId
+        - slideIndex
+        - blanked
+        - blankMode
+        - autoAdvance
+        - pad
+        - timerRunning
+        - captionsOn
+        - translationOn
       type: object
     MediaSlide:
       additionalProperties: false
@@ -190,6 +671,54 @@ components:
         - notes
         - autoAdvanceSec
         - id
+      type: object
+    PadChange:
+      additionalProperties: false
+      properties:
+        deviceId:
+          maxLength: 80
+          minLength: 1
+          type: string
+        fadeSec:
+          format: int64
+          maximum: 15
+          minimum: 1
+          type: integer
+        playing:
+          type: boolean
+        volume:
+          format: double
+          maximum: 1
+          minimum: 0
+          type: number
+      type: object
+    PadState:
+      additionalProperties: false
+      properties:
+        deviceId:
+          description: The one device that sounds.
+          type:
+            - string
+            - "null"
+        fadeSec:
+          format: int64
+          type: integer
+        key:
+          description: Key of the last live song.
+          type:
+            - string
+            - "null"
+        playing:
+          type: boolean
+        volume:
+          format: double
+          type: number
+      required:
+        - key
+        - playing
+        - fadeSec
+        - volume
+        - deviceId
       type: object
     PageItem:
       additionalProperties: false
@@ -327,6 +856,41 @@ components:
         - cursor
         - hasMore
       type: object
+    PairingCode:
+      additionalProperties: false
+      properties:
+        code:
+          type: string
+        displayToken:
+          type: string
+        expiresAt:
+          format: date-time
+          type: string
+        expiresInSec:
+          description: For displays whose clock is wrong.
+          format: int64
+          type: integer
+        url:
+          description: Content of the QR code.
+          type: string
+      required:
+        - code
+        - url
+        - expiresAt
+        - expiresInSec
+        - displayToken
+      type: object
+    PairingCodeRequest:
+      additionalProperties: false
+      properties:
+        kind:
+          enum:
+            - tv
+            - browser
+          type: string
+      required:
+        - kind
+      type: object
     Playlist:
       additionalProperties: false
       properties:
@@ -450,6 +1014,19 @@ components:
         - version
         - publicUrl
       type: object
+    SessionEnd:
+      additionalProperties: false
+      properties:
+        reason:
+          enum:
+            - unpaired
+            - follow_code_changed
+            - room_deleted
+            - session_revoked
+          type: string
+      required:
+        - reason
+      type: object
     SetlistItem:
       additionalProperties: false
       properties:
@@ -506,6 +1083,38 @@ components:
         - keyOverride
         - loop
         - id
+      type: object
+    SlideTranslation:
+      additionalProperties: false
+      properties:
+        language:
+          type: string
+        lines:
+          items:
+            $ref: "#/components/schemas/TranslatedLine"
+          type: array
+      required:
+        - language
+        - lines
+      type: object
+    SocketAuth:
+      additionalProperties: false
+      properties:
+        displayToken:
+          type: string
+        followCode:
+          type: string
+        language:
+          description: A follower's language.
+          pattern: ^[A-Za-z0-9_-]{0,35}$
+          type:
+            - string
+            - "null"
+        roomId:
+          type: string
+        token:
+          description: An operator's session token; requires roomId.
+          type: string
       type: object
     Song:
       additionalProperties: false
@@ -618,6 +1227,16 @@ components:
       required:
         - song
         - conflictCopy
+      type: object
+    StageMessage:
+      additionalProperties: false
+      properties:
+        text:
+          type:
+            - string
+            - "null"
+      required:
+        - text
       type: object
     Style:
       additionalProperties: false
@@ -766,6 +1385,69 @@ components:
         - targetTime
         - id
       type: object
+    TimerChange:
+      additionalProperties: false
+      properties:
+        action:
+          enum:
+            - start
+            - pause
+            - reset
+          type: string
+        timerId:
+          maxLength: 80
+          minLength: 1
+          type: string
+      required:
+        - action
+        - timerId
+      type: object
+    TimerRun:
+      additionalProperties: false
+      properties:
+        durationSec:
+          format: int64
+          type: integer
+        label:
+          type: string
+        mode:
+          enum:
+            - down
+            - up
+          type: string
+        pausedRemaining:
+          format: int64
+          type:
+            - integer
+            - "null"
+        startedAt:
+          format: date-time
+          type: string
+        timerId:
+          type: string
+      required:
+        - timerId
+        - startedAt
+        - pausedRemaining
+        - mode
+        - label
+        - durationSec
+      type: object
+    TranslatedLine:
+      additionalProperties: false
+      properties:
+        origin:
+          enum:
+            - church
+            - machine
+            - original
+          type: string
+        text:
+          type: string
+      required:
+        - text
+        - origin
+      type: object
     User:
       additionalProperties: false
       properties:
@@ -849,6 +1531,126 @@ paths:
         - session: []
       summary: List records changed and deleted after a cursor
       x-access: volunteer
+  /display-codes/redeem:
+    post:
+      operationId: redeemDisplayCode
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DisplayCodeRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DisplayCredential"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      summary: Exchange the code of a browser link for a display token
+      x-access: public
+  /displays/self:
+    delete:
+      operationId: unpairOwnDisplay
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      summary: Unpair the display whose token is the bearer token
+      x-access: public
+  /displays/{id}:
+    delete:
+      operationId: unpairDisplay
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            pattern: ^[A-Za-z0-9_-]{1,80}$
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Unpair a display
+      x-access: owner
+    patch:
+      operationId: updateDisplay
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            pattern: ^[A-Za-z0-9_-]{1,80}$
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DisplayPatch"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Display"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Rename a display or change its role
+      x-access: owner
+  /displays/{id}/link:
+    post:
+      operationId: replaceDisplayLink
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            pattern: ^[A-Za-z0-9_-]{1,80}$
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DisplayLink"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Revoke a display's link and return a new one
+      x-access: owner
   /healthz:
     get:
       operationId: checkLiveness
@@ -1017,6 +1819,30 @@ paths:
         - session: []
       summary: Create or replace a MediaSlide
       x-access: volunteer
+  /pairing-codes:
+    post:
+      operationId: createPairingCode
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PairingCodeRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PairingCode"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      summary: Issue a code and a token for an unpaired display
+      x-access: public
   /playlists:
     get:
       operationId: listPlaylists
@@ -1335,6 +2161,98 @@ paths:
         - session: []
       summary: Create or replace a Room
       x-access: owner
+  /rooms/{id}/displays:
+    get:
+      operationId: listDisplays
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            pattern: ^[A-Za-z0-9_-]{1,80}$
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DisplayList"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: List a room's displays
+      x-access: volunteer
+    post:
+      operationId: createDisplayLink
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            pattern: ^[A-Za-z0-9_-]{1,80}$
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DisplayLinkRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DisplayLink"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Add a browser display and return its link
+      x-access: owner
+  /rooms/{id}/displays/claim:
+    post:
+      operationId: claimDisplay
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            pattern: ^[A-Za-z0-9_-]{1,80}$
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DisplayClaim"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Display"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Pair the display that shows a code, with the main role
+      x-access: owner
   /rooms/{id}/follow-code:
     post:
       operationId: regenerateFollowCode
@@ -1377,6 +2295,33 @@ paths:
         - session: []
       summary: Replace a room's follow code, which disconnects its followers
       x-access: owner
+  /rooms/{id}/live:
+    get:
+      operationId: getLiveState
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            pattern: ^[A-Za-z0-9_-]{1,80}$
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LiveUpdate"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Get a room's live state, as operators receive it
+      x-access: volunteer
   /server-info:
     get:
       operationId: getServerInfo
@@ -2145,4 +3090,24 @@ paths:
         - session: []
       summary: Create or replace a Timer
       x-access: volunteer
-x-socket-events: {}
+x-socket-events:
+  caption:line:
+    $ref: "#/components/schemas/CaptionLine"
+  connect:
+    $ref: "#/components/schemas/SocketAuth"
+  display:presence:
+    $ref: "#/components/schemas/DisplayPresence"
+  display:status:
+    $ref: "#/components/schemas/DisplayStatus"
+  follower:language:
+    $ref: "#/components/schemas/FollowerLanguage"
+  live:command:
+    $ref: "#/components/schemas/LiveCommand"
+  live:command:ack:
+    $ref: "#/components/schemas/CommandAck"
+  live:update:
+    $ref: "#/components/schemas/LiveUpdate"
+  session:end:
+    $ref: "#/components/schemas/SessionEnd"
+  stage:message:
+    $ref: "#/components/schemas/StageMessage"
