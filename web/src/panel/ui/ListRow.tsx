@@ -10,6 +10,8 @@ interface ListRowProps extends Pick<
   title: string;
   subtitle?: ReactNode;
   leading?: ReactNode;
+  /** Sits inside the row's button, after the labels. */
+  accessory?: ReactNode;
   /** Sits beside the row's own button, so it may contain buttons. */
   trailing?: ReactNode;
   highlight?: 'live' | 'selected';
@@ -19,6 +21,7 @@ export function ListRow({
   title,
   subtitle,
   leading,
+  accessory,
   trailing,
   highlight,
   ...buttonProps
@@ -36,6 +39,7 @@ export function ListRow({
           </Text>
         )}
       </span>
+      {accessory}
     </>
   );
   return (
