@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 import decodeQr from 'qr/decode.js';
+import { openTab } from './live';
 
 export type RoleName = 'Main' | 'Stage' | 'Stream';
 
@@ -13,13 +14,9 @@ export function getCurrentSlide(page: Page): Locator {
   return getLayer(page, 'Current slide');
 }
 
-export async function openDisplaysTab(phone: Page): Promise<void> {
-  await phone.getByRole('tab', { name: 'Displays' }).click();
-}
-
 /** Returns the new display's URL, and leaves the phone on the Displays tab. */
 export async function createBrowserLink(phone: Page, role: RoleName = 'Main'): Promise<string> {
-  await openDisplaysTab(phone);
+  await openTab(phone, 'Displays');
   await phone.getByRole('button', { name: 'Browser link' }).click();
   await phone.getByRole('radio', { name: new RegExp(`^${role}`) }).click();
   await phone.getByRole('button', { name: 'Create link' }).click();
@@ -30,7 +27,7 @@ export async function createBrowserLink(phone: Page, role: RoleName = 'Main'): P
 
 /** Opens Scan QR on the Displays tab and shows `image`, a PNG, to the camera's stand-in. */
 export async function scanPairingCode(phone: Page, image: Buffer): Promise<void> {
-  await openDisplaysTab(phone);
+  await openTab(phone, 'Displays');
   await phone.getByRole('button', { name: 'Scan QR' }).click();
   await phone
     .getByLabel('Choose an image of a QR code')

@@ -1,19 +1,15 @@
-import { useColorForm, type StyleEditor } from '@versicle/core/styles';
+import { useColorForm, useCustomColor, type CustomColor, type StyleEditor } from '@versicle/core/styles';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button, FormTextField } from '../../ui';
+import { MediaBackgroundSwatch } from './MediaBackgroundSwatch';
 import { OptionGroup } from './OptionGroup';
 import { Swatch } from './Swatch';
 
-interface ColorFormProps {
-  initialColor: string;
-  onSubmit: (color: string) => void;
-}
-
-function ColorForm({ initialColor, onSubmit }: ColorFormProps): ReactElement {
+function ColorForm({ customColor }: { customColor: CustomColor }): ReactElement {
   const { t } = useTranslation('styles');
-  const form = useColorForm(initialColor, onSubmit);
+  const form = useColorForm(customColor);
   return (
     <>
       <FormTextField
@@ -38,28 +34,13 @@ interface CustomColorSwatchProps {
 }
 
 function CustomColorSwatch({ editor, field }: CustomColorSwatchProps): ReactElement {
-  const { t } = useTranslation('styles');
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const label = t(field === 'color' ? 'customTextColor' : 'customBackground');
-  const customColor = editor.customColors[field];
-
-  function saveColor(color: string): void {
-    editor.saveChanges({ [field]: color });
-    setIsSheetOpen(false);
-  }
-
+  const customColor = useCustomColor(editor, field);
+  const { option, isFormOpen, closeForm } = customColor;
   return (
     <>
-      <Swatch
-        shape={field === 'color' ? 'circle' : 'tile'}
-        label={label}
-        value={customColor}
-        icon={Plus}
-        isSelected={customColor !== null}
-        onSelect={() => setIsSheetOpen(true)}
-      />
-      <BottomSheet isVisible={isSheetOpen} title={label} onClose={() => setIsSheetOpen(false)}>
-        <ColorForm initialColor={customColor ?? ''} onSubmit={saveColor} />
+      <Swatch shape={field === 'color' ? 'circle' : 'tile'} icon={Plus} {...option} />
+      <BottomSheet isVisible={isFormOpen} title={option.label} onClose={closeForm}>
+        <ColorForm customColor={customColor} />
       </BottomSheet>
     </>
   );
@@ -79,9 +60,10 @@ export function ColorControls({ editor }: { editor: StyleEditor }): ReactElement
         {editor.options.bg.map(option => (
           <Swatch key={option.value} shape="tile" {...option} />
         ))}
-        {editor.style.role !== 'stage' && (
+        {editor.allowsCustomBackground && (
           <>
             <CustomColorSwatch editor={editor} field="bg" />
+<MediaBackgroundSwatch editor={editor} />
           </>
         )}
       </OptionGroup>

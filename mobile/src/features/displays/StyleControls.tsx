@@ -8,25 +8,9 @@ import { Card, Chip, Notice, Slider } from '../../ui';
 import { ColorControls } from './ColorControls';
 import { OptionGroup } from './OptionGroup';
 
-interface ChipGroupProps {
-  editor: StyleEditor;
-  setting: 'alignment' | 'textEffect' | 'position';
-}
-
-function ChipGroup({ editor, setting }: ChipGroupProps): ReactElement {
-  const { t } = useTranslation('styles');
-  return (
-    <OptionGroup label={t(`${setting}.label`)}>
-      {editor.options[setting].map(({ value, label, isSelected, onSelect }) => (
-        <Chip key={value} label={label} isSelected={isSelected} onPress={onSelect} />
-      ))}
-    </OptionGroup>
-  );
-}
-
 export function StyleControls({ editor }: { editor: StyleEditor }): ReactElement {
   const { t } = useTranslation('styles');
-  const { sizePt, role } = editor.style;
+  const { sizePt } = editor.style;
 
   return (
     <Card style={styles.card}>
@@ -53,9 +37,13 @@ export function StyleControls({ editor }: { editor: StyleEditor }): ReactElement
       />
       <ColorControls editor={editor} />
       {editor.hasLowContrast && <Notice tone="warning" message={t('lowContrast')} />}
-      {role !== 'stage' && <ChipGroup editor={editor} setting="position" />}
-      <ChipGroup editor={editor} setting="alignment" />
-      <ChipGroup editor={editor} setting="textEffect" />
+      {editor.layoutSettings.map(setting => (
+        <OptionGroup key={setting} label={t(`${setting}.label`)}>
+          {editor.options[setting].map(({ value, label, isSelected, onSelect }) => (
+            <Chip key={value} label={label} isSelected={isSelected} onPress={onSelect} />
+          ))}
+        </OptionGroup>
+      ))}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import { getContrastColor, parseBackground } from '@versicle/core/output';
+import type { StyleOption } from '@versicle/core/styles';
 import { colors, radii } from '@versicle/core/theme';
 import { GradientView } from '@versicle/native-ui/output';
 import type { LucideIcon } from 'lucide-react-native';
@@ -9,14 +10,10 @@ import { Checkerboard } from './Checkerboard';
 
 const RING_INSET = 4;
 
-interface SwatchProps {
+/** `value` is a colour or another value of a style's `bg`. Null leaves the swatch empty. */
+interface SwatchProps extends StyleOption<string | null> {
   shape: 'circle' | 'tile';
-  label: string;
-  /** A colour, or another value of a style's `bg`. Null leaves the swatch empty. */
-  value: string | null;
   icon?: LucideIcon;
-  isSelected: boolean;
-  onSelect: () => void;
 }
 
 export function Swatch({

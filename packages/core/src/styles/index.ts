@@ -1,4 +1,4 @@
 export * from './styleOptions';
-export * from './useColorForm';
+export * from './useCustomColor';
 export * from './usePreview';
 export * from './useStyleEditor';

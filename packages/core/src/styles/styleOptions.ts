@@ -16,7 +16,7 @@ const solidBackgrounds = {
   paper: '#f6f0e6',
 };
 
-export interface StyleOption<Value extends string = string> {
+export interface StyleOption<Value = string> {
   value: Value;
   label: string;
   isSelected: boolean;

@@ -20,9 +20,9 @@ export interface StyleEditor {
   style: Style;
   preview: OutputState;
   options: StyleOptions;
-  /** The style's colours that are not among `options`. */
-  customColors: { color: string | null; bg: string | null };
-  hasMediaBackground: boolean;
+  /** The layout settings that apply to the selected role. */
+  layoutSettings: ('position' | 'alignment' | 'textEffect')[];
+  allowsCustomBackground: boolean;
   hasLowContrast: boolean;
   /** Changes only the preview, while the size slider is being dragged. */
   previewSize: (sizePt: number) => void;
@@ -65,12 +65,7 @@ export function useStyleEditor(): StyleEditor {
     });
   }
 
-  const options = getStyleOptions(style, t, saveChanges);
-  function getCustomColor(field: 'color' | 'bg'): string | null {
-    const isPreset = options[field].some(option => option.isSelected);
-    return style[field].startsWith('#') && !isPreset ? style[field] : null;
-  }
-
+  const isStage = role === 'stage';
   return {
     subtitle: t(useAppSelector(selectIsConnected) ? 'subtitle' : 'offlineSubtitle'),
     roleOptions: displayRoles.map(value => ({ value, label: translateDisplays(`roles.${value}`) })),
@@ -80,9 +75,9 @@ export function useStyleEditor(): StyleEditor {
     },
     style,
     preview: useStylePreview(style),
-    options,
-    customColors: { color: getCustomColor('color'), bg: getCustomColor('bg') },
-    hasMediaBackground: parseBackground(style.bg).kind === 'media',
+    options: getStyleOptions(style, t, saveChanges),
+    layoutSettings: isStage ? ['alignment', 'textEffect'] : ['position', 'alignment', 'textEffect'],
+    allowsCustomBackground: !isStage,
     hasLowContrast: hasLowContrast(style),
     previewSize: setDraftSizePt,
     saveChanges,

@@ -1,3 +1,18 @@
 import type { RouteObject } from 'react-router';
+import { paths } from '../../paths';
+import { DisplaysPage } from './DisplaysPage';
+import { PAIR_PATH, PairDialog } from './PairDialog';
+import { SharePage } from './SharePage';
+import { StylesPage } from './StylesPage';
 
-export const displaysRoutes: RouteObject[] = [];
+export const displaysRoutes: RouteObject[] = [
+  {
+    Component: DisplaysPage,
+    children: [
+      { path: paths.displays, element: null },
+      { path: PAIR_PATH, Component: PairDialog },
+    ],
+  },
+  { path: paths.share, Component: SharePage },
+  { path: paths.styles, Component: StylesPage },
+];

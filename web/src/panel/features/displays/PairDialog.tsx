@@ -1,0 +1,38 @@
+import { useDisplayAddress, usePairingForm } from '@versicle/core/displays';
+import { selectCurrentRoom } from '@versicle/core/session';
+import { useAppSelector } from '@versicle/core/store';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocation, useNavigate } from 'react-router';
+import { paths } from '../../paths';
+import { Dialog } from '../../ui';
+import { SingleFieldForm } from './SingleFieldForm';
+
+/** A display's QR code opens this path, with the pairing code as the fragment. */
+export const PAIR_PATH = '/app/pair';
+
+/** It never submits by itself: a link from a stranger must not attach their screen to a room. */
+export function PairDialog(): ReactElement {
+  const { t } = useTranslation('displays');
+  const navigate = useNavigate();
+  const roomName = useAppSelector(state => selectCurrentRoom(state)?.name);
+  const address = useDisplayAddress();
+  const closeDialog = (): void => void navigate(paths.displays, { replace: true });
+  const form = usePairingForm(closeDialog, useLocation().hash.slice(1));
+
+  return (
+    <Dialog
+      title={t('pair.title')}
+      description={t('pair.description', { roomName })}
+      onClose={closeDialog}
+    >
+      <SingleFieldForm
+        form={form}
+        name="code"
+        label={t('pair.code')}
+        hint={t('pair.hint', { address })}
+        submitLabel={t('pair.submit')}
+      />
+    </Dialog>
+  );
+}
