@@ -20,8 +20,18 @@ export default defineConfig({
   // Makes `vite build` build each environment in turn.
   builder: {},
   environments: {
-    client: {
-      build: { rollupOptions: { input: ['index.html', 'follower.html'] } },
+    // The default environment, `client`, builds the control panel from index.html.
+    client: {},
+    // A separate build shares no chunk with the panel, and can target a congregation's older phones.
+    follower: {
+      consumer: 'client',
+      build: {
+        target: ['safari14', 'chrome87', 'firefox78'],
+        emptyOutDir: false,
+        copyPublicDir: false,
+        modulePreload: false,
+        rollupOptions: { input: 'follower.html' },
+      },
     },
     // Smart TVs from 2018 run Chromium 53, which has no ES modules.
     display: {
