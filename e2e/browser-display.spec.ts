@@ -5,7 +5,13 @@ import { listUnsupportedBuiltIns } from '../dev/webChecks/compatibility';
 import { getCurrentSlide, getLayer, readQrCode } from './pages/displays';
 import { expect } from './support';
 import { fittingSamples, screenSizes } from './support/fittingSamples';
-import { CHORUS_LINE, CHORUS_SLIDE_INDEX, FIRST_SAMPLE_ITEM_INDEX, test, VERSE_LINE } from './support/liveRoom';
+import {
+  CHORUS_LINE,
+  CHORUS_SLIDE_INDEX,
+  FIRST_SAMPLE_ITEM_INDEX,
+  test,
+  VERSE_LINE,
+} from './support/liveRoom';
 
 async function countOpaquePixels(page: Page): Promise<number> {
   const { data } = PNG.sync.read(await page.screenshot({ omitBackground: true }));
@@ -27,7 +33,10 @@ function findOverflowingLines(display: Page): Promise<string[]> {
 
 for (const [sizeName, viewport] of Object.entries(screenSizes)) {
   for (const role of displayRoles) {
-    test(`fits every script and length on a ${sizeName} ${role} display`, async ({ liveRoom, openDisplay }) => {
+    test(`fits every script and length on a ${sizeName} ${role} display`, async ({
+      liveRoom,
+      openDisplay,
+    }) => {
       const display = await openDisplay(role, { viewport, reducedMotion: 'reduce' });
 
       for (const [sampleIndex, text] of Object.values(fittingSamples).entries()) {
@@ -67,7 +76,10 @@ test.describe('while a verse is live', () => {
     await expect(getLayer(display, 'Song and time')).toContainText('Blessed Assurance');
   });
 
-  test('clears the message on every stage display after a tap', async ({ liveRoom, openDisplay }) => {
+  test('clears the message on every stage display after a tap', async ({
+    liveRoom,
+    openDisplay,
+  }) => {
     await liveRoom.sendCommand({ stageMessage: 'Last time' });
     const [tappedStage, otherStage] = [await openDisplay('stage'), await openDisplay('stage')];
     await expect(getLayer(otherStage, 'Stage message')).toBeVisible();
@@ -77,7 +89,10 @@ test.describe('while a verse is live', () => {
     await expect(getLayer(otherStage, 'Stage message')).toBeHidden();
   });
 
-  test('keeps the slide with an offline dot when the server stops', async ({ server, openDisplay }) => {
+  test('keeps the slide with an offline dot when the server stops', async ({
+    server,
+    openDisplay,
+  }) => {
     const display = await openDisplay('main');
 
     await server.process.kill();
@@ -109,7 +124,12 @@ test.describe('while a verse is live', () => {
 
   test('runs without the built-ins that Chromium 53 lacks', async ({ liveRoom, openPage }) => {
     const display = await openPage('about:blank');
-    const missingWebApis = [['ResizeObserver'], ['AbortController'], ['queueMicrotask'], ['reportError']];
+    const missingWebApis = [
+      ['ResizeObserver'],
+      ['AbortController'],
+      ['queueMicrotask'],
+      ['reportError'],
+    ];
     await display.addInitScript(
       paths => {
         for (const path of paths) {

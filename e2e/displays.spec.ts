@@ -3,7 +3,13 @@ import { signIn } from './pages/account';
 import { getCurrentSlide, getLayer, readQrCode, scanPairingCode } from './pages/displays';
 import { openTab, sendStageMessage, showSlide } from './pages/live';
 import { createHymn, demoAccount, expect, viewports } from './support';
-import { CHORUS_LINE, CHORUS_NOTES, CHORUS_SLIDE_INDEX, test, VERSE_LINE } from './support/liveRoom';
+import {
+  CHORUS_LINE,
+  CHORUS_NOTES,
+  CHORUS_SLIDE_INDEX,
+  test,
+  VERSE_LINE,
+} from './support/liveRoom';
 
 test.describe('with the phone', () => {
   test.beforeEach(async ({ liveRoom, phone }) => {
@@ -101,7 +107,11 @@ test.describe('with the phone', () => {
     expect(await readQrCode(display)).toBe(liveRoom.followUrl);
   });
 
-  test('tells followers why a new code disconnected them', async ({ phone, openPage, liveRoom }) => {
+  test('tells followers why a new code disconnected them', async ({
+    phone,
+    openPage,
+    liveRoom,
+  }) => {
     const follower = await openPage(liveRoom.followUrl);
     await expect(getCurrentSlide(follower)).toContainText(VERSE_LINE);
     await openTab(phone, 'Displays');
@@ -154,7 +164,10 @@ test('shows markup in lyrics as text', async ({ liveRoom, openDisplay, openPage 
   }
 });
 
-test('throttles guessing but admits 500 followers from one address', async ({ server, liveRoom }) => {
+test('throttles guessing but admits 500 followers from one address', async ({
+  server,
+  liveRoom,
+}) => {
   const joinAsFollower = () => joinRoom(server.url, { followCode: liveRoom.room.followCode });
   await joinAsFollower();
   const refusalCodes = [];

@@ -38,7 +38,10 @@ test('remembers the text size', async ({ liveRoom, openPage }) => {
   await expect(follower.getByText(VERSE_LINE)).toHaveCSS('font-size', '52px');
 });
 
-test('catches up when a phone with a dead connection is unlocked', async ({ liveRoom, openPage }) => {
+test('catches up when a phone with a dead connection is unlocked', async ({
+  liveRoom,
+  openPage,
+}) => {
   const follower = await openPage('about:blank');
   let isLocked = false;
   let droppedFrames = '';
@@ -63,7 +66,11 @@ test('catches up when a phone with a dead connection is unlocked', async ({ live
   await expect(getCurrentSlide(follower)).toContainText(CHORUS_LINE);
 });
 
-test('keeps the words and says so when the server stops', async ({ liveRoom, openPage, server }) => {
+test('keeps the words and says so when the server stops', async ({
+  liveRoom,
+  openPage,
+  server,
+}) => {
   const follower = await openPage(liveRoom.followUrl);
   await expect(follower.getByRole('status')).toHaveText('Live');
 

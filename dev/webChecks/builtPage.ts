@@ -21,5 +21,9 @@ export function readBuiltPage(fileName: string): BuiltPage {
     throw new Error(`${fileName} references no script`);
   }
   const linkedStyleSheets = findMatches(/assets\/[^"]+\.css/g).map(readBuiltFile);
-  return { html, scripts, styleSheets: [...linkedStyleSheets, ...findMatches(/(?<=<style>)[^<]+/g)] };
+  return {
+    html,
+    scripts,
+    styleSheets: [...linkedStyleSheets, ...findMatches(/(?<=<style>)[^<]+/g)],
+  };
 }

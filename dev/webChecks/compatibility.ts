@@ -15,9 +15,7 @@ export function isSupported(feature: Identifier | undefined): boolean {
     // "≤80" means that the feature is older than the versions that MDN has tested.
     const version = String(statement.version_added);
     const isOldEnough = version.startsWith('≤') || Number(version) <= OLDEST_CHROMIUM_VERSION;
-    return (
-      isOldEnough && !statement.prefix && !statement.flags && !statement.alternative_name
-    );
+    return isOldEnough && !statement.prefix && !statement.flags && !statement.alternative_name;
   });
 }
 

@@ -12,7 +12,12 @@ async function pressButton(page: Page, name: string | RegExp): Promise<void> {
 }
 
 for (const device of ['phone', 'smallPhone', 'tabletLandscape'] as const) {
-  test(`Displays, Share and Styles on a ${device}`, async ({ liveRoom, openPhone, openPage, server }) => {
+  test(`Displays, Share and Styles on a ${device}`, async ({
+    liveRoom,
+    openPhone,
+    openPage,
+    server,
+  }) => {
     const viewport = viewports[device];
     const deniedPermission = device === 'smallPhone' ? 'camera' : undefined;
     const phone = await openPhone({ viewport, deniedPermission });

@@ -16,7 +16,8 @@ export const fittingSamples = {
   'one-word': 'Amen',
   'twelve-lines': hymnLines.slice(0, 12).join('\n'),
   paragraph: hymnLines.slice(1, 12).join(' '),
-  chinese: '耶和華是我的牧者，我必不致缺乏。\n他使我躺臥在青草地上，領我在可安歇的水邊。他使我的靈魂甦醒，為自己的名引導我走義路。',
+  chinese:
+    '耶和華是我的牧者，我必不致缺乏。\n他使我躺臥在青草地上，領我在可安歇的水邊。他使我的靈魂甦醒，為自己的名引導我走義路。',
   korean: '여호와는 나의 목자시니 내가 부족함이 없으리로다\n그가 나를 푸른 초장에 누이시며',
   arabic: 'الرب راعي فلا يعوزني شيء.\nفي مراع خضر يربضني. إلى مياه الراحة يوردني.',
   hebrew: 'יהוה רעי לא אחסר\nבנאות דשא ירביצני על מי מנחות ינהלני',
@@ -24,12 +25,10 @@ export const fittingSamples = {
 };
 
 /** One single-slide song per sample. The title is too long for the stage header. */
-export const fittingSongs = Object.entries(fittingSamples).map(
-  ([id, text]): Song => ({
-    ...hymn,
-    id,
-    title: 'The King of Love My Shepherd Is, Whose Goodness Faileth Never, in Several Languages',
-    sections: [{ id, type: 'verse', label: 'Verse 1', text, notes: '', autoAdvanceSec: null }],
-    arrangements: [{ id, name: 'Default', sectionIds: [id], isDefault: true }],
-  }),
-);
+export const fittingSongs = Object.entries(fittingSamples).map(([id, text]): Song => ({
+  ...hymn,
+  id,
+  title: 'The King of Love My Shepherd Is, Whose Goodness Faileth Never, in Several Languages',
+  sections: [{ id, type: 'verse', label: 'Verse 1', text, notes: '', autoAdvanceSec: null }],
+  arrangements: [{ id, name: 'Default', sectionIds: [id], isDefault: true }],
+}));

@@ -1,5 +1,5 @@
 import type { Caption } from '@versicle/core/output';
-import { Captions } from 'lucide-react';
+import Captions from 'lucide-react/icons/captions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styles from './CaptionBar.module.css';

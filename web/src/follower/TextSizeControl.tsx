@@ -1,4 +1,4 @@
-import { Type } from 'lucide-react';
+import Type from 'lucide-react/icons/type';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styles from './TextSizeControl.module.css';

@@ -1,9 +1,13 @@
-import { useColorForm, useCustomColor, type CustomColor, type StyleEditor } from '@versicle/core/styles';
+import {
+  useColorForm,
+  useCustomColor,
+  type CustomColor,
+  type StyleEditor,
+} from '@versicle/core/styles';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button, FormTextField } from '../../ui';
-import { MediaBackgroundSwatch } from './MediaBackgroundSwatch';
 import { OptionGroup } from './OptionGroup';
 import { Swatch } from './Swatch';
 
@@ -63,7 +67,6 @@ export function ColorControls({ editor }: { editor: StyleEditor }): ReactElement
         {editor.allowsCustomBackground && (
           <>
             <CustomColorSwatch editor={editor} field="bg" />
-<MediaBackgroundSwatch editor={editor} />
           </>
         )}
       </OptionGroup>

@@ -3,14 +3,28 @@ import { renderScreen } from '../../testing';
 import { BrowserLinkScreen } from './BrowserLinkScreen';
 import { DisplaysScreen } from './DisplaysScreen';
 
-const display = { id: 'display-1', kind: 'tv', role: 'main', name: 'Projector', lastSeen: null, online: true, soundBlocked: false };
+const display = {
+  id: 'display-1',
+  kind: 'tv',
+  role: 'main',
+  name: 'Projector',
+  lastSeen: null,
+  online: true,
+  soundBlocked: false,
+};
 
 function renderDisplays(options = {}) {
-  return renderScreen(DisplaysScreen, { liveUpdate: {}, presence: { displays: [display] }, ...options });
+  return renderScreen(DisplaysScreen, {
+    liveUpdate: {},
+    presence: { displays: [display] },
+    ...options,
+  });
 }
 
 test('counts the displays that are online', async () => {
-  await renderDisplays({ presence: { displays: [display, { ...display, id: '2', online: false }] } });
+  await renderDisplays({
+    presence: { displays: [display, { ...display, id: '2', online: false }] },
+  });
 
   expect(screen.getByText('1 of 2 online')).toBeVisible();
 });
@@ -30,7 +44,9 @@ test('says when a browser blocks sound', async () => {
 test('offers a volunteer no control that only the owner may use', async () => {
   await renderDisplays({ role: 'volunteer' });
 
-  expect(screen.queryByRole('button', { name: /Projector|Scan QR|Browser link|Styles/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /Projector|Scan QR|Browser link|Styles/ }),
+  ).toBeNull();
 });
 
 test('keeps the typed name when renaming fails', async () => {
@@ -46,7 +62,9 @@ test('keeps the typed name when renaming fails', async () => {
 });
 
 test('numbers the default name of a second link', async () => {
-  const { user, sentRequests } = await renderScreen(BrowserLinkScreen, { presence: { displays: [display] } });
+  const { user, sentRequests } = await renderScreen(BrowserLinkScreen, {
+    presence: { displays: [display] },
+  });
 
   await user.press(screen.getByRole('button', { name: 'Create link' }));
 

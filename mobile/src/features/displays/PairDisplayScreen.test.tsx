@@ -55,7 +55,9 @@ test('ignores case and hyphens in a typed code', async () => {
 
 test('links to settings when the camera permission is refused', async () => {
   const permissions = { requestPermission: async () => false, openSettings: jest.fn() };
-  const { user } = await renderScreen(PairDisplayScreen, { platform: { ...createFakePlatform(), permissions } });
+  const { user } = await renderScreen(PairDisplayScreen, {
+    platform: { ...createFakePlatform(), permissions },
+  });
 
   await user.press(await screen.findByRole('button', { name: 'Open settings' }));
 

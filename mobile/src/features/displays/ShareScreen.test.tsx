@@ -5,13 +5,17 @@ import { ShareScreen } from './ShareScreen';
 
 test('builds the link from the public address of the server', async () => {
   const body = { publicUrl: 'https://lyrics.example.com' };
-  await renderScreen(ShareScreen, { respond: ({ path }) => (path === '/server-info' ? { body } : undefined) });
+  await renderScreen(ShareScreen, {
+    respond: ({ path }) => (path === '/server-info' ? { body } : undefined),
+  });
 
   expect(await screen.findByText(`lyrics.example.com/f/${testRoom.followCode}`)).toBeVisible();
 });
 
 test('hides a code that is on screen', async () => {
-  const { user, sentCommands } = await renderScreen(ShareScreen, { liveUpdate: { followCodeVisible: true } });
+  const { user, sentCommands } = await renderScreen(ShareScreen, {
+    liveUpdate: { followCodeVisible: true },
+  });
 
   await user.press(screen.getByRole('button', { name: 'Hide code from screen' }));
 

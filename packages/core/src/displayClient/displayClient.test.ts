@@ -49,7 +49,9 @@ test('ignores an update with a lower rev', async () => {
   socket.emit('live:update', { rev: 4 });
   socket.emit('stage:message', { text: 'Last time' });
 
-  await expect.poll(() => client.getState().output.update).toMatchObject({ rev: 5, stageMessage: 'Last time' });
+  await expect
+    .poll(() => client.getState().output.update)
+    .toMatchObject({ rev: 5, stageMessage: 'Last time' });
 });
 
 test('accepts a lower rev after reconnecting', async () => {

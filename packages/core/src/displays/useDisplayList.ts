@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
 import type { Display } from '../api';
+import { useFormatLocale } from '../dates';
 import { selectIsConnected, selectLiveUpdate, selectPresence } from '../live';
 import { selectCurrentRoom, selectIsVolunteer } from '../session';
 import { useAppSelector } from '../store';
@@ -36,7 +37,8 @@ function formatLastSeen(lastSeen: string, locale: string): string {
 }
 
 export function useDisplayList(): DisplayList {
-  const { t, i18n } = useTranslation('displays');
+  const { t } = useTranslation('displays');
+  const locale = useFormatLocale();
   const displays = useAppSelector(state => selectPresence(state).displays);
   const soundDisplayId = useAppSelector(state => selectLiveUpdate(state)?.soundDisplayId);
   const roomName = useAppSelector(state => selectCurrentRoom(state)?.name);
@@ -49,7 +51,7 @@ export function useDisplayList(): DisplayList {
       return { status: 'offline', statusText: t('status.unknown') };
     }
     if (!display.online) {
-      const time = display.lastSeen && formatLastSeen(display.lastSeen, i18n.language);
+      const time = display.lastSeen && formatLastSeen(display.lastSeen, locale);
       const statusText = time ? t('status.lastSeen', { time }) : t('status.neverSeen');
       return { status: 'offline', statusText };
     }

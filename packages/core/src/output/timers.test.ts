@@ -3,7 +3,13 @@ import { formatClock } from './clock';
 import { formatDuration, readTimer, readTimerRun } from './timers';
 
 const startedAt = '2026-01-04T10:00:00Z';
-const countdown = { timerId: 'a', startedAt, pausedRemaining: null, mode: 'down', durationSec: 300 };
+const countdown = {
+  timerId: 'a',
+  startedAt,
+  pausedRemaining: null,
+  mode: 'down',
+  durationSec: 300,
+};
 const getTimeAfter = seconds => Date.parse(startedAt) + seconds * 1000;
 
 test.each([
@@ -19,7 +25,11 @@ test('reaches zero only when the countdown ends', () => {
 });
 
 test('stops at zero for the congregation and continues as overtime', () => {
-  expect(readTimerRun(countdown, getTimeAfter(312))).toMatchObject({ text: '0:00', overtimeText: '+0:12', isOvertime: true });
+  expect(readTimerRun(countdown, getTimeAfter(312))).toMatchObject({
+    text: '0:00',
+    overtimeText: '+0:12',
+    isOvertime: true,
+  });
 });
 
 test('holds a paused timer', () => {
@@ -37,7 +47,10 @@ test('shows the full duration while another timer is running', () => {
 });
 
 test('shows the clock in the time zone of the room', () => {
-  expect(formatClock(getTimeAfter(0), 'America/New_York', 'en-US')).toEqual({ time: '5:00', dayPeriod: 'AM' });
+  expect(formatClock(getTimeAfter(0), 'America/New_York', 'en-US')).toEqual({
+    time: '5:00',
+    dayPeriod: 'AM',
+  });
 });
 
 test('uses the time zone of the device when it does not know the zone of the room', () => {

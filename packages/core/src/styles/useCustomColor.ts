@@ -18,7 +18,8 @@ export function useCustomColor(editor: StyleEditor, field: 'color' | 'bg'): Cust
   const { t } = useTranslation('styles');
   const [isFormOpen, setIsFormOpen] = useState(false);
   const value = editor.style[field];
-  const isCustom = value.startsWith('#') && !editor.options[field].some(preset => preset.isSelected);
+  const isCustom =
+    value.startsWith('#') && !editor.options[field].some(preset => preset.isSelected);
 
   return {
     option: {

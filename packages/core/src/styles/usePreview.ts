@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { Style } from '../api';
+import type { LiveSlide, Style } from '../api';
 import { selectClockOffsetMs, selectIsConnected, selectLiveUpdate } from '../live';
 import type { DisplayRole, OutputState, OutputUpdate } from '../output';
 import { selectServerUrl } from '../session';
@@ -34,4 +34,10 @@ export function useStylePreview(style: Style): OutputState {
   const update = useAppSelector(selectLiveUpdate);
   const showsWords = update?.slide?.text && !update.blanked && !update.followCodeVisible;
   return usePreviewState(showsWords ? update : specimenUpdate, style, false);
+}
+
+/** Returns how `slide` would look on the main display, sized with the rest of its item. */
+export function useSlidePreview(slide: LiveSlide, itemSlideTexts: string[]): OutputState {
+  const update = useMemo(() => ({ ...idleUpdate, slide, itemSlideTexts }), [slide, itemSlideTexts]);
+  return usePreviewState(update, useRoomStyle('main'), false);
 }

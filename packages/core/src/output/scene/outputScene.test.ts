@@ -41,7 +41,12 @@ test('covers the background on Black', () => {
 });
 
 test.each(['clear', 'black'])('makes the stream transparent on %s', blankMode => {
-  const layers = buildLayers({ role: 'stream', style: defaultStyles.main, blanked: true, blankMode });
+  const layers = buildLayers({
+    role: 'stream',
+    style: defaultStyles.main,
+    blanked: true,
+    blankMode,
+  });
 
   expect(Object.values(layers).flatMap(layer => layer.nodes)).toEqual([]);
 });
@@ -82,7 +87,9 @@ test.each([
 test('names the next item and its key at the end of a song', () => {
   const nextSlide = { ...slide, itemId: 'next', title: 'It Is Well', key: 'C', text: 'When peace' };
 
-  expect(getText(buildLayers({ role: 'stage', nextSlide }).next)).toBe('Next · It Is Well · Key C When peace');
+  expect(getText(buildLayers({ role: 'stage', nextSlide }).next)).toBe(
+    'Next · It Is Well · Key C When peace',
+  );
 });
 
 test('does not move the stage lyrics for a message', () => {
@@ -117,9 +124,16 @@ test('shows the newest two rows of captions on a cleared screen', () => {
 });
 
 test('formats the copyright notice', () => {
-  const copyright = { title: 'Song', author: 'Writer', copyright: '2020 Owner', licenceNumber: '123' };
+  const copyright = {
+    title: 'Song',
+    author: 'Writer',
+    copyright: '2020 Owner',
+    licenceNumber: '123',
+  };
 
-  expect(getText(buildLayers({ copyright }).copyright)).toBe('“Song” by Writer · © 2020 Owner · CCLI Licence 123');
+  expect(getText(buildLayers({ copyright }).copyright)).toBe(
+    '“Song” by Writer · © 2020 Owner · CCLI Licence 123',
+  );
 });
 
 test('converts the start of a video to device time', () => {

@@ -4,9 +4,10 @@ import { displayRoles } from '@versicle/core/output';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, SegmentedControl, Stack, Text } from '../../ui';
+import { Form } from '../account/Form';
+import { FormTextField } from '../account/FormFields';
 import { LinkDetailsDialog } from './LinkDetailsDialog';
 import { openDisplayWindow } from './openDisplayWindow';
-import { SingleFieldForm } from './SingleFieldForm';
 
 export type LinkTarget = 'thisComputer' | 'otherDevice';
 
@@ -37,13 +38,7 @@ export function BrowserLinkDialog({ target, onClose }: BrowserLinkDialogProps): 
       description={t(isLocal ? 'local.description' : 'link.subtitle')}
       onClose={onClose}
     >
-      <SingleFieldForm
-        form={form}
-        name="name"
-        label={t('name')}
-        placeholder={form.defaultName}
-        submitLabel={t(isLocal ? 'local.submit' : 'link.submit')}
-      >
+      <Form form={form} submitLabel={t(isLocal ? 'local.submit' : 'link.submit')}>
         <Stack gap="sm">
           <SegmentedControl
             label={t('chooseRole')}
@@ -53,7 +48,13 @@ export function BrowserLinkDialog({ target, onClose }: BrowserLinkDialogProps): 
           />
           <Text variant="caption">{t(`roleDescriptions.${form.role}`)}</Text>
         </Stack>
-      </SingleFieldForm>
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('name')}
+          placeholder={form.defaultName}
+        />
+      </Form>
     </Dialog>
   );
 }

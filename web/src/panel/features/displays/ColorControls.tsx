@@ -1,11 +1,16 @@
-import { useColorForm, useCustomColor, type CustomColor, type StyleEditor } from '@versicle/core/styles';
+import {
+  useColorForm,
+  useCustomColor,
+  type CustomColor,
+  type StyleEditor,
+} from '@versicle/core/styles';
 import { Plus } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../ui';
-import { MediaBackgroundSwatch } from './MediaBackgroundSwatch';
+import { Form } from '../account/Form';
+import { FormTextField } from '../account/FormFields';
 import { OptionGroup } from './OptionGroup';
-import { SingleFieldForm } from './SingleFieldForm';
 import { Swatch } from './Swatch';
 
 function ColorDialog({ customColor }: { customColor: CustomColor }): ReactElement {
@@ -13,13 +18,15 @@ function ColorDialog({ customColor }: { customColor: CustomColor }): ReactElemen
   const form = useColorForm(customColor);
   return (
     <Dialog title={customColor.option.label} onClose={customColor.closeForm}>
-      <SingleFieldForm
-        form={form}
-        name="color"
-        label={t('colorCode')}
-        hint={t('colorCodeHint')}
-        submitLabel={t('useColor')}
-      />
+      <Form form={form} submitLabel={t('useColor')}>
+        <FormTextField
+          control={form.control}
+          name="color"
+          label={t('colorCode')}
+          hint={t('colorCodeHint')}
+          spellCheck={false}
+        />
+      </Form>
     </Dialog>
   );
 }
@@ -44,7 +51,6 @@ export function ColorControls({ editor }: { editor: StyleEditor }): ReactElement
         {editor.allowsCustomBackground && (
           <>
             <Swatch shape="tile" icon={Plus} {...backgroundColor.option} />
-            <MediaBackgroundSwatch editor={editor} />
           </>
         )}
       </OptionGroup>

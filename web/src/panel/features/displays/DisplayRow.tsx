@@ -1,21 +1,43 @@
 import type { Display, DisplayLink } from '@versicle/core/api';
-import { useDisplayActions, useRenameDisplayForm, type DisplayEntry } from '@versicle/core/displays';
+import {
+  useDisplayActions,
+  useRenameDisplayForm,
+  type DisplayEntry,
+} from '@versicle/core/displays';
 import { Cast, ChevronDown, Laptop, Projector, Tv } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionMenu, Button, Dialog, IconTile, ListRow, OverflowMenu, StatusDot, Text } from '../../ui';
+import {
+  ActionMenu,
+  Button,
+  Dialog,
+  IconTile,
+  ListRow,
+  OverflowMenu,
+  StatusDot,
+  Text,
+} from '../../ui';
+import { Form } from '../account/Form';
+import { FormTextField } from '../account/FormFields';
 import { LinkDetailsDialog } from './LinkDetailsDialog';
-import { SingleFieldForm } from './SingleFieldForm';
 
 const roleIcons = { main: Projector, stage: Laptop, stream: Cast };
 const dotTones = { online: 'online', offline: 'muted', soundBlocked: 'error' } as const;
 
-function RenameDialog({ display, onClose }: { display: Display; onClose: () => void }): ReactElement {
+function RenameDialog({
+  display,
+  onClose,
+}: {
+  display: Display;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation(['displays', 'common']);
   const form = useRenameDisplayForm(display, onClose);
   return (
     <Dialog title={t('renameTitle')} onClose={onClose}>
-      <SingleFieldForm form={form} name="name" label={t('name')} submitLabel={t('common:save')} />
+      <Form form={form} submitLabel={t('common:save')}>
+        <FormTextField control={form.control} name="name" label={t('name')} />
+      </Form>
     </Dialog>
   );
 }

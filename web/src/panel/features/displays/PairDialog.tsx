@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useLocation, useNavigate } from 'react-router';
 import { paths } from '../../paths';
 import { Dialog } from '../../ui';
-import { SingleFieldForm } from './SingleFieldForm';
+import { Form } from '../account/Form';
+import { FormTextField } from '../account/FormFields';
 
 /** A display's QR code opens this path, with the pairing code as the fragment. */
 export const PAIR_PATH = '/app/pair';
@@ -26,13 +27,15 @@ export function PairDialog(): ReactElement {
       description={t('pair.description', { roomName })}
       onClose={closeDialog}
     >
-      <SingleFieldForm
-        form={form}
-        name="code"
-        label={t('pair.code')}
-        hint={t('pair.hint', { address })}
-        submitLabel={t('pair.submit')}
-      />
+      <Form form={form} submitLabel={t('pair.submit')}>
+        <FormTextField
+          control={form.control}
+          name="code"
+          label={t('pair.code')}
+          hint={t('pair.hint', { address })}
+          spellCheck={false}
+        />
+      </Form>
     </Dialog>
   );
 }

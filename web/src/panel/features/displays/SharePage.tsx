@@ -42,7 +42,12 @@ export function SharePage(): ReactElement {
       {!isConnected && <Notice tone="warning">{t('offlineNotice')}</Notice>}
       <Card>
         <Row gap="xxl">
-          <QRCodeSVG className={styles.qrCode} value={link.url} level="M" aria-label={t('qrCode')} />
+          <QRCodeSVG
+            className={styles.qrCode}
+            value={link.url}
+            level="M"
+            aria-label={t('qrCode')}
+          />
           <Stack gap="lg" className={styles.details}>
             <Stack gap="xs">
               <Text variant="code">{link.code}</Text>
