@@ -1,5 +1,12 @@
 components:
   schemas:
+    AccountDeletionRequest:
+      additionalProperties: false
+      properties:
+        password:
+          description: Required unless the user is a guest.
+          type: string
+      type: object
     ApiError:
       additionalProperties: false
       properties:
@@ -174,6 +181,19 @@ components:
         - author
         - copyright
         - licenceNumber
+      type: object
+    Credentials:
+      additionalProperties: false
+      properties:
+        email:
+          description: Case and surrounding spaces are ignored.
+          maxLength: 254
+          type: string
+        password:
+          type: string
+      required:
+        - email
+        - password
       type: object
     Deletion:
       additionalProperties: false
@@ -367,6 +387,55 @@ components:
             - "null"
       required:
         - language
+      type: object
+    GuestMerge:
+      additionalProperties: false
+      properties:
+        guestToken:
+          type: string
+      required:
+        - guestToken
+      type: object
+    Invitation:
+      additionalProperties: false
+      properties:
+        code:
+          type: string
+        expiresAt:
+          format: date-time
+          type: string
+        url:
+          type: string
+      required:
+        - code
+        - url
+        - expiresAt
+      type: object
+    InvitationAcceptance:
+      additionalProperties: false
+      properties:
+        code:
+          maxLength: 40
+          type: string
+        name:
+          maxLength: 60
+          type: string
+      required:
+        - code
+        - name
+      type: object
+    LicenceNumbers:
+      additionalProperties: false
+      properties:
+        ccliLicenceNumber:
+          maxLength: 30
+          type: string
+        streamingLicenceNumber:
+          maxLength: 30
+          type: string
+      required:
+        - ccliLicenceNumber
+        - streamingLicenceNumber
       type: object
     LiveCommand:
       additionalProperties: false
@@ -890,6 +959,37 @@ components:
           type: string
       required:
         - kind
+      type: object
+    PasswordChange:
+      additionalProperties: false
+      properties:
+        currentPassword:
+          type: string
+        newPassword:
+          type: string
+      required:
+        - currentPassword
+        - newPassword
+      type: object
+    PasswordResetConfirmation:
+      additionalProperties: false
+      properties:
+        password:
+          type: string
+        token:
+          type: string
+      required:
+        - token
+        - password
+      type: object
+    PasswordResetRequest:
+      additionalProperties: false
+      properties:
+        email:
+          maxLength: 254
+          type: string
+      required:
+        - email
       type: object
     Playlist:
       additionalProperties: false
@@ -1473,6 +1573,35 @@ components:
         - streamingLicenceNumber
         - createdAt
       type: object
+    Volunteer:
+      additionalProperties: false
+      properties:
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          type: string
+        lastSeenAt:
+          format: date-time
+          type: string
+        name:
+          type: string
+      required:
+        - id
+        - name
+        - createdAt
+        - lastSeenAt
+      type: object
+    VolunteerList:
+      additionalProperties: false
+      properties:
+        volunteers:
+          items:
+            $ref: "#/components/schemas/Volunteer"
+          type: array
+      required:
+        - volunteers
+      type: object
   securitySchemes:
     session:
       bearerFormat: JWT
@@ -1483,6 +1612,98 @@ info:
   version: 1.0.0
 openapi: 3.1.0
 paths:
+  /account:
+    get:
+      operationId: getAccount
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Get the caller's user
+      x-access: owner
+  /account/deletion:
+    post:
+      operationId: deleteAccount
+      parameters:
+        - description: Selects the language of the mail.
+          in: header
+          name: Accept-Language
+          schema:
+            description: Selects the language of the mail.
+            maxLength: 1000
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AccountDeletionRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Delete the user with all records, files and sessions
+      x-access: owner
+  /account/licence:
+    put:
+      operationId: putLicence
+      parameters:
+        - description: A retry with the same key gets the first result.
+          in: header
+          name: Idempotency-Key
+          schema:
+            description: A retry with the same key gets the first result.
+            maxLength: 200
+            type: string
+        - description: The live setlist item that this write may remove.
+          explode: false
+          in: query
+          name: confirmedLiveItemId
+          schema:
+            description: The live setlist item that this write may remove.
+            maxLength: 80
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LicenceNumbers"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Set the church's licence numbers
+      x-access: owner
   /auth/guest:
     post:
       operationId: createGuest
@@ -1501,6 +1722,172 @@ paths:
           description: Error
       summary: Create a guest and its session
       x-access: public
+  /auth/login:
+    post:
+      operationId: logIn
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/Credentials"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuthSession"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      summary: Start a session with an email and a password
+      x-access: public
+  /auth/logout:
+    post:
+      operationId: logOut
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Revoke the caller's session
+      x-access: volunteer
+  /auth/merge-guest:
+    post:
+      operationId: mergeGuest
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/GuestMerge"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Move a guest's records into the account
+      x-access: owner
+  /auth/password:
+    post:
+      operationId: changePassword
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordChange"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Change the password and revoke the owner's other sessions
+      x-access: owner
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      parameters:
+        - description: Selects the language of the mail.
+          in: header
+          name: Accept-Language
+          schema:
+            description: Selects the language of the mail.
+            maxLength: 1000
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordResetRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      summary: Mail a reset link; the response is the same for an unknown email
+      x-access: public
+  /auth/password-reset/confirm:
+    post:
+      operationId: confirmPasswordReset
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordResetConfirmation"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      summary: Set a password with a reset token and revoke every session
+      x-access: public
+  /auth/upgrade:
+    post:
+      operationId: upgradeGuest
+      parameters:
+        - description: Selects the language of the mail.
+          in: header
+          name: Accept-Language
+          schema:
+            description: Selects the language of the mail.
+            maxLength: 1000
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/Credentials"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuthSession"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Turn the guest into an account, keeping its records and its session
+      x-access: owner
   /changes:
     get:
       operationId: listChanges
@@ -1668,6 +2055,30 @@ paths:
                 $ref: "#/components/schemas/ApiError"
           description: Error
       summary: Check that the process is running
+      x-access: public
+  /invitations/accept:
+    post:
+      operationId: acceptInvitation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InvitationAcceptance"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuthSession"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      summary: Start a volunteer's session
       x-access: public
   /media-slides:
     get:
@@ -2295,6 +2706,33 @@ paths:
         - session: []
       summary: Replace a room's follow code, which disconnects its followers
       x-access: owner
+  /rooms/{id}/invitations:
+    post:
+      operationId: createInvitation
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            pattern: ^[A-Za-z0-9_-]{1,80}$
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invitation"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Create a single-use invitation to a room
+      x-access: owner
   /rooms/{id}/live:
     get:
       operationId: getLiveState
@@ -2322,6 +2760,33 @@ paths:
         - session: []
       summary: Get a room's live state, as operators receive it
       x-access: volunteer
+  /rooms/{id}/volunteers:
+    get:
+      operationId: listVolunteers
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            pattern: ^[A-Za-z0-9_-]{1,80}$
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/VolunteerList"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: List a room's volunteers
+      x-access: owner
   /server-info:
     get:
       operationId: getServerInfo
@@ -3090,6 +3555,29 @@ paths:
         - session: []
       summary: Create or replace a Timer
       x-access: volunteer
+  /volunteers/{id}:
+    delete:
+      operationId: revokeVolunteer
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            pattern: ^[A-Za-z0-9_-]{1,80}$
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Revoke a volunteer's session
+      x-access: owner
 x-socket-events:
   caption:line:
     $ref: "#/components/schemas/CaptionLine"

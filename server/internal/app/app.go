@@ -56,7 +56,7 @@ func New(environment config.Environment, logger *slog.Logger, clock clockwork.Cl
 	// The order is also that of the change feed's observers: cascades run before live reads their result.
 	for _, wire := range []func() error{
 		a.wireShared, a.wireHealth, a.wireRecords, a.wireAccounts,
-		a.wireMedia, a.wireLive, a.wireUsage, a.wireTranslation, a.wireCaption, a.wirePDFImport,
+		a.wireMedia, a.wireLive, a.wireUsage, a.wireTranslation, a.wireCaption, a.wirePDFImport, a.wireWeb,
 	} {
 		if err := wire(); err != nil {
 			return nil, err

@@ -107,6 +107,12 @@ func (r Response) RequireError(expectedStatus int, expectedCode string) apierror
 	return apiError
 }
 
+// RequireInvalidField fails the test unless the response is a validation error for the expected field.
+func (r Response) RequireInvalidField(expectedField string) {
+	r.t.Helper()
+	require.Equal(r.t, expectedField, r.RequireError(http.StatusUnprocessableEntity, apierror.CodeValidationFailed).Field)
+}
+
 // Decode requires status 200 and returns the decoded body.
 func Decode[T any](response Response) T {
 	response.t.Helper()

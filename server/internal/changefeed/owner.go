@@ -22,6 +22,11 @@ func (tx *Tx) RevokeSessions(condition string, args ...any) error {
 	return tx.deleteSessions(tx.DB.Where("user_id = ?", tx.Owner.ID).Where(condition, args...))
 }
 
+// RevokeAllSessions deletes every session of the owner and of the owner's volunteers.
+func (tx *Tx) RevokeAllSessions() error {
+	return tx.deleteSessions(tx.DB.Where("user_id = ?", tx.Owner.ID))
+}
+
 func (tx *Tx) deleteSessions(query *gorm.DB) error {
 	var sessions []auth.Session
 	if err := query.Clauses(clause.Returning{}).Delete(&sessions).Error; err != nil {
@@ -35,7 +40,7 @@ func (tx *Tx) deleteSessions(query *gorm.DB) error {
 	return nil
 }
 
-// MergeGuest moves a guest's records and volunteers to the owner, and deletes the guest.
+// MergeGuest moves a guest's records to the owner, and deletes the guest.
 func (tx *Tx) MergeGuest(guestID string) error {
 	guest, err := lockOwner(tx.DB, guestID)
 	if err != nil {
@@ -53,11 +58,8 @@ func (tx *Tx) MergeGuest(guestID string) error {
 	}
 	tx.lastSequence += guest.LastSequence
 	tx.MergedGuestID = guestID
-
-	if err := tx.deleteSessions(tx.DB.Where("user_id = ? AND volunteer_room_id IS NULL", guestID)); err != nil {
-		return err
-	}
-	return tx.DB.Model(&auth.Session{}).Where("user_id = ?", guestID).Update("user_id", tx.Owner.ID).Error
+	// This includes the guest's volunteers, who were not invited to the account's library.
+	return tx.deleteSessions(tx.DB.Where("user_id = ?", guestID))
 }
 
 // updateUserRows is the last step of a transaction, so that observers can still read what deleting a user cascades to.

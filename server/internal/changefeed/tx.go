@@ -9,6 +9,7 @@ import (
 
 	"versicle/server/internal/apierror"
 	"versicle/server/internal/auth"
+	"versicle/server/internal/database"
 	"versicle/server/internal/events"
 )
 
@@ -111,18 +112,16 @@ func (tx *Tx) RequireRecord(collection Collection, id string) error {
 
 // RequireNotDeleted returns `record_deleted` if the record has a tombstone.
 func (tx *Tx) RequireNotDeleted(collection Collection, id string) error {
-	isDeleted, err := tx.IsDeleted(collection, id)
-	if isDeleted {
+	tombstone, err := tx.FindTombstone(collection, id)
+	if tombstone != nil {
 		return apierror.RecordDeleted(string(collection), id)
 	}
 	return err
 }
 
-// IsDeleted reports whether the record has a tombstone.
-func (tx *Tx) IsDeleted(collection Collection, id string) (bool, error) {
-	var rowCount int64
-	err := tx.queryTombstone(collection, id).Count(&rowCount).Error
-	return rowCount > 0, err
+// FindTombstone returns the tombstone of a deleted record, or nil.
+func (tx *Tx) FindTombstone(collection Collection, id string) (*Deletion, error) {
+	return database.FindOne[Deletion](tx.queryTombstone(collection, id))
 }
 
 func (tx *Tx) queryTombstone(collection Collection, id string) *gorm.DB {

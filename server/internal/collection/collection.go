@@ -98,8 +98,8 @@ func (h handlers[T, R, P]) putRecord(ctx context.Context, input *putInput[T]) (*
 // deleteRecord succeeds for a record that is already deleted, since two devices can both delete it.
 func (h handlers[T, R, P]) deleteRecord(ctx context.Context, input *WriteInput) (*httpapi.Empty, error) {
 	return changefeed.WriteOnce(ctx, h.Writer, input.WriteParams, func(tx *changefeed.Tx) (*httpapi.Empty, error) {
-		isDeleted, err := tx.IsDeleted(P(new(T)).GetCollection(), input.ID)
-		if err != nil || isDeleted {
+		tombstone, err := tx.FindTombstone(P(new(T)).GetCollection(), input.ID)
+		if err != nil || tombstone != nil {
 			return nil, err
 		}
 		stored, err := changefeed.GetVisible[T, P](tx.DB, auth.GetPrincipal(ctx), input.ID)

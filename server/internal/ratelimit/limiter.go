@@ -2,6 +2,7 @@
 package ratelimit
 
 import (
+	"net/netip"
 	"sync"
 	"time"
 
@@ -53,18 +54,28 @@ func (l *Limiter) Charge(key string) {
 func (l *Limiter) Reset(key string) {
 	l.mutex.Lock()
 	defer l.mutex.Unlock()
-	l.buckets.Remove(key)
+	l.buckets.Remove(normalizeKey(key))
 }
 
 func (l *Limiter) getBucket(key string) *rate.Limiter {
 	l.mutex.Lock()
 	defer l.mutex.Unlock()
+	key = normalizeKey(key)
 	bucket, ok := l.buckets.Get(key)
 	if !ok {
 		bucket = rate.NewLimiter(rate.Limit(float64(l.limit)/l.period.Seconds()), l.limit)
 		l.buckets.Add(key, bucket)
 	}
 	return bucket
+}
+
+// normalizeKey maps an IPv6 address to its /64 prefix, all of which one client can use.
+func normalizeKey(key string) string {
+	const prefixBits = 64
+	if address, err := netip.ParseAddr(key); err == nil && address.Unmap().Is6() {
+		return netip.PrefixFrom(address, prefixBits).Masked().String()
+	}
+	return key
 }
 
 func newCache[K comparable, V any]() *simplelru.LRU[K, V] {

@@ -38,17 +38,38 @@ func putSong(tx *changefeed.Tx, song, stored *Song) (*WriteResult, error) {
 		return nil, err
 	}
 	switch {
-	case stored == nil || song.canReplace(stored):
-		song.Version++
-		song.UpdatedAt = tx.Now
-		err := tx.Save(song)
-		return &WriteResult{Song: *song}, err
+	case stored == nil:
+		return insertSong(tx, song)
+	case song.canReplace(stored):
+		return saveNextVersion(tx, song)
 	case reflect.DeepEqual(song.getContent(), stored.getContent()):
 		return &WriteResult{Song: *stored}, nil
 	default:
 		conflictCopy := song.createCopy(tx.Now)
 		return &WriteResult{Song: *stored, ConflictCopy: conflictCopy}, tx.Save(conflictCopy)
 	}
+}
+
+// insertSong creates a song or restores a deleted one. Each edit used a sequence number, so continuing
+// from the tombstone's never repeats a version on which another device's edit could be based.
+func insertSong(tx *changefeed.Tx, song *Song) (*WriteResult, error) {
+	tombstone, err := tx.FindTombstone(changefeed.Songs, song.ID)
+	if err != nil {
+		return nil, err
+	}
+	if tombstone != nil {
+		song.Version = max(song.Version, tombstone.Sequence)
+	}
+	return saveNextVersion(tx, song)
+}
+
+func saveNextVersion(tx *changefeed.Tx, song *Song) (*WriteResult, error) {
+	song.Version++
+	song.UpdatedAt = tx.Now
+	if err := tx.Save(song); err != nil {
+		return nil, err
+	}
+	return &WriteResult{Song: *song}, nil
 }
 
 // canReplace reports whether s descends from stored. A higher version means that the server was

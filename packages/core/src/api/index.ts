@@ -1,4 +1,3 @@
-export type * from './contract';
 export * from './errors';
 export type * from './generated';
 export * from './httpClient';
