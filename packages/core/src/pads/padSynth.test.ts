@@ -110,12 +110,20 @@ describe('a crossfade', () => {
     expect(measureDiscontinuity(audio)).toBeLessThan(CLICK_THRESHOLD);
   });
 
-  it('exceeds the click threshold when it is instantaneous', async () => {
+  it('has no click when fadeSec is 0', async () => {
     const audio = await renderPad(3, {
       0: synth => synth.setKey('C', 1),
-      2: synth => synth.setKey('E', 0.00001),
+      2: synth => synth.setKey('E', 0),
     });
 
-    expect(measureDiscontinuity(audio)).toBeGreaterThan(CLICK_THRESHOLD);
+    expect(measureDiscontinuity(audio)).toBeLessThan(CLICK_THRESHOLD);
   });
+});
+
+it('counts a pad that is cut off as a click', async () => {
+  const audio = await renderPad(3, { 0: synth => synth.setKey('C', 1) });
+
+  sliceAudio(audio, 2, 3).forEach(samples => samples.fill(0));
+
+  expect(measureDiscontinuity(audio)).toBeGreaterThan(CLICK_THRESHOLD);
 });

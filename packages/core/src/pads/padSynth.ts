@@ -4,6 +4,8 @@ import { createPowerFader, type PowerFader } from './powerFader';
 
 /** Changes are scheduled ahead of the audio thread, so that no fade starts part-way through. */
 const SCHEDULING_DELAY_SEC = 0.05;
+/** A shorter fade is heard as a click. */
+const MIN_FADE_SEC = 0.05;
 const VOLUME_TIME_CONSTANT_SEC = 0.08;
 
 export interface PadSynth {
@@ -51,8 +53,9 @@ export function createPadSynth(context: BaseAudioContext): PadSynth {
       layers.push(startLayer(chord));
     }
     const startSec = context.currentTime + SCHEDULING_DELAY_SEC;
+    const durationSec = Math.max(fadeSec, MIN_FADE_SEC);
     for (const layer of layers) {
-      layer.fader.scheduleFade(isSameChord(layer.chord, chord) ? 1 : 0, startSec, fadeSec);
+      layer.fader.scheduleFade(isSameChord(layer.chord, chord) ? 1 : 0, startSec, durationSec);
     }
   }
 
