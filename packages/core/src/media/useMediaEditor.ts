@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { MediaSlide } from '../api';
+import { useDeleteContent } from '../library';
+import { createId, recordSelectors, saveRecord } from '../records';
+import { useAppDispatch, useAppSelector } from '../store';
+import { createMediaSchema, getMediaFormValues, suggestTitle, type MediaFormValues } from './mediaForm';
+import { queueUpload } from './uploads';
+import { useMediaSource, type MediaSource } from './useMediaSource';
+import { usePickedFile } from './usePickedFile';
+
+type Fit = MediaSlide['fit'];
+
+export interface MediaEditor {
+  heading: string;
+  /** Undefined for a new slide. */
+  mediaSlide: MediaSlide | undefined;
+  control: Control<MediaFormValues>;
+  source: MediaSource | null;
+  /** Undefined until a file is chosen. */
+  kind: MediaSlide['kind'] | undefined;
+  fileError: string | undefined;
+  fit: { value: Fit; options: { value: Fit; label: string }[]; onChange: (fit: Fit) => void };
+  isPicking: boolean;
+  isDirty: boolean;
+  pickFile: () => Promise<void>;
+  saveMediaSlide: (onSaved: () => void) => Promise<void>;
+  /** Asks first. Null for a new slide and for a volunteer. */
+  deleteMediaSlide: ((onDeleted: () => void) => Promise<void>) | null;
+}
+
+/** Edits the media slide with `mediaSlideId`, or a new one if there is none. */
+export function useMediaEditor(mediaSlideId = ''): MediaEditor {
+  const { t } = useTranslation('media');
+  const dispatch = useAppDispatch();
+  const deleteContent = useDeleteContent();
+  const stored = useAppSelector(state => recordSelectors.mediaSlides.selectById(state, mediaSlideId));
+  const picked = usePickedFile();
+  const source = useMediaSource(stored, picked.file);
+  const { control, formState, getValues, handleSubmit, setValue, watch } = useForm({
+    resolver: zodResolver(createMediaSchema(t)),
+    defaultValues: getMediaFormValues(stored),
+  });
+  const [newId] = useState(createId);
+  const kind = picked.file?.kind ?? stored?.kind;
+
+  async function pickFile(): Promise<void> {
+    const file = await picked.pickFile();
+    if (file !== null && getValues('title') === '') {
+      setValue('title', suggestTitle(file.name), { shouldValidate: formState.isSubmitted });
+    }
+  }
+
+  async function saveMediaSlide(onSaved: () => void): Promise<void> {
+    if (kind === undefined) {
+      picked.reportMissingFile();
+      return;
+    }
+    await handleSubmit(values => {
+      const { id, storagePath } = stored ?? { id: newId, storagePath: '' };
+      const autoAdvanceSec = values.autoAdvanceSec === '' ? null : Number(values.autoAdvanceSec);
+      dispatch(saveRecord('mediaSlides', { ...values, id, kind, storagePath, autoAdvanceSec }));
+      if (picked.file !== undefined) {
+        dispatch(queueUpload(id, picked.file));
+      }
+      onSaved();
+    })();
+  }
+
+  async function deleteMediaSlide(onDeleted: () => void): Promise<void> {
+    if (stored && (await deleteContent?.('media', stored.id, stored.title))) {
+      onDeleted();
+    }
+  }
+
+  return {
+    heading: stored ? t(`editor.editTitle.${stored.kind}`) : t('editor.newTitle'),
+    mediaSlide: stored,
+    control,
+    source,
+    kind,
+    fileError: picked.error,
+    fit: {
+      value: watch('fit'),
+      options: (['contain', 'cover'] as const).map(value => ({ value, label: t(`editor.${value}`) })),
+      onChange: fit => setValue('fit', fit, { shouldDirty: true }),
+    },
+    isPicking: picked.isPicking,
+    isDirty: formState.isDirty || picked.file !== undefined,
+    pickFile,
+    saveMediaSlide,
+    deleteMediaSlide: stored && deleteContent ? deleteMediaSlide : null,
+  };
+}

@@ -1,0 +1,2 @@
+export * from './padPlayback';
+export * from './usePadControl';

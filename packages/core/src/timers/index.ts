@@ -1,0 +1,3 @@
+export * from './useTimerControl';
+export * from './useTimerEditor';
+export * from './useTimerLibrary';

@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { MenuAction } from '../feedback';
+import { useDeleteContent } from '../library';
+import { formatDuration } from '../output';
+import { createId, recordSelectors, saveRecord } from '../records';
+import { useAppDispatch, useAppSelector } from '../store';
+import { buildTimerRecord, createTimerSchema, getNumberFields, getTimerFormValues, timerTypes, type TimerFormValues, type TimerNumberField, type TimerType } from './timerForm';
+
+const PRESET_MINUTES = [1, 5, 10, 30];
+
+export interface TimerEditor {
+  heading: string;
+  control: Control<TimerFormValues>;
+  preview: { label: string; timeText: string };
+  type: { value: TimerType; options: { value: TimerType; label: string }[]; onChange: (type: TimerType) => void };
+  /** Explains the selected type. */
+  hint: string;
+  numberFields: TimerNumberField[];
+  /** Common durations. Empty for a countdown to a time of day. */
+  presets: MenuAction[];
+  isDirty: boolean;
+  saveTimer: (onSaved: () => void) => Promise<void>;
+  /** Asks first. Null for a new timer and for a volunteer. */
+  deleteTimer: ((onDeleted: () => void) => Promise<void>) | null;
+}
+
+/** Edits the timer with `timerId`, or a new one if there is none. */
+export function useTimerEditor(timerId = ''): TimerEditor {
+  const { t } = useTranslation(['timers', 'media']);
+  const dispatch = useAppDispatch();
+  const deleteContent = useDeleteContent();
+  const stored = useAppSelector(state => recordSelectors.timers.selectById(state, timerId));
+  const [id] = useState(() => stored?.id ?? createId());
+  const { control, formState, handleSubmit, setValue, watch } = useForm({
+    resolver: zodResolver(createTimerSchema(t)),
+    defaultValues: getTimerFormValues(stored),
+  });
+  const values = watch();
+  const draft = buildTimerRecord(id, values);
+  const setOptions = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+
+  function createPreset(minutes: number): MenuAction {
+    return {
+      id: String(minutes),
+      label: t('preset', { minutes }),
+      isSelected: draft.durationSec === minutes * 60,
+      onSelect() {
+        setValue('seconds', '00', setOptions);
+        setValue('minutes', String(minutes), setOptions);
+      },
+    };
+  }
+
+  async function deleteTimer(onDeleted: () => void): Promise<void> {
+    if (stored && (await deleteContent?.('timer', id, stored.label))) {
+      onDeleted();
+    }
+  }
+
+  return {
+    heading: t(stored ? 'editTimer' : 'newTimer'),
+    control,
+    preview: {
+      label: draft.label.trim() || t('labelPlaceholder'),
+      timeText: draft.targetTime ?? formatDuration(draft.durationSec),
+    },
+    type: {
+      value: values.type,
+      options: timerTypes.map(value => ({ value, label: t(`types.${value}`) })),
+      onChange: type => setValue('type', type, setOptions),
+    },
+    hint: t(`hints.${values.type}`),
+    numberFields: getNumberFields(values.type),
+    presets: values.type === 'target' ? [] : PRESET_MINUTES.map(createPreset),
+    isDirty: formState.isDirty,
+    saveTimer: onSaved =>
+      handleSubmit(validValues => {
+        dispatch(saveRecord('timers', buildTimerRecord(id, validValues)));
+        onSaved();
+      })(),
+    deleteTimer: stored && deleteContent ? deleteTimer : null,
+  };
+}
