@@ -1,5 +1,13 @@
 import type { ScreenMap } from '../../navigation/screenMap';
+import { MediaEditorScreen } from './MediaEditorScreen';
+import { TimerEditorScreen } from './TimerEditorScreen';
 
-export type MediaParamList = Record<never, never>;
+export type MediaParamList = {
+  MediaEditor: { mediaSlideId?: string };
+  TimerEditor: { timerId?: string };
+};
 
-export const mediaScreens: ScreenMap<MediaParamList> = {};
+export const mediaScreens: ScreenMap<MediaParamList> = {
+  MediaEditor: MediaEditorScreen,
+  TimerEditor: TimerEditorScreen,
+};

@@ -15,7 +15,9 @@ export function useAutoAdvance(): AutoAdvance {
   const dispatch = useAppDispatch();
   const isOn = useAppSelector(state => selectLiveUpdate(state)?.autoAdvance ?? false);
   // While disconnected, the last known deadline may already have been replaced.
-  const deadline = useAppSelector(state => (selectIsConnected(state) ? selectLiveUpdate(state)?.autoAdvanceAt : undefined));
+  const deadline = useAppSelector(state =>
+    selectIsConnected(state) ? selectLiveUpdate(state)?.autoAdvanceAt : undefined,
+  );
   const serverTimeMs = useServerTime(useAppSelector(selectClockOffsetMs), Boolean(deadline));
 
   function getLabel(): string {
@@ -26,5 +28,9 @@ export function useAutoAdvance(): AutoAdvance {
     return t('autoAdvance.countdown', { seconds });
   }
 
-  return { isOn, label: getLabel(), toggleAutoAdvance: () => dispatch(sendLiveCommand({ autoAdvance: !isOn })) };
+  return {
+    isOn,
+    label: getLabel(),
+    toggleAutoAdvance: () => dispatch(sendLiveCommand({ autoAdvance: !isOn })),
+  };
 }

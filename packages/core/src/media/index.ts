@@ -1,7 +1,8 @@
-export { createIntegerTextSchema } from './mediaForm';
+export * from './posterPosition';
+export type * from './recordEditor';
 export * from './useMediaEditor';
 export * from './useMediaLibrary';
 export * from './useMediaPlayback';
-export * from './useMediaSource';
+export * from './useMediaUri';
 export * from './useUploadStatus';
 export * from './useVideoSound';

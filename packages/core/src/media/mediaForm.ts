@@ -7,19 +7,27 @@ export interface MediaFormValues extends Pick<MediaSlide, 'title' | 'fit' | 'not
   autoAdvanceSec: string;
 }
 
-/** Accepts digits whose value is from `min` to `max`, or an empty field. */
-export function createIntegerTextSchema(t: TFunction<'media'>, min: number, max: number): z.ZodString {
-  const isInRange = (text: string): boolean => /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
-  return z.string().trim().refine(text => text === '' || isInRange(text), t('errors.range', { min, max }));
-}
-
-export function createMediaSchema(t: TFunction<'media'>): z.ZodType<MediaFormValues, MediaFormValues> {
-  const { titleLength, notesLength, minAutoAdvanceSec, maxAutoAdvanceSec } = songLimits;
+export function createMediaSchema(
+  t: TFunction<'media'>,
+): z.ZodType<MediaFormValues, MediaFormValues> {
+  const { titleLength, notesLength, minAutoAdvanceSec: min, maxAutoAdvanceSec: max } = songLimits;
+  const isInRange = (text: string): boolean =>
+    /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
   return z.object({
-    title: z.string().trim().min(1, t('errors.titleRequired')).max(titleLength, t('errors.tooLong', { limit: titleLength })),
+    title: z
+      .string()
+      .trim()
+      .min(1, t('errors.titleRequired'))
+      .max(titleLength, t('errors.tooLong', { limit: titleLength })),
     fit: z.enum(['contain', 'cover']),
-    notes: z.string().trim().max(notesLength, t('errors.tooLong', { limit: notesLength })),
-    autoAdvanceSec: createIntegerTextSchema(t, minAutoAdvanceSec, maxAutoAdvanceSec),
+    notes: z
+      .string()
+      .trim()
+      .max(notesLength, t('errors.tooLong', { limit: notesLength })),
+    autoAdvanceSec: z
+      .string()
+      .trim()
+      .refine(text => text === '' || isInRange(text), t('errors.range', { min, max })),
   });
 }
 

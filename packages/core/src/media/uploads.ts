@@ -3,7 +3,8 @@ import type { LocalMediaFile } from '../platform';
 import { defineLocalTable, rootReducer, type AppThunk } from '../store';
 import type { FileProblem } from './fileValidation';
 
-export type UploadFailure = FileProblem | 'quotaExceeded' | 'storageFull' | 'unreadable' | 'interrupted';
+export type UploadFailure =
+  FileProblem | 'quotaExceeded' | 'storageFull' | 'unreadable' | 'interrupted';
 
 export interface Upload {
   mediaSlideId: string;
@@ -29,14 +30,16 @@ const progressSlice = createSlice({
     uploadProgressed: (_state, action: PayloadAction<UploadProgress>) => action.payload,
     uploadEnded: () => initialState,
   },
-  selectors: {
-    selectUploadPercent: (progress, mediaSlideId: string) =>
-      progress.mediaSlideId === mediaSlideId ? progress.percent : null,
-  },
-}).injectInto(rootReducer);
+});
+const injectedReducer = rootReducer.inject(progressSlice);
 
 export const { uploadProgressed, uploadEnded } = progressSlice.actions;
-export const { selectUploadPercent } = progressSlice.selectors;
+
+/** Returns null unless the slide's file is being sent. */
+export const selectUploadPercent = injectedReducer.selector(
+  ({ uploadProgress }, mediaSlideId: string) =>
+    uploadProgress.mediaSlideId === mediaSlideId ? uploadProgress.percent : null,
+);
 
 export function deleteLocalFile(file: LocalMediaFile): AppThunk {
   return (_dispatch, _getState, { platform }) => {

@@ -6,29 +6,30 @@ import type { MediaSlide } from '../api';
 import { useDeleteContent } from '../library';
 import { createId, recordSelectors, saveRecord } from '../records';
 import { useAppDispatch, useAppSelector } from '../store';
-import { createMediaSchema, getMediaFormValues, suggestTitle, type MediaFormValues } from './mediaForm';
+import {
+  createMediaSchema,
+  getMediaFormValues,
+  suggestTitle,
+  type MediaFormValues,
+} from './mediaForm';
+import type { RecordEditor } from './recordEditor';
 import { queueUpload } from './uploads';
-import { useMediaSource, type MediaSource } from './useMediaSource';
+import { useMediaUri } from './useMediaUri';
 import { usePickedFile } from './usePickedFile';
 
 type Fit = MediaSlide['fit'];
 
-export interface MediaEditor {
-  heading: string;
+export interface MediaEditor extends RecordEditor {
   /** Undefined for a new slide. */
   mediaSlide: MediaSlide | undefined;
   control: Control<MediaFormValues>;
-  source: MediaSource | null;
+  uri: string | null;
   /** Undefined until a file is chosen. */
   kind: MediaSlide['kind'] | undefined;
   fileError: string | undefined;
   fit: { value: Fit; options: { value: Fit; label: string }[]; onChange: (fit: Fit) => void };
   isPicking: boolean;
-  isDirty: boolean;
   pickFile: () => Promise<void>;
-  saveMediaSlide: (onSaved: () => void) => Promise<void>;
-  /** Asks first. Null for a new slide and for a volunteer. */
-  deleteMediaSlide: ((onDeleted: () => void) => Promise<void>) | null;
 }
 
 /** Edits the media slide with `mediaSlideId`, or a new one if there is none. */
@@ -36,9 +37,11 @@ export function useMediaEditor(mediaSlideId = ''): MediaEditor {
   const { t } = useTranslation('media');
   const dispatch = useAppDispatch();
   const deleteContent = useDeleteContent();
-  const stored = useAppSelector(state => recordSelectors.mediaSlides.selectById(state, mediaSlideId));
+  const stored = useAppSelector(state =>
+    recordSelectors.mediaSlides.selectById(state, mediaSlideId),
+  );
   const picked = usePickedFile();
-  const source = useMediaSource(stored, picked.file);
+  const uri = useMediaUri(stored, picked.file);
   const { control, formState, getValues, handleSubmit, setValue, watch } = useForm({
     resolver: zodResolver(createMediaSchema(t)),
     defaultValues: getMediaFormValues(stored),
@@ -53,7 +56,7 @@ export function useMediaEditor(mediaSlideId = ''): MediaEditor {
     }
   }
 
-  async function saveMediaSlide(onSaved: () => void): Promise<void> {
+  async function saveChanges(onSaved: () => void): Promise<void> {
     if (kind === undefined) {
       picked.reportMissingFile();
       return;
@@ -79,18 +82,21 @@ export function useMediaEditor(mediaSlideId = ''): MediaEditor {
     heading: stored ? t(`editor.editTitle.${stored.kind}`) : t('editor.newTitle'),
     mediaSlide: stored,
     control,
-    source,
+    uri,
     kind,
     fileError: picked.error,
     fit: {
       value: watch('fit'),
-      options: (['contain', 'cover'] as const).map(value => ({ value, label: t(`editor.${value}`) })),
+      options: (['contain', 'cover'] as const).map(value => ({
+        value,
+        label: t(`editor.${value}`),
+      })),
       onChange: fit => setValue('fit', fit, { shouldDirty: true }),
     },
     isPicking: picked.isPicking,
     isDirty: formState.isDirty || picked.file !== undefined,
     pickFile,
-    saveMediaSlide,
-    deleteMediaSlide: stored && deleteContent ? deleteMediaSlide : null,
+    saveChanges,
+    deleteRecord: stored && deleteContent ? deleteMediaSlide : null,
   };
 }

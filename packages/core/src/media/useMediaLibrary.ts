@@ -21,13 +21,24 @@ export function useMediaLibrary(query: string): { rows: MediaLibraryRow[]; isEmp
   const textSlides = useAppSelector(recordSelectors.textSlides.selectAll);
 
   const allRows = useMemo(() => {
-    function describeSlide({ id, title, autoAdvanceSec }: MediaSlide | TextSlide, kindName: string): Omit<MediaLibraryRow, 'kind'> {
+    function describeSlide(
+      { id, title, autoAdvanceSec }: MediaSlide | TextSlide,
+      kindName: string,
+    ): Omit<MediaLibraryRow, 'kind'> {
       const advanceText = autoAdvanceSec && t('advancesAfter', { seconds: autoAdvanceSec });
       return { id, title, description: advanceText ? `${kindName} · ${advanceText}` : kindName };
     }
     const rows: MediaLibraryRow[] = [
-      ...mediaSlides.map(mediaSlide => ({ ...describeSlide(mediaSlide, t(mediaSlide.kind)), kind: 'media' as const, mediaSlide })),
-      ...textSlides.map(textSlide => ({ ...describeSlide(textSlide, t('text')), kind: 'text' as const, textSlide })),
+      ...mediaSlides.map(mediaSlide => ({
+        ...describeSlide(mediaSlide, t(mediaSlide.kind)),
+        kind: 'media' as const,
+        mediaSlide,
+      })),
+      ...textSlides.map(textSlide => ({
+        ...describeSlide(textSlide, t('text')),
+        kind: 'text' as const,
+        textSlide,
+      })),
     ];
     const collator = new Intl.Collator(i18n.language, { numeric: true });
     return rows.sort((first, second) => collator.compare(first.title, second.title));

@@ -7,7 +7,7 @@ export interface UploadStatus {
   /** Short enough for a row, such as "Uploading 40%". */
   text: string;
   /** Says what the user can do. */
-  hint?: string;
+  hint: string;
   /** From 0 to 1. Present only during the upload. */
   fraction?: number;
   /** Present only after a failure. */
@@ -34,7 +34,7 @@ export function useUploadStatus(mediaSlide: MediaSlide | undefined): UploadStatu
     };
   }
   if (percent === null) {
-    return { text: t('upload.queued') };
+    return { text: t('upload.queued'), hint: t('upload.queuedHint') };
   }
-  return { text: t('upload.uploading', { percent }), fraction: percent / 100 };
+  return { text: t('upload.uploading', { percent }), hint: '', fraction: percent / 100 };
 }

@@ -30,7 +30,10 @@ export function useVideoSound(): VideoSound {
         onSelect: () => dispatch(sendLiveCommand({ soundDisplayId: id })),
       })),
     blockedNotice: soundDisplay?.soundBlocked
-      ? { title: t('sound.blockedTitle'), message: t('sound.blockedMessage', { name: soundDisplay.name }) }
+      ? {
+          title: t('sound.blockedTitle'),
+          message: t('sound.blockedMessage', { name: soundDisplay.name }),
+        }
       : null,
   };
 }

@@ -20,7 +20,9 @@ export function startPadPlayback({ store, services }: Operator): Unsubscribe {
     const state = store.getState();
     if (selectPad(state).isOnThisDevice) {
       feedback.showToast({ tone: 'error', message: i18n.t('pads:audioFailed') });
-      store.dispatch(padChanged({ roomId: selectCurrentRoomId(state), change: { playing: false } }));
+      store.dispatch(
+        padChanged({ roomId: selectCurrentRoomId(state), change: { playing: false } }),
+      );
     }
   }
 

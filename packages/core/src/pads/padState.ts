@@ -6,7 +6,13 @@ import { selectSetlistEntries } from '../setlist';
 import { rootReducer, type RootState } from '../store';
 
 /** The server's defaults, for a room that has not connected yet. */
-const DEFAULT_PAD: PadState = { key: null, playing: false, fadeSec: 4, volume: 0.7, deviceId: null };
+const DEFAULT_PAD: PadState = {
+  key: null,
+  playing: false,
+  fadeSec: 4,
+  volume: 0.7,
+  deviceId: null,
+};
 
 interface LocalPadState {
   /** Not persisted, so that opening the app never starts a pad that was left on. */
@@ -22,7 +28,10 @@ const localPadSlice = createSlice({
   name: 'localPad',
   initialState,
   reducers: {
-    padChanged(state, { payload: { roomId, change } }: PayloadAction<{ roomId: string | null; change: PadChange }>) {
+    padChanged(
+      state,
+      { payload: { roomId, change } }: PayloadAction<{ roomId: string | null; change: PadChange }>,
+    ) {
       state.unsentChange = { ...(state.roomId === roomId && state.unsentChange), ...change };
       state.deviceId = change.deviceId ?? state.deviceId;
       state.roomId = roomId;
@@ -31,12 +40,13 @@ const localPadSlice = createSlice({
       state.unsentChange = null;
     },
   },
-}).injectInto(rootReducer);
+});
+const selectLocalPad = rootReducer.inject(localPadSlice).selector(state => state.localPad);
 
 export const { padChanged, padChangeSent } = localPadSlice.actions;
 
 export function selectUnsentPadChange(state: RootState): PadChange | null {
-  const { roomId, unsentChange } = localPadSlice.selectSlice(state);
+  const { roomId, unsentChange } = selectLocalPad(state);
   return roomId === selectCurrentRoomId(state) ? unsentChange : null;
 }
 
@@ -46,7 +56,10 @@ function selectPadKey(state: RootState): string | null {
   const entries = selectSetlistEntries(state);
   const liveIndex = entries.findIndex(entry => entry.item.id === position?.itemId);
   const firstIndex = position?.status === 'notSent' ? 0 : liveIndex;
-  const songEntry = entries.slice(firstIndex, liveIndex + 1).filter(entry => entry.song).at(-1);
+  const songEntry = entries
+    .slice(firstIndex, liveIndex + 1)
+    .filter(entry => entry.song)
+    .at(-1);
   return (songEntry ? songEntry.key : selectLiveUpdate(state)?.pad.key) || null;
 }
 
@@ -57,7 +70,7 @@ export interface Pad extends PadState {
 /** Returns a new object on each call. */
 export function selectPad(state: RootState): Pad {
   const pad = { ...(selectLiveUpdate(state)?.pad ?? DEFAULT_PAD), ...selectUnsentPadChange(state) };
-  const { deviceId } = localPadSlice.selectSlice(state);
+  const { deviceId } = selectLocalPad(state);
   const isOnThisDevice = pad.playing && deviceId !== null && pad.deviceId === deviceId;
   return { ...pad, key: selectPadKey(state), isOnThisDevice };
 }

@@ -27,7 +27,11 @@ export interface PadControl {
   sliders: PadSlider[];
 }
 
-function getStatus({ playing, isOnThisDevice, key }: Pad): 'off' | 'otherDevice' | 'noKey' | 'playing' {
+function getStatus({
+  playing,
+  isOnThisDevice,
+  key,
+}: Pad): 'off' | 'otherDevice' | 'noKey' | 'playing' {
   if (!isOnThisDevice) {
     return playing ? 'otherDevice' : 'off';
   }
@@ -54,8 +58,24 @@ export function usePadControl(): PadControl {
     isOnOtherDevice: status === 'otherDevice',
     setIsOn: isOn => changePad(isOn ? { playing: true, deviceId: createId() } : { playing: false }),
     sliders: [
-      { label: t('volume'), value: percent, valueText: t('volumeValue', { percent }), min: 0, max: 100, step: 5, onChange: value => changePad({ volume: value / 100 }) },
-      { label: t('fade'), value: fadeSec, valueText: t('fadeValue', { seconds: fadeSec }), min: 1, max: 15, step: 1, onChange: value => changePad({ fadeSec: value }) },
+      {
+        label: t('volume'),
+        value: percent,
+        valueText: t('volumeValue', { percent }),
+        min: 0,
+        max: 100,
+        step: 5,
+        onChange: value => changePad({ volume: value / 100 }),
+      },
+      {
+        label: t('fade'),
+        value: fadeSec,
+        valueText: t('fadeValue', { seconds: fadeSec }),
+        min: 1,
+        max: 15,
+        step: 1,
+        onChange: value => changePad({ fadeSec: value }),
+      },
     ],
   };
 }

@@ -22,7 +22,12 @@ const fieldsSchema = z.object({
 export type TimerFormValues = z.infer<typeof fieldsSchema>;
 export type TimerNumberField = Exclude<keyof TimerFormValues, 'type' | 'label'>;
 
-const MAX_VALUES = { minutes: MAX_DURATION_SEC / 60, seconds: 59, targetHour: 23, targetMinute: 59 };
+const MAX_VALUES = {
+  minutes: MAX_DURATION_SEC / 60,
+  seconds: 59,
+  targetHour: 23,
+  targetMinute: 59,
+};
 
 export function getNumberFields(type: TimerType): TimerNumberField[] {
   return type === 'target' ? ['targetHour', 'targetMinute'] : ['minutes', 'seconds'];
@@ -40,9 +45,17 @@ export function buildTimerRecord(id: string, values: TimerFormValues): Timer {
   const readField = (name: TimerNumberField): number => parseNumberField(values, name) ?? 0;
   const { type, label } = values;
   if (type !== 'target') {
-    return { id, label, mode: type, durationSec: readField('minutes') * 60 + readField('seconds'), targetTime: null };
+    return {
+      id,
+      label,
+      mode: type,
+      durationSec: readField('minutes') * 60 + readField('seconds'),
+      targetTime: null,
+    };
   }
-  const targetTime = getNumberFields(type).map(name => String(readField(name)).padStart(2, '0')).join(':');
+  const targetTime = getNumberFields(type)
+    .map(name => String(readField(name)).padStart(2, '0'))
+    .join(':');
   return { ...NEW_TIMER, id, label, targetTime };
 }
 
@@ -58,13 +71,17 @@ export function getTimerFormValues(timer: Omit<Timer, 'id'> = NEW_TIMER): TimerF
   };
 }
 
-export function createTimerSchema(t: TFunction<['timers', 'media']>): z.ZodType<TimerFormValues, TimerFormValues> {
+export function createTimerSchema(
+  t: TFunction<['timers', 'media']>,
+): z.ZodType<TimerFormValues, TimerFormValues> {
   const label = fieldsSchema.shape.label
     .min(1, t('labelRequired'))
     .max(MAX_LABEL_LENGTH, t('media:errors.tooLong', { limit: MAX_LABEL_LENGTH }));
 
   return fieldsSchema.extend({ label }).superRefine((values, context) => {
-    const invalidFields = getNumberFields(values.type).filter(name => parseNumberField(values, name) === null);
+    const invalidFields = getNumberFields(values.type).filter(
+      name => parseNumberField(values, name) === null,
+    );
     for (const name of invalidFields) {
       const message = t('media:errors.range', { min: 0, max: MAX_VALUES[name] });
       context.addIssue({ code: 'custom', path: [name], message });

@@ -17,7 +17,12 @@ export interface TimerControl {
   resetTimer: () => void;
 }
 
-const TOGGLE_LABEL_KEYS = { idle: 'start', paused: 'resume', running: 'pause', overtime: 'pause' } as const;
+const TOGGLE_LABEL_KEYS = {
+  idle: 'start',
+  paused: 'resume',
+  running: 'pause',
+  overtime: 'pause',
+} as const;
 
 function getRunStatus({ isPaused, isOvertime }: TimerReading): TimerStatus {
   if (isPaused) {

@@ -4,27 +4,36 @@ import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '../feedback';
 import { useDeleteContent } from '../library';
+import type { RecordEditor } from '../media';
 import { formatDuration } from '../output';
 import { createId, recordSelectors, saveRecord } from '../records';
 import { useAppDispatch, useAppSelector } from '../store';
-import { buildTimerRecord, createTimerSchema, getNumberFields, getTimerFormValues, timerTypes, type TimerFormValues, type TimerNumberField, type TimerType } from './timerForm';
+import {
+  buildTimerRecord,
+  createTimerSchema,
+  getNumberFields,
+  getTimerFormValues,
+  timerTypes,
+  type TimerFormValues,
+  type TimerNumberField,
+  type TimerType,
+} from './timerForm';
 
 const PRESET_MINUTES = [1, 5, 10, 30];
 
-export interface TimerEditor {
-  heading: string;
+export interface TimerEditor extends RecordEditor {
   control: Control<TimerFormValues>;
-  preview: { label: string; timeText: string };
-  type: { value: TimerType; options: { value: TimerType; label: string }[]; onChange: (type: TimerType) => void };
+  preview: { caption: string; timeText: string };
+  type: {
+    value: TimerType;
+    options: { value: TimerType; label: string }[];
+    onChange: (type: TimerType) => void;
+  };
   /** Explains the selected type. */
   hint: string;
   numberFields: TimerNumberField[];
   /** Common durations. Empty for a countdown to a time of day. */
   presets: MenuAction[];
-  isDirty: boolean;
-  saveTimer: (onSaved: () => void) => Promise<void>;
-  /** Asks first. Null for a new timer and for a volunteer. */
-  deleteTimer: ((onDeleted: () => void) => Promise<void>) | null;
 }
 
 /** Edits the timer with `timerId`, or a new one if there is none. */
@@ -64,7 +73,7 @@ export function useTimerEditor(timerId = ''): TimerEditor {
     heading: t(stored ? 'editTimer' : 'newTimer'),
     control,
     preview: {
-      label: draft.label.trim() || t('labelPlaceholder'),
+      caption: draft.label.trim() || t('labelPlaceholder'),
       timeText: draft.targetTime ?? formatDuration(draft.durationSec),
     },
     type: {
@@ -76,11 +85,11 @@ export function useTimerEditor(timerId = ''): TimerEditor {
     numberFields: getNumberFields(values.type),
     presets: values.type === 'target' ? [] : PRESET_MINUTES.map(createPreset),
     isDirty: formState.isDirty,
-    saveTimer: onSaved =>
+    saveChanges: onSaved =>
       handleSubmit(validValues => {
         dispatch(saveRecord('timers', buildTimerRecord(id, validValues)));
         onSaved();
       })(),
-    deleteTimer: stored && deleteContent ? deleteTimer : null,
+    deleteRecord: stored && deleteContent ? deleteTimer : null,
   };
 }

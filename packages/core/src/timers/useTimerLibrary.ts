@@ -20,7 +20,9 @@ export function useTimerLibrary(query: string): { rows: TimerLibraryRow[]; isEmp
     .sort((first, second) => first.label.localeCompare(second.label, i18n.language))
     .map(({ id, label, mode, durationSec, targetTime }): TimerLibraryRow => {
       const timeText = targetTime ?? formatDuration(durationSec);
-      const description = t(`descriptions.${targetTime === null ? mode : 'target'}`, { time: timeText });
+      const description = t(`descriptions.${targetTime === null ? mode : 'target'}`, {
+        time: timeText,
+      });
       return { id, kind: 'timer', title: label, description, timeText };
     });
   return { rows, isEmpty: timers.length === 0 };

@@ -34,6 +34,7 @@ export function VideoView({
       muted={isMuted}
       loop={isLooping}
       playsInline
+      preload="metadata"
       onLoadedMetadata={seekToStartPosition}
       onError={onError}
       style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: fit }}

@@ -1,44 +1,45 @@
 import type english from '../en/timers';
 
 export default {
-  "newTimer": "Nuevo temporizador",
-  "editTimer": "Editar temporizador",
-  "emptyTitle": "Empieza a tiempo",
-  "emptyMessage": "Muestra una cuenta atrás en la pantalla principal o cronometra el sermón en el escenario.",
-  "type": "Tipo",
-  "types": {
-    "down": "Cuenta atrás",
-    "up": "Cronómetro",
-    "target": "Hasta una hora"
+  newTimer: 'Nuevo temporizador',
+  editTimer: 'Editar temporizador',
+  emptyTitle: 'Empieza a tiempo',
+  emptyMessage:
+    'Muestra una cuenta atrás en la pantalla principal o cronometra el sermón en el escenario.',
+  type: 'Tipo',
+  types: {
+    down: 'Cuenta atrás',
+    up: 'Cronómetro',
+    target: 'Hasta una hora',
   },
-  "descriptions": {
-    "down": "Cuenta atrás desde {{time}}",
-    "up": "Cuenta hasta {{time}}",
-    "target": "Cuenta atrás hasta las {{time}}"
+  descriptions: {
+    down: 'Cuenta atrás desde {{time}}',
+    up: 'Cuenta hasta {{time}}',
+    target: 'Cuenta atrás hasta las {{time}}',
   },
-  "label": "Etiqueta",
-  "labelPlaceholder": "El culto empieza en",
-  "labelRequired": "Ponle una etiqueta.",
-  "minutes": "Minutos",
-  "seconds": "Segundos",
-  "durationRange": "Elige entre 1 segundo y 24 horas.",
-  "preset": "{{minutes}} min",
-  "targetHour": "Hora (0–23)",
-  "targetMinute": "Minuto",
-  "hints": {
-    "down": "Se detiene en cero en la pantalla principal. El escenario muestra el tiempo excedido.",
-    "up": "Empieza en cero. El escenario recibe un aviso al pasar este tiempo.",
-    "target": "Llega a cero a esta hora en tu sala."
+  label: 'Etiqueta',
+  labelPlaceholder: 'El culto empieza en',
+  labelRequired: 'Ponle una etiqueta.',
+  minutes: 'Minutos',
+  seconds: 'Segundos',
+  durationRange: 'Elige entre 1 segundo y 24 horas.',
+  preset: '{{minutes}} min',
+  targetHour: 'Hora (0–23)',
+  targetMinute: 'Minuto',
+  hints: {
+    down: 'Se detiene en cero en la pantalla principal. El escenario muestra el tiempo excedido.',
+    up: 'Empieza en cero. El escenario recibe un aviso al pasar este tiempo.',
+    target: 'Llega a cero a esta hora en tu sala.',
   },
-  "timeOfDay": "Hora del día",
-  "start": "Iniciar",
-  "resume": "Reanudar",
-  "pause": "Pausar",
-  "reset": "Reiniciar",
-  "statuses": {
-    "idle": "Listo",
-    "running": "En marcha",
-    "paused": "En pausa",
-    "overtime": "Tiempo excedido"
-  }
+  timeOfDay: 'Hora del día',
+  start: 'Iniciar',
+  resume: 'Reanudar',
+  pause: 'Pausar',
+  reset: 'Reiniciar',
+  statuses: {
+    idle: 'Listo',
+    running: 'En marcha',
+    paused: 'En pausa',
+    overtime: 'Tiempo excedido',
+  },
 } satisfies typeof english;

@@ -1,0 +1,49 @@
+import { usePadControl } from '@versicle/core/pads';
+import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet, Button, Card, DockButton, Slider, SwitchRow } from '../../ui';
+
+export function PadButton(): ReactElement {
+  const { t } = useTranslation('pads');
+  const pad = usePadControl();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <DockButton
+        icon={AudioWaveform}
+        label={pad.buttonLabel}
+        isActive={pad.isOn}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <BottomSheet
+        isVisible={isSheetOpen}
+        title={t('title')}
+        subtitle={t('subtitle')}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        {pad.isOnOtherDevice && (
+          <Button variant="secondary" label={t('playHere')} onPress={() => pad.setIsOn(true)} />
+        )}
+        <SwitchRow
+          icon={AudioWaveform}
+          title={t('switch')}
+          subtitle={pad.statusText}
+          value={pad.isOn}
+          onChange={pad.setIsOn}
+        />
+        <Card>
+          {pad.sliders.map(({ min, max, onChange, ...slider }) => (
+            <Slider
+              key={slider.label}
+              {...slider}
+              minimumValue={min}
+              maximumValue={max}
+              onValueChange={onChange}
+            />
+          ))}
+        </Card>
+      </BottomSheet>
+    </>
+  );
+}

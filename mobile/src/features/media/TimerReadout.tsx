@@ -1,0 +1,16 @@
+import type { Timer } from '@versicle/core/api';
+import { useTimerControl } from '@versicle/core/timers';
+import type { ReactElement } from 'react';
+import { TimerFace } from './TimerFace';
+
+/** The body of a timer's card in Live Control. */
+export function TimerReadout({ timer }: { timer: Timer }): ReactElement {
+  const { status, statusText, timeText } = useTimerControl(timer);
+  return (
+    <TimerFace
+      caption={statusText}
+      timeText={timeText}
+      color={status === 'overtime' ? 'error' : 'text'}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+/** What the frame of the media editor and of the timer editor needs. */
+export interface RecordEditor {
+  heading: string;
+  isDirty: boolean;
+  /** Calls `onSaved` only if the form is valid. */
+  saveChanges: (onSaved: () => void) => Promise<void>;
+  /** Asks first. Null for a new record and for a volunteer. */
+  deleteRecord: ((onDeleted: () => void) => Promise<void>) | null;
+}

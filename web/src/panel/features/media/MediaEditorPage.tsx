@@ -1,0 +1,56 @@
+import { useMediaEditor } from '@versicle/core/media';
+import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useParams } from 'react-router';
+import { Notice, SegmentedControl, TextArea, TextField } from '../../ui';
+import { EditorPage } from './EditorPage';
+import { FilePreview } from './FilePreview';
+import { mediaLibraryPath } from './mediaPaths';
+import { UploadNotice } from './UploadNotice';
+
+export function MediaEditorPage(): ReactElement {
+  const { t } = useTranslation('media', { keyPrefix: 'editor' });
+  const editor = useMediaEditor(useParams().id);
+  const { control, fileError } = editor;
+  const { errors } = useFormState({ control });
+  return (
+    <EditorPage
+      editor={editor}
+      parentPath={mediaLibraryPath}
+      preview={
+        <>
+          <FilePreview editor={editor} />
+          {fileError ? (
+            <Notice tone="error">{fileError}</Notice>
+          ) : (
+            <UploadNotice mediaSlide={editor.mediaSlide} />
+          )}
+        </>
+      }
+    >
+      <SegmentedControl label={t('fit')} {...editor.fit} />
+      <TextField
+        {...control.register('title')}
+        label={t('title')}
+        placeholder={t('titlePlaceholder')}
+        error={errors.title?.message}
+      />
+      <TextField
+        {...control.register('autoAdvanceSec')}
+        label={t('autoAdvance')}
+        placeholder={t('autoAdvancePlaceholder')}
+        hint={t('autoAdvanceHint')}
+        inputMode="numeric"
+        error={errors.autoAdvanceSec?.message}
+      />
+      <TextArea
+        {...control.register('notes')}
+        label={t('notes')}
+        placeholder={t('notesPlaceholder')}
+        rows={4}
+        error={errors.notes?.message}
+      />
+    </EditorPage>
+  );
+}

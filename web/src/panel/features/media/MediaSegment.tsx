@@ -1,0 +1,29 @@
+import { useMediaLibrary } from '@versicle/core/media';
+import { Images } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, IconTile } from '../../ui';
+import { ContentGrid } from './ContentGrid';
+import { NewButton } from './NewButton';
+
+export function MediaSegment({ query }: { query: string }): ReactElement {
+  const { t } = useTranslation('media');
+  const { rows, isEmpty } = useMediaLibrary(query);
+  const buttons = (
+    <>
+      <NewButton kind="media">{t('newMedia')}</NewButton>
+      <NewButton kind="text">{t('newText')}</NewButton>
+    </>
+  );
+  return isEmpty ? (
+    <EmptyState
+      illustration={<IconTile icon={Images} />}
+      title={t('emptyTitle')}
+      message={t('emptyMessage')}
+    >
+      {buttons}
+    </EmptyState>
+  ) : (
+    <ContentGrid rows={rows}>{buttons}</ContentGrid>
+  );
+}

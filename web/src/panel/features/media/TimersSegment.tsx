@@ -1,0 +1,24 @@
+import { useTimerLibrary } from '@versicle/core/timers';
+import { Timer } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, IconTile } from '../../ui';
+import { ContentGrid } from './ContentGrid';
+import { NewButton } from './NewButton';
+
+export function TimersSegment({ query }: { query: string }): ReactElement {
+  const { t } = useTranslation('timers');
+  const { rows, isEmpty } = useTimerLibrary(query);
+  const button = <NewButton kind="timer">{t('newTimer')}</NewButton>;
+  return isEmpty ? (
+    <EmptyState
+      illustration={<IconTile icon={Timer} />}
+      title={t('emptyTitle')}
+      message={t('emptyMessage')}
+    >
+      {button}
+    </EmptyState>
+  ) : (
+    <ContentGrid rows={rows}>{button}</ContentGrid>
+  );
+}
