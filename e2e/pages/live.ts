@@ -18,11 +18,6 @@ export async function openTab(phone: Page, name: TabName): Promise<void> {
   await phone.getByRole('tab', { name, exact: true }).click();
 }
 
-/** Requires the Live tab. */
-export async function waitUntilConnected(phone: Page): Promise<void> {
-  await expect(phone.getByRole('banner')).toContainText('Connected');
-}
-
 /** `slideNumber` starts at 1, as on the card. */
 export function getSlideCard(phone: Page, slideNumber: number): Locator {
   return phone.getByRole('button', { name: new RegExp(`, slide ${slideNumber}(,|$)`) });

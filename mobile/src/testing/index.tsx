@@ -1,7 +1,8 @@
+import { afterEach } from '@jest/globals';
 import { createNavigationContainerRef, type ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { renderAsync, userEvent } from '@testing-library/react-native';
-import { createTestOperator, type TestOperatorOptions } from '@versicle/core/testing';
+import { act, renderAsync, userEvent } from '@testing-library/react-native';
+import { createTestOperator, type TestOperator, type TestOperatorOptions } from '@versicle/core/testing';
 import type { ComponentType } from 'react';
 import { AppShell } from '../AppShell';
 
@@ -11,6 +12,11 @@ interface RenderScreenOptions extends TestOperatorOptions {
   /** The screen's route params. */
   params?: object;
 }
+
+const operators: TestOperator[] = [];
+
+// A visible toast has a timeout that would outlive its test.
+afterEach(() => operators.splice(0).forEach(({ feedback }) => act(feedback.dismissToast)));
 
 function PreviousScreen() {
   return null;
@@ -22,6 +28,7 @@ export async function renderScreen<Props>(
   { params, ...operatorOptions }: RenderScreenOptions = {},
 ) {
   const operator = createTestOperator(operatorOptions);
+  operators.push(operator);
   const navigationRef = createNavigationContainerRef<ParamListBase>();
   const navigations: unknown[] = [];
 

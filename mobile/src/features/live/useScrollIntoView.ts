@@ -14,7 +14,7 @@ interface Range {
 }
 
 /** Returns the offset nearest to `viewport.start` that shows `target`, or its start if it is too long. */
-export function getScrollOffset(viewport: Range, target: Range): number {
+function getScrollOffset(viewport: Range, target: Range): number {
   const minOffset = target.start + target.length + TRAILING_MARGIN - viewport.length;
   const maxOffset = target.start - LEADING_MARGIN;
   return Math.max(0, Math.min(Math.max(viewport.start, minOffset), maxOffset));
