@@ -1,13 +1,32 @@
 import { io } from 'socket.io-client';
 import { signIn, waitUntilConnected } from './pages/account';
 import { createBrowserLink, getCurrentSlide } from './pages/displays';
-import { getSlideCard, getStepButton, openItem, openTab, pressForward, showSlide, startAsGuest, submitRoomName, toggleBlank, waitUntilLive } from './pages/live';
-import { createSong, getButton, getLyricsInput, getTextbox, pickItems, saveEditor } from './pages/planning';
+import {
+  getSlideCard,
+  getStepButton,
+  openItem,
+  openTab,
+  pressForward,
+  showSlide,
+  startAsGuest,
+  submitRoomName,
+  toggleBlank,
+  waitUntilLive,
+} from './pages/live';
+import {
+  createSong,
+  getButton,
+  getLyricsInput,
+  getTextbox,
+  pickItems,
+  saveEditor,
+} from './pages/planning';
 import { createHymn, demoAccount, expect, seedRoom, test, viewports } from './support';
 
 const hymn = {
   title: 'Blessed Assurance',
-  verse: 'Blessed assurance, Jesus is mine\nO what a foretaste of glory divine\n\nHeir of salvation, purchase of God\nBorn of His Spirit, washed in His blood',
+  verse:
+    'Blessed assurance, Jesus is mine\nO what a foretaste of glory divine\n\nHeir of salvation, purchase of God\nBorn of His Spirit, washed in His blood',
   chorus: 'This is my story, this is my song\nPraising my Saviour all the day long',
 };
 const CHORUS_SLIDE_NUMBER = 3;
@@ -30,7 +49,11 @@ async function connectDisplay(phone, openPage) {
 
 /** Signs in to a room with "Blessed Assurance" (9 slides) and then "Amazing Grace" (4 slides). */
 async function openSeededRoom(phone, server) {
-  await seedRoom(server.url, [createHymn('Blessed Assurance'), createHymn('Amazing Grace')], demoAccount);
+  await seedRoom(
+    server.url,
+    [createHymn('Blessed Assurance'), createHymn('Amazing Grace')],
+    demoAccount,
+  );
   await signIn(phone, demoAccount);
 }
 
@@ -58,8 +81,14 @@ test.describe('acceptance', () => {
 
     await addNewSongToSetlist(phone, hymn);
 
-    await expect(getColorBand(phone, 1, 'Verse 1')).toHaveCSS('background-color', 'rgb(124, 156, 255)');
-    await expect(getColorBand(phone, 3, 'Chorus')).toHaveCSS('background-color', 'rgb(255, 118, 131)');
+    await expect(getColorBand(phone, 1, 'Verse 1')).toHaveCSS(
+      'background-color',
+      'rgb(124, 156, 255)',
+    );
+    await expect(getColorBand(phone, 3, 'Chorus')).toHaveCSS(
+      'background-color',
+      'rgb(255, 118, 131)',
+    );
     await openTab(phone, 'Library');
     await expect(getButton(phone, /^Blessed Assurance/)).toBeVisible();
   });
@@ -74,7 +103,11 @@ test.describe('acceptance', () => {
     await expect(getCurrentSlide(display)).toContainText(CHORUS_LINE);
   });
 
-  test('Forward on the last slide of an item starts the next item', async ({ phone, server, openPage }) => {
+  test('Forward on the last slide of an item starts the next item', async ({
+    phone,
+    server,
+    openPage,
+  }) => {
     await openSeededRoom(phone, server);
     const display = await connectDisplay(phone, openPage);
     await showSlide(phone, 9);
@@ -85,7 +118,10 @@ test.describe('acceptance', () => {
     await waitUntilLive(phone, 1);
   });
 
-  test('fixing a typo in the live slide updates the display and stays on that slide', async ({ phone, openPage }) => {
+  test('fixing a typo in the live slide updates the display and stays on that slide', async ({
+    phone,
+    openPage,
+  }) => {
     await startAsGuest(phone);
     await addNewSongToSetlist(phone, { ...hymn, chorus: hymn.chorus.replace('story', 'stroy') });
     const display = await connectDisplay(phone, openPage);
@@ -137,7 +173,10 @@ test.describe('with the chorus live on a display', () => {
     await expect(getCurrentSlide(display)).toContainText('Blessed assurance, Jesus is mine');
   });
 
-  test('the display returns to the same slide after SIGKILL and a restart', async ({ phone, server }) => {
+  test('the display returns to the same slide after SIGKILL and a restart', async ({
+    phone,
+    server,
+  }) => {
     const offlineIndicator = display.getByLabel('Offline');
     await server.process.kill();
     await expect(offlineIndicator).toBeVisible();
@@ -182,7 +221,11 @@ test.describe('Live Control', () => {
   });
 
   test('the offline banner and the Not sent badge move no control', async ({ phone, server }) => {
-    const controls = [getSlideCard(phone, 3), getSlideCard(phone, 6), getStepButton(phone, 'Forward')];
+    const controls = [
+      getSlideCard(phone, 3),
+      getSlideCard(phone, 6),
+      getStepButton(phone, 'Forward'),
+    ];
     const getBoxes = () => Promise.all(controls.map(control => control.boundingBox()));
     const expectedBoxes = await getBoxes();
 
@@ -200,7 +243,10 @@ test.describe('Live Control', () => {
     await showSlide(phone, CHORUS_SLIDE_NUMBER);
 
     await expect(phone.getByRole('navigation', { name: 'Setlist' })).toContainText('slide 3 of 9');
-    await expect(phone.getByRole('img', { name: /preview/i })).toContainText([CHORUS_LINE, CHORUS_LINE]);
+    await expect(phone.getByRole('img', { name: /preview/i })).toContainText([
+      CHORUS_LINE,
+      CHORUS_LINE,
+    ]);
   });
 });
 
@@ -245,18 +291,32 @@ test.describe('authorisation', () => {
     const { room, items } = await seedRoom(server.url, [song]);
     const otherUser = await seedRoom(server.url, []);
 
-    for (const path of [`/rooms/${room.id}`, `/rooms/${room.id}/live`, `/songs/${song.id}`, `/setlist-items/${items[0].id}`]) {
+    for (const path of [
+      `/rooms/${room.id}`,
+      `/rooms/${room.id}/live`,
+      `/songs/${song.id}`,
+      `/setlist-items/${items[0].id}`,
+    ]) {
       await expect(otherUser.sendRequest('GET', path)).rejects.toThrow('status 404');
     }
   });
 
   test('a display’s token cannot command its room', async ({ server }) => {
     const { room, items, sendRequest } = await seedRoom(server.url, [createHymn('Amazing Grace')]);
-    const link = await sendRequest('POST', `/rooms/${room.id}/displays`, { role: 'main', name: 'Projector' });
-    const socket = io(server.url, { auth: { displayToken: link.url.split('#token=')[1] }, reconnection: false });
+    const link = await sendRequest('POST', `/rooms/${room.id}/displays`, {
+      role: 'main',
+      name: 'Projector',
+    });
+    const socket = io(server.url, {
+      auth: { displayToken: link.url.split('#token=')[1] },
+      reconnection: false,
+    });
     await new Promise(resolve => socket.once('live:update', resolve));
 
-    const acknowledgement = await socket.emitWithAck('live:command', { id: crypto.randomUUID(), move: { itemId: items[0].id, slideIndex: 0 } });
+    const acknowledgement = await socket.emitWithAck('live:command', {
+      id: crypto.randomUUID(),
+      move: { itemId: items[0].id, slideIndex: 0 },
+    });
     socket.close();
 
     expect(acknowledgement.error.code).toBe('forbidden');

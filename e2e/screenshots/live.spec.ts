@@ -1,6 +1,22 @@
 import { signIn, waitUntilConnected } from '../pages/account';
-import { getSlideCard, openItem, openStageMessageSheet, sendStageMessage, showSlide, submitRoomName, toggleBlank } from '../pages/live';
-import { createHymn, demoAccount, expect, saveScreenshot, seedRoom, test, viewports } from '../support';
+import {
+  getSlideCard,
+  openItem,
+  openStageMessageSheet,
+  sendStageMessage,
+  showSlide,
+  submitRoomName,
+  toggleBlank,
+} from '../pages/live';
+import {
+  createHymn,
+  demoAccount,
+  expect,
+  saveScreenshot,
+  seedRoom,
+  test,
+  viewports,
+} from '../support';
 
 const viewportsByName = {
   'phone/NAME-360': viewports.smallPhone,
@@ -13,21 +29,49 @@ const viewportsByName = {
 async function saveEverySize(phone, name) {
   for (const [template, viewport] of Object.entries(viewportsByName)) {
     await phone.setViewportSize(viewport);
-    await expect.poll(() => phone.evaluate(() => new Promise(resolve => requestIdleCallback(() => resolve(innerWidth))))).toBe(viewport.width);
+    await expect
+      .poll(() =>
+        phone.evaluate(
+          () => new Promise(resolve => requestIdleCallback(() => resolve(innerWidth))),
+        ),
+      )
+      .toBe(viewport.width);
     await saveScreenshot(phone, template.replace('NAME', name));
   }
 }
 
 async function seedService(server, openPage) {
-  const songs = [createHymn('Blessed Assurance'), createHymn('It Is Well'), createHymn('Amazing Grace')];
+  const songs = [
+    createHymn('Blessed Assurance'),
+    createHymn('It Is Well'),
+    createHymn('Amazing Grace'),
+  ];
   songs[1].title = 'It Is Well with My Soul (When Peace like a River Attendeth My Way)';
   songs[1].sections[0].notes = 'Piano only, then the band joins';
   const { room, sendRequest } = await seedRoom(server.url, songs, demoAccount);
-  const timer = { id: crypto.randomUUID(), mode: 'down', durationSec: 300, label: 'Countdown', targetTime: null };
-  const item = { id: crypto.randomUUID(), roomId: room.id, position: 1, kind: 'timer', refId: timer.id, arrangementId: null, keyOverride: null, loop: false };
+  const timer = {
+    id: crypto.randomUUID(),
+    mode: 'down',
+    durationSec: 300,
+    label: 'Countdown',
+    targetTime: null,
+  };
+  const item = {
+    id: crypto.randomUUID(),
+    roomId: room.id,
+    position: 1,
+    kind: 'timer',
+    refId: timer.id,
+    arrangementId: null,
+    keyOverride: null,
+    loop: false,
+  };
   await sendRequest('PUT', `/timers/${timer.id}`, timer);
   await sendRequest('PUT', `/setlist-items/${item.id}`, item);
-  const link = await sendRequest('POST', `/rooms/${room.id}/displays`, { role: 'stage', name: 'Band monitor' });
+  const link = await sendRequest('POST', `/rooms/${room.id}/displays`, {
+    role: 'stage',
+    name: 'Band monitor',
+  });
   await openPage(link.url);
 }
 

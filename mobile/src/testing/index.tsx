@@ -2,7 +2,11 @@ import { afterEach } from '@jest/globals';
 import { createNavigationContainerRef, type ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, renderAsync, userEvent } from '@testing-library/react-native';
-import { createTestOperator, type TestOperator, type TestOperatorOptions } from '@versicle/core/testing';
+import {
+  createTestOperator,
+  type TestOperator,
+  type TestOperatorOptions,
+} from '@versicle/core/testing';
 import type { ComponentType } from 'react';
 import { AppShell } from '../AppShell';
 

@@ -14,7 +14,12 @@ jest.mock('@versicle/core/liveControl', () => {
 const song = buildSong();
 const reading = buildTextSlide({ notes: 'Wait for the reader' });
 const songItem = buildSetlistItem({ roomId: testRoom.id, refId: song.id, position: 1 });
-const readingItem = buildSetlistItem({ roomId: testRoom.id, kind: 'text', refId: reading.id, position: 2 });
+const readingItem = buildSetlistItem({
+  roomId: testRoom.id,
+  kind: 'text',
+  refId: reading.id,
+  position: 2,
+});
 
 /** Renders a connected room in which the song's first slide is live. */
 function renderLiveScreen(options = {}) {
@@ -117,7 +122,9 @@ test.each(['Clear', 'Black'])('marks the live card as Hidden while %s is on', as
 });
 
 test('counts online displays and followers in the banner', async () => {
-  await renderLiveScreen({ presence: { displays: [{ online: true }, { online: false }], followerCount: 42 } });
+  await renderLiveScreen({
+    presence: { displays: [{ online: true }, { online: false }], followerCount: 42 },
+  });
 
   expect(screen.getByText('Connected · 1 display · 42 following')).toBeOnTheScreen();
 });

@@ -19,7 +19,9 @@ test.each([
   ['switch', 'Wrap up'],
   ['button', 'Clear message'],
 ])('clears the active message with the %s "%s"', async (role, name) => {
-  const { user, sentCommands } = await renderScreen(StageMessageForm, { liveUpdate: { stageMessage: 'Wrap up' } });
+  const { user, sentCommands } = await renderScreen(StageMessageForm, {
+    liveUpdate: { stageMessage: 'Wrap up' },
+  });
 
   await user.press(screen.getByRole(role, { name }));
 
@@ -61,7 +63,10 @@ test('disables the presets without a connection, and says why', async () => {
 });
 
 test('warns when no stage display is online', async () => {
-  await renderScreen(StageMessageForm, { liveUpdate: {}, presence: { displays: [{ role: 'main', online: true }] } });
+  await renderScreen(StageMessageForm, {
+    liveUpdate: {},
+    presence: { displays: [{ role: 'main', online: true }] },
+  });
 
   expect(screen.getByText(/No stage display is online/)).toBeOnTheScreen();
 });

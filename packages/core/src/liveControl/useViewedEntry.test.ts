@@ -7,10 +7,15 @@ import { buildSetlistItem, buildSong, createTestOperator, testRoom } from '../te
 import { useViewedEntry } from './useViewedEntry';
 
 const song = buildSong();
-const setlistItems = ['first', 'second', 'third'].map((id, position) => buildSetlistItem({ id, position, roomId: testRoom.id, refId: song.id }));
+const setlistItems = ['first', 'second', 'third'].map((id, position) =>
+  buildSetlistItem({ id, position, roomId: testRoom.id, refId: song.id }),
+);
 
 function renderViewedEntry(liveItemId) {
-  const operator = createTestOperator({ records: { songs: [song], setlistItems }, liveUpdate: { itemId: liveItemId } });
+  const operator = createTestOperator({
+    records: { songs: [song], setlistItems },
+    liveUpdate: { itemId: liveItemId },
+  });
   const { result } = renderHook(useViewedEntry, { wrapper: operator.Wrapper });
   return {
     getViewedItemId: () => result.current.viewedEntry.item.id,
