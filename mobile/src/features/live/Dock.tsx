@@ -5,6 +5,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStyles, DockButton } from '../../ui';
+import { AutoAdvanceButton } from '../media/AutoAdvanceButton';
+import { PadButton } from '../media/PadButton';
 import { StageMessageButton } from './StageMessageButton';
 import { StepButtons } from './StepButtons';
 
@@ -32,6 +34,8 @@ export const Dock = memo(function Dock({ isSingleRow }: { isSingleRow: boolean }
       <View style={[styles.tools, isSingleRow && commonStyles.fill]}>
         <BlankButton mode="clear" />
         <BlankButton mode="black" />
+        <AutoAdvanceButton />
+        <PadButton />
         <StageMessageButton />
       </View>
       <StepButtons style={isSingleRow && commonStyles.fill} />

@@ -6,6 +6,8 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BAR_MAX_FONT_SCALE, commonStyles, Dot, fontFamilies, Text, Touchable } from '../../ui';
+import { MediaThumbnail } from '../media/MediaThumbnail';
+import { TimerReadout } from '../media/TimerReadout';
 
 /** How far the highlight extends beyond the card. */
 export const RING_OUTSET = 4;
@@ -57,6 +59,8 @@ export const SlideCard = memo(function SlideCard({
       <View style={[styles.body, isHighlighted && styles.highlightedBody]}>
         {entry.mediaSlide || entry.timer ? (
           <View style={styles.visual}>
+            {entry.mediaSlide && <MediaThumbnail mediaSlide={entry.mediaSlide} />}
+            {entry.timer && <TimerReadout timer={entry.timer} />}
           </View>
         ) : (
           <Text color={isHighlighted ? 'white' : 'textSecondary'} style={styles.text}>

@@ -5,6 +5,8 @@ import { sizes } from '@versicle/core/theme';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BottomFade, commonStyles } from '../../ui';
+import { MediaControls } from '../media/MediaControls';
+import { TimerControls } from '../media/TimerControls';
 import { RING_OUTSET, SlideCard } from './SlideCard';
 import { useScrollIntoView } from './useScrollIntoView';
 
@@ -59,6 +61,8 @@ export function SlideGrid({ entry, columnCount }: SlideGridProps): ReactElement 
               })}
             </View>
           ))}
+          {entry.mediaSlide && <MediaControls mediaSlide={entry.mediaSlide} />}
+          {entry.timer && <TimerControls timer={entry.timer} />}
         </View>
       </ScrollView>
       <BottomFade />
@@ -76,6 +80,6 @@ const styles = StyleSheet.create({
     // The last row can scroll clear of the Return to live button.
     paddingBottom: sizes.touchTarget + CARD_GAP,
   },
-  singleCard: { width: '100%', maxWidth: 560 },
+  singleCard: { width: '100%', maxWidth: 500 },
   row: { flexDirection: 'row', gap: CARD_GAP },
 });
