@@ -4,9 +4,10 @@ export type FileFormat =
   'zip' | 'pdf' | 'rtf' | 'proPresenterXml' | 'proPresenter7' | 'text' | 'unknown';
 
 const SIGNATURE_LENGTH = 1024;
-// Text contains no control characters except whitespace, a DOS end-of-file mark and escape.
+// Pasted text can contain a stray control character.
+const MAX_TEXT_CONTROL_RATIO = 0.005;
 // eslint-disable-next-line no-control-regex -- control characters are what identifies binary data
-const CONTROL_CHARACTER = /[\x01-\x08\x0e-\x19]/;
+const CONTROL_CHARACTER = /[\x01-\x08\x0e-\x19]/g;
 // The protobuf tags of a presentation's application info, UUID and name.
 const PRESENTATION_FIRST_BYTES = [0x0a, 0x12, 0x1a];
 
@@ -17,7 +18,8 @@ export function detectFileFormat(bytes: Uint8Array): FileFormat {
   if (signature.trimStart().startsWith('%PDF-')) return 'pdf';
   if (signature.startsWith('{\\rtf')) return 'rtf';
   if (signature.includes('<RVPresentationDocument')) return 'proPresenterXml';
-  if (!CONTROL_CHARACTER.test(signature)) return 'text';
+  const controlCount = signature.match(CONTROL_CHARACTER)?.length ?? 0;
+  if (controlCount <= signature.length * MAX_TEXT_CONTROL_RATIO) return 'text';
   return PRESENTATION_FIRST_BYTES.includes(bytes[0] ?? 0) ? 'proPresenter7' : 'unknown';
 }
 

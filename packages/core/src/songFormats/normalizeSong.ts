@@ -19,6 +19,9 @@ export interface ImportedSong extends Pick<
 
 const KEY = /^\[?([A-H])([#♯b♭]?) ?(m(?![a])|mi|-)?(?:in|inor|oll|maj|major|-?dur)?(?![a-z])/i;
 
+const LABEL_SUFFIX = /(?: \(?(?:[x×] ?\d|\d[x×])\)?)? ?:?$/i;
+const LANGUAGE_TAG = /^[a-z]{2,3}(?:-\w{2,8}){0,3}$/i;
+
 function truncateText(text: string, maxLength: number): string {
   // The cut must not leave half of a surrogate pair.
   return text.slice(0, maxLength).replace(/\p{Cs}/gu, '');
@@ -41,7 +44,7 @@ function joinAuthors(authors: string[] = []): string {
 }
 
 function normalizeSection(section: ParsedSection): ImportedSection {
-  const label = normalizeField(section.label, songLimits.labelLength).replace(/ ?:$/, '');
+  const label = normalizeField(section.label, songLimits.labelLength).replace(LABEL_SUFFIX, '').replace(/^[[(]([^()[\]]*)[\])]$/, '$1');
   const notes = new Set(section.notes?.map(normalizeSlideText).filter(Boolean));
   return {
     id: section.id,
@@ -70,6 +73,11 @@ function normalizeArrangements(
   return arrangements.map(arrangement => ({ ...arrangement, isDefault: arrangement === selected }));
 }
 
+/** Hymns are known by their first line, which makes it the title of last resort. */
+function getFirstLine(sections: ImportedSection[]): string | undefined {
+  return sections[0]?.text.split('\n')[0]?.replace(/(.)[,;:.]$/, '$1');
+}
+
 /** Cleans a parser's output and drops sections without text, along with references to them. */
 export function normalizeSong(song: ParsedSong, fallbackTitle: string): ImportedSong {
   const sections = song.sections.map(normalizeSection).filter(section => section.text !== '');
@@ -83,15 +91,15 @@ export function normalizeSong(song: ParsedSong, fallbackTitle: string): Imported
   return {
     title:
       normalizeField(song.title, songLimits.titleLength) ||
-      normalizeField(fallbackTitle, songLimits.titleLength),
+      normalizeField(fallbackTitle.trim() || getFirstLine(sections), songLimits.titleLength),
     author: normalizeField(joinAuthors(song.authors), songLimits.authorLength),
     copyright: copyright.replace(/^(?:(?:copyright(?= [©(\d])|©|\(c\)) ?)+/i, ''),
     key: normalizeKey(song.key),
     ccliNumber:
       /\d+/.exec(song.ccliNumber ?? '')?.[0].slice(0, songLimits.ccliNumberLength) ?? null,
-    language: song.language ?? '',
+    language: LANGUAGE_TAG.exec(song.language ?? '')?.[0] ?? '',
     sections: sections.map((section, index) => ({ ...section, id: String(index) })),
     arrangements: normalizeArrangements(song.arrangements ?? [], sections),
-    translations: song.translations?.filter(translation => translation.lines.length > 0) ?? [],
+    translations: song.translations?.filter(({ language, lines }) => LANGUAGE_TAG.test(language) && lines.length > 0) ?? [],
   };
 }

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useImportPreview, usePreviewEntry, type SongEntry } from '@versicle/core/songImport';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../navigation/screenMap';
+import { Button, Header, Notice, Screen, SegmentedControl, useUnsavedChangesGuard } from '../../ui';
+import { SongForm } from '../library/SongForm';
+import type { ImportParamList } from './screens';
+import { SlidesPreview } from './SlidesPreview';
+import { useImportNavigation } from './useImportNavigation';
+
+function EntryPreview({ entry }: { entry: SongEntry }): ReactElement {
+  const { t } = useTranslation(['import', 'common']);
+  const navigation = useNavigation();
+  const { openLibrary } = useImportNavigation();
+  const preview = useImportPreview(entry);
+  const [view, setView] = useState<'slides' | 'edit'>('slides');
+  const [isSaved, setIsSaved] = useState(false);
+  useUnsavedChangesGuard(preview.editor.isDirty && !isSaved);
+
+  // Leaving in an effect lets the guard see `isSaved` first.
+  const leaveScreen = useEffectEvent(preview.isInBatch ? navigation.goBack : openLibrary);
+  useEffect(() => {
+    if (isSaved) leaveScreen();
+  }, [isSaved]);
+
+  const { firstErrorPath, submitCount } = preview.editor;
+  useEffect(() => {
+    if (firstErrorPath !== undefined) setView('edit');
+  }, [firstErrorPath, submitCount]);
+
+  return (
+    <Screen
+      header={
+        <>
+          <Header title={t('preview')} subtitle={preview.subtitle} onBack={navigation.goBack}>
+            <Button
+              label={preview.saveLabel}
+              size="small"
+              onPress={() => preview.saveSong(() => setIsSaved(true))}
+            />
+          </Header>
+          <SegmentedControl
+            options={[
+              { value: 'slides', label: t('slides') },
+              { value: 'edit', label: t('common:edit') },
+            ]}
+            value={view}
+            onChange={setView}
+          />
+        </>
+      }
+    >
+      {preview.duplicateWarning && <Notice tone="warning" message={preview.duplicateWarning} />}
+      {view === 'slides' ? (
+        <SlidesPreview song={preview.editor.song} slides={preview.slides} />
+      ) : (
+        <SongForm editor={preview.editor} />
+      )}
+    </Screen>
+  );
+}
+
+export function ImportPreviewScreen({
+  route,
+}: ScreenProps<ImportParamList, 'ImportPreview'>): ReactElement | null {
+  const entry = usePreviewEntry(route.params.entryId);
+  return entry ? <EntryPreview entry={entry} /> : null;
+}

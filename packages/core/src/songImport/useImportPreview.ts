@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Song } from '../api';
+import { useFeedback } from '../feedback';
+import { saveRecord } from '../records';
+import { buildSongSlides, type Slide } from '../slides';
+import { useSongForm, type SongFormState } from '../songEditor';
+import { useAppDispatch, useAppSelector, useAppStore } from '../store';
+import type { SongEntry } from './entries';
+import { findSongEntry, importActions, selectImportState } from './importSlice';
+
+/** Returns the entry as it was on mount, so the screen keeps its content while it closes. */
+export function usePreviewEntry(entryId: string): SongEntry | undefined {
+  const { getState } = useAppStore();
+  const [entry] = useState(() => findSongEntry(selectImportState(getState()).entries, entryId));
+  return entry;
+}
+
+export interface ImportPreview {
+  editor: SongFormState;
+  isInBatch: boolean;
+  slides: Slide[];
+  subtitle: string;
+  duplicateWarning: string | undefined;
+  saveLabel: string;
+  saveSong: (onSaved: () => void) => Promise<void>;
+}
+
+/** Saving adds a single song to the library. In a batch, it keeps the edits for the review. */
+export function useImportPreview(entry: SongEntry): ImportPreview {
+  const { t } = useTranslation(['import', 'common']);
+  const { showToast } = useFeedback();
+  const dispatch = useAppDispatch();
+  const isInBatch = useAppSelector(state => selectImportState(state).entries.length > 1);
+  const editor = useSongForm(entry.song);
+  const slides = buildSongSlides(editor.song, null);
+
+  function storeSong(song: Song): void {
+    if (isInBatch) {
+      if (editor.isDirty) dispatch(importActions.entryEdited(song));
+      return;
+    }
+    dispatch(saveRecord('songs', song));
+    dispatch(importActions.entriesCleared());
+    if (entry.fileName === '') dispatch(importActions.pastedTextChanged(''));
+    showToast({ message: t('importedSong', { title: song.title }) });
+  }
+
+  return {
+    editor,
+    isInBatch,
+    slides,
+    subtitle: `${t('slideCount', { count: slides.length })} · ${entry.fileName || t('pastedLyrics')}`,
+    duplicateWarning: entry.duplicateSource === 'library' ? t('duplicateWarning') : undefined,
+    saveLabel: t(isInBatch ? 'common:done' : 'common:save'),
+    saveSong: onSaved =>
+      editor.submit(song => {
+        storeSong(song);
+        onSaved();
+      }),
+  };
+}
