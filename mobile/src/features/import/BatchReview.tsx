@@ -44,17 +44,17 @@ export function BatchReview(): ReactElement {
           entry.kind === 'song' ? (
             <SongEntryRow entry={entry} onToggle={review.toggleEntry} onPreview={openPreview} />
           ) : (
-            <Notice
-              tone="error"
-              title={entry.fileName}
-              message={review.describeFailure(entry)}
-            />
+            <Notice tone="error" title={entry.fileName} message={review.describeFailure(entry)} />
           )
         }
       />
       <View>
         {review.hasSongs && (
-          <Button label={review.saveLabel} disabled={!review.canSave} onPress={review.saveSelection} />
+          <Button
+            label={review.saveLabel}
+            isDisabled={!review.canSave}
+            onPress={review.saveSelection}
+          />
         )}
         <Button label={t('startAgain')} variant="muted" onPress={discardEntries} />
       </View>

@@ -13,7 +13,7 @@ export function ExportLibraryRow(): ReactElement {
       subtitle={description}
       leading={<IconTile icon={FolderDown} />}
       accessory={isExporting && <ActivityIndicator aria-label={title} color={colors.primary} />}
-      disabled={!canExport}
+      isDisabled={!canExport}
       onPress={exportLibrary}
     />
   );

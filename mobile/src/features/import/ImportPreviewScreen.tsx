@@ -52,11 +52,7 @@ function EntryPreview({ entry }: { entry: SongEntry }): ReactElement {
       }
     >
       {preview.duplicateWarning && <Notice tone="warning" message={preview.duplicateWarning} />}
-      {view === 'slides' ? (
-        <SlidesPreview song={preview.editor.song} slides={preview.slides} />
-      ) : (
-        <SongForm editor={preview.editor} />
-      )}
+      {view === 'slides' ? <SlidesPreview {...preview} /> : <SongForm editor={preview.editor} />}
     </Screen>
   );
 }

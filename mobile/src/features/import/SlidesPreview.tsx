@@ -1,5 +1,4 @@
-import type { Song } from '@versicle/core/api';
-import type { Slide } from '@versicle/core/slides';
+import type { ImportPreview } from '@versicle/core/songImport';
 import { colors, radii, sectionColors, spacing } from '@versicle/core/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,15 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { commonStyles, KeyBadge, ListRow, SongTile, Text } from '../../ui';
 
 /** Shows every slide with its whole text, so that the user can check the parser's result. */
-export function SlidesPreview({ song, slides }: { song: Song; slides: Slide[] }): ReactElement {
+export function SlidesPreview({ editor: { song }, credits, slides }: ImportPreview): ReactElement {
   const { t } = useTranslation('import');
   return (
     <>
       <ListRow
         title={song.title}
-        subtitle={[song.author, song.ccliNumber && `CCLI ${song.ccliNumber}`].filter(Boolean).join(' · ')}
+        subtitle={credits}
         leading={<SongTile sections={song.sections} />}
-        accessory={song.key !== '' && <KeyBadge songKey={song.key} />}
+        accessory={<KeyBadge musicalKey={song.key} />}
       />
       <View role="list" aria-label={t('slides')} style={styles.slides}>
         {slides.map((slide, index) => (
@@ -27,7 +26,12 @@ export function SlidesPreview({ song, slides }: { song: Song; slides: Slide[] })
                 { backgroundColor: sectionColors[slide.sectionType ?? 'other'] },
               ]}
             >
-              <Text variant="overline" color="onSection" numberOfLines={1} style={commonStyles.fill}>
+              <Text
+                variant="overline"
+                color="onSection"
+                numberOfLines={1}
+                style={commonStyles.fill}
+              >
                 {slide.label}
               </Text>
               <Text variant="overline" color="onSection">

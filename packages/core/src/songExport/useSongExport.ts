@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { strToU8 } from 'fflate';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

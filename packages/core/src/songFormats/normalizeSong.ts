@@ -44,7 +44,9 @@ function joinAuthors(authors: string[] = []): string {
 }
 
 function normalizeSection(section: ParsedSection): ImportedSection {
-  const label = normalizeField(section.label, songLimits.labelLength).replace(LABEL_SUFFIX, '').replace(/^[[(]([^()[\]]*)[\])]$/, '$1');
+  const label = normalizeField(section.label, songLimits.labelLength)
+    .replace(LABEL_SUFFIX, '')
+    .replace(/^[[(]([^()[\]]*)[\])]$/, '$1');
   const notes = new Set(section.notes?.map(normalizeSlideText).filter(Boolean));
   return {
     id: section.id,
@@ -100,6 +102,9 @@ export function normalizeSong(song: ParsedSong, fallbackTitle: string): Imported
     language: LANGUAGE_TAG.exec(song.language ?? '')?.[0] ?? '',
     sections: sections.map((section, index) => ({ ...section, id: String(index) })),
     arrangements: normalizeArrangements(song.arrangements ?? [], sections),
-    translations: song.translations?.filter(({ language, lines }) => LANGUAGE_TAG.test(language) && lines.length > 0) ?? [],
+    translations:
+      song.translations?.filter(
+        ({ language, lines }) => LANGUAGE_TAG.test(language) && lines.length > 0,
+      ) ?? [],
   };
 }

@@ -1,6 +1,6 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
 import type { Song } from '../api';
-import { rootReducer } from '../store';
+import { rootReducer, type RootState } from '../store';
 import type { ImportEntry, ImportProgress, SongEntry } from './entries';
 
 /** It lives in the store, so leaving the screen loses neither a batch nor pasted lyrics. */
@@ -43,7 +43,8 @@ const importSlice = createSlice({
     readingFinished(state, { payload: entries }: PayloadAction<ImportEntry[]>) {
       state.reading = null;
       state.entries = entries;
-      state.pendingPreviewId = entries.length === 1 ? (entries.find(isSongEntry)?.id ?? null) : null;
+      state.pendingPreviewId =
+        entries.length === 1 ? (entries.find(isSongEntry)?.id ?? null) : null;
     },
     previewOpened(state) {
       state.pendingPreviewId = null;
@@ -62,9 +63,17 @@ const importSlice = createSlice({
     pastedTextChanged(state, { payload }: PayloadAction<string>) {
       state.pastedText = payload;
     },
+    screenClosed(state) {
+      if (!state.entries.some(isSongEntry)) state.entries = [];
+    },
     entriesCleared: state => ({ ...initialState, pastedText: state.pastedText }),
   },
 }).injectInto(rootReducer);
 
 export const importActions = importSlice.actions;
-export const selectImportState = importSlice.selectSlice;
+
+export function selectImportState(
+  state: RootState & Partial<WithSlice<typeof importSlice>>,
+): ImportState {
+  return importSlice.selectSlice(state);
+}

@@ -21,6 +21,8 @@ export interface ImportPreview {
   isInBatch: boolean;
   slides: Slide[];
   subtitle: string;
+  /** The author and the CCLI number. */
+  credits: string;
   duplicateWarning: string | undefined;
   saveLabel: string;
   saveSong: (onSaved: () => void) => Promise<void>;
@@ -28,12 +30,13 @@ export interface ImportPreview {
 
 /** Saving adds a single song to the library. In a batch, it keeps the edits for the review. */
 export function useImportPreview(entry: SongEntry): ImportPreview {
-  const { t } = useTranslation(['import', 'common']);
+  const { t } = useTranslation(['import', 'common', 'library']);
   const { showToast } = useFeedback();
   const dispatch = useAppDispatch();
   const isInBatch = useAppSelector(state => selectImportState(state).entries.length > 1);
   const editor = useSongForm(entry.song);
   const slides = buildSongSlides(editor.song, null);
+  const { author, ccliNumber } = editor.song;
 
   function storeSong(song: Song): void {
     if (isInBatch) {
@@ -51,6 +54,9 @@ export function useImportPreview(entry: SongEntry): ImportPreview {
     isInBatch,
     slides,
     subtitle: `${t('slideCount', { count: slides.length })} · ${entry.fileName || t('pastedLyrics')}`,
+    credits: [author, ccliNumber && t('library:ccliNumber', { number: ccliNumber })]
+      .filter(Boolean)
+      .join(' · '),
     duplicateWarning: entry.duplicateSource === 'library' ? t('duplicateWarning') : undefined,
     saveLabel: t(isInBatch ? 'common:done' : 'common:save'),
     saveSong: onSaved =>

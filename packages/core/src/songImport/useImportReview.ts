@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../feedback';
 import { saveRecords } from '../records';
 import { useAppDispatch, useAppSelector } from '../store';
-import type { ImportEntry } from './entries';
+import type { FailureEntry, ImportEntry } from './entries';
 import { importActions, isSongEntry, selectImportState } from './importSlice';
 
 export interface ImportReview {
@@ -14,6 +14,7 @@ export interface ImportReview {
   canSave: boolean;
   saveLabel: string;
   toggleAllLabel: string;
+  describeFailure: (entry: FailureEntry) => string;
   toggleEntry: (entryId: string) => void;
   toggleAllEntries: () => void;
   saveSelection: () => void;
@@ -53,6 +54,7 @@ export function useImportReview(onSaved: () => void): ImportReview {
     saveLabel:
       selectedSongs.length > 0 ? t('importSongs', { count: selectedSongs.length }) : t('title'),
     toggleAllLabel: t(areAllSelected ? 'selectNone' : 'selectAll'),
+    describeFailure: ({ errorCode }) => `${t('failureTitle')}. ${t(`causes.${errorCode}`)}`,
     toggleEntry: entryId => dispatch(importActions.entryToggled(entryId)),
     toggleAllEntries: () => dispatch(importActions.allEntriesToggled(!areAllSelected)),
     saveSelection,

@@ -33,6 +33,9 @@ export function useImportStage(openPreview: (entryId: string) => void): ImportSt
     if (pendingPreviewId !== null) openPendingPreview(pendingPreviewId);
   }, [pendingPreviewId]);
 
+  // An old failure must not be the first thing that the next visit shows.
+  useEffect(() => () => void dispatch(importActions.screenClosed()), [dispatch]);
+
   if (reading) {
     const { readCount, totalCount } = reading;
     const isBatch = totalCount > 1;

@@ -54,7 +54,8 @@ export default {
     no_lyrics: 'There are no lyrics in it.',
     song_too_large: 'It’s too long for one song. The limit is 200 sections and 100 KB.',
     archive_without_songs: 'There are no song files inside it.',
-    expansion_limit: 'It unpacks to more than Versicle can safely open. Import it in smaller parts.',
+    expansion_limit:
+      'It unpacks to more than Versicle can safely open. Import it in smaller parts.',
     pdf_no_text: 'This PDF is a scan or a picture, so it has no text to read. Paste the lyrics.',
     pdf_locked: 'This PDF is locked with a password. Save an unlocked copy and import that.',
     pdf_too_large: 'This PDF is too big. The limit is 20 MB and 50 pages.',

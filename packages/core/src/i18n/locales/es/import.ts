@@ -48,7 +48,8 @@ export default {
   causes: {
     unreadable_file: 'No se pudo abrir. Si está en la nube, descárgalo primero.',
     empty_file: 'Está vacío. Vuelve a exportarlo desde el programa que lo creó.',
-    file_too_large: 'Es demasiado grande. El límite es 4 MB por canción y 200 MB por ZIP o paquete.',
+    file_too_large:
+      'Es demasiado grande. El límite es 4 MB por canción y 200 MB por ZIP o paquete.',
     unsupported_format: 'Versicle no conoce este formato. Prueba a pegar la letra.',
     web_page: 'Es una página web, quizá de una descarga fallida. Vuelve a descargar la canción.',
     office_document: 'Es de Word, Pages o una presentación. Guárdalo como texto o pega la letra.',
