@@ -1,4 +1,4 @@
-import type { SongFormState } from '@versicle/core/songEditor';
+import { listLanguageOptions, type SongFormState } from '@versicle/core/songEditor';
 import { songLanguageNames } from '@versicle/core/songs';
 import { spacing } from '@versicle/core/theme';
 import type { ReactElement } from 'react';
@@ -55,14 +55,9 @@ export function SongDetailsCard({ editor }: { editor: SongFormState }): ReactEle
 /** Copyright and language, which are edited less often and so follow the lyrics. */
 export function SongCopyrightCard({ editor }: { editor: SongFormState }): ReactElement {
   const { t } = useTranslation('songEditor');
-  const { control, song, editSong } = editor;
+  const { control, song } = editor;
   const languageSheet = useSheet();
-  const languageOptions = Object.entries(songLanguageNames).map(([language, label]) => ({
-    id: language,
-    label,
-    isSelected: language === song.language,
-    onSelect: () => editSong(current => ({ ...current, language })),
-  }));
+  const languageOptions = listLanguageOptions(editor);
   return (
     <Card style={styles.row}>
       <FormTextField

@@ -1,3 +1,4 @@
+export * from './languageOptions';
 export * from './textBinding';
 export * from './useArrangementMenu';
 export * from './useFocusOnError';

@@ -60,14 +60,14 @@ export default {
   reorder: 'Reorder {{title}}',
   drag: {
     instructions:
-      'Press Space to pick this up, the arrow keys to move it, then Space to drop it or Escape to cancel.',
+      'Press Enter to pick this up, the arrow keys to move it, then Enter to drop it or Escape to cancel.',
     moved: 'Position {{number}} of {{total}}.',
     dropped: 'Dropped at position {{number}} of {{total}}.',
     cancelled: 'Move cancelled.',
   },
   findSong: 'Find a song',
   findSongHint: 'Tap a result to show it now',
-  findSongKeys: 'Enter shows it now',
+  findSongKeys: 'Click or Enter shows it now',
   findSongPromptTitle: 'What are they singing?',
   findSongPromptMessage: 'Type a few words you can hear. Tap the line, and it’s on screen.',
   show: 'Show',

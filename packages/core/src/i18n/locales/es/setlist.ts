@@ -63,14 +63,14 @@ export default {
   reorder: 'Reordenar {{title}}',
   drag: {
     instructions:
-      'Pulsa Espacio para tomarlo, las flechas para moverlo y Espacio para soltarlo o Escape para cancelar.',
+      'Pulsa Intro para tomarlo, las flechas para moverlo y Intro para soltarlo o Escape para cancelar.',
     moved: 'Posición {{number}} de {{total}}.',
     dropped: 'Soltado en la posición {{number}} de {{total}}.',
     cancelled: 'Movimiento cancelado.',
   },
   findSong: 'Buscar una canción',
   findSongHint: 'Toca un resultado para mostrarlo ya',
-  findSongKeys: 'Intro lo muestra ya',
+  findSongKeys: 'Clic o Intro lo muestra ya',
   findSongPromptTitle: '¿Qué están cantando?',
   findSongPromptMessage: 'Escribe algunas palabras que oigas. Toca la línea y saldrá en pantalla.',
   show: 'Mostrar',

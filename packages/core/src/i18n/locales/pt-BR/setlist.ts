@@ -62,14 +62,14 @@ export default {
   reorder: 'Reordenar {{title}}',
   drag: {
     instructions:
-      'Pressione Espaço para pegar, as setas para mover e Espaço para soltar ou Escape para cancelar.',
+      'Pressione Enter para pegar, as setas para mover e Enter para soltar ou Escape para cancelar.',
     moved: 'Posição {{number}} de {{total}}.',
     dropped: 'Solto na posição {{number}} de {{total}}.',
     cancelled: 'Movimento cancelado.',
   },
   findSong: 'Buscar uma música',
   findSongHint: 'Toque em um resultado para exibir agora',
-  findSongKeys: 'Enter exibe agora',
+  findSongKeys: 'Clique ou Enter exibe agora',
   findSongPromptTitle: 'O que estão cantando?',
   findSongPromptMessage: 'Digite algumas palavras que ouvir. Toque na linha e ela vai para a tela.',
   show: 'Exibir',

@@ -1,0 +1,18 @@
+import type { TextBinding } from '@versicle/core/songEditor';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../ui';
+import { toInputProps } from './formFields';
+
+export function AutoAdvanceField({ binding }: { binding: TextBinding }): ReactElement {
+  const { t } = useTranslation('songEditor');
+  return (
+    <TextField
+      label={t('autoAdvance')}
+      placeholder={t('autoAdvanceOff')}
+      inputMode="numeric"
+      maxLength={4}
+      {...toInputProps(binding)}
+    />
+  );
+}

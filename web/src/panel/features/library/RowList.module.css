@@ -1,0 +1,17 @@
+/* The padding leaves room for the focus outline of a row. */
+.viewport {
+  flex: 1;
+  min-height: 0;
+  margin: -4px -4px 0;
+  padding: 4px 4px 0;
+  overflow-y: auto;
+}
+
+.rows {
+  position: relative;
+}
+
+.row {
+  position: absolute;
+  width: 100%;
+}

@@ -1,0 +1,80 @@
+import { useSongSearch } from '@versicle/core/library';
+import type { SongMatch } from '@versicle/core/search';
+import { FileUp, Music, Plus } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNavigate } from 'react-router';
+import { paths } from '../../paths';
+import { Button, EmptyState, IconTile, KeyBadge, Row } from '../../ui';
+import { getEditorPath } from './editorPaths';
+import { LibraryPage } from './LibraryPage';
+import { RowList } from './RowList';
+import { SongMenu } from './SongMenu';
+import { AddSongButton, SongRow } from './SongRow';
+
+export function SongsPage(): ReactElement {
+  const { t } = useTranslation('library');
+  return (
+    <LibraryPage
+      segment="songs"
+      actions={<CreateButtons importLabel={t('import')} createLabel={t('newSong')} />}
+      renderResults={query => <SongResults query={query} />}
+    />
+  );
+}
+
+function CreateButtons(labels: { importLabel: string; createLabel: string }): ReactElement {
+  const navigate = useNavigate();
+  return (
+    <>
+      <Button icon={FileUp} onClick={() => navigate(paths.import)}>
+        {labels.importLabel}
+      </Button>
+      <Button variant="primary" icon={Plus} onClick={() => navigate(getEditorPath('song'))}>
+        {labels.createLabel}
+      </Button>
+    </>
+  );
+}
+
+function SongResults({ query }: { query: string }): ReactElement {
+  const { t } = useTranslation('library');
+  const { matches, isPartial } = useSongSearch(query);
+  return (
+    <RowList
+      rows={matches}
+      query={query}
+      isPartial={isPartial}
+      getKey={match => match.song.id}
+      renderRow={match => <LibrarySongRow match={match} />}
+      emptyState={
+        <EmptyState
+          illustration={<IconTile icon={Music} />}
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
+        >
+          <CreateButtons importLabel={t('importSongs')} createLabel={t('addSong')} />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+function LibrarySongRow({ match }: { match: SongMatch }): ReactElement {
+  const navigate = useNavigate();
+  const { song } = match;
+  const openEditor = (): void => void navigate(getEditorPath('song', song.id));
+  return (
+    <SongRow
+      match={match}
+      onClick={openEditor}
+      trailing={
+        <Row>
+          {song.key && <KeyBadge>{song.key}</KeyBadge>}
+          <AddSongButton song={song} />
+          <SongMenu song={song} onEdit={openEditor} />
+        </Row>
+      }
+    />
+  );
+}

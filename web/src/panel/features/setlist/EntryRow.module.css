@@ -1,0 +1,4 @@
+.live {
+  color: var(--color-primary);
+  font-weight: 700;
+}

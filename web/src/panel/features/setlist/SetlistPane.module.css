@@ -1,0 +1,7 @@
+.pane {
+  padding: var(--space-lg);
+}
+
+.header {
+  margin: -10px 0 -10px var(--space-xs);
+}
