@@ -59,16 +59,26 @@ export async function expectItemTitles(page: Page, titles: string[]): Promise<vo
     .toEqual(titles.map(title => `Reorder ${title}`));
 }
 
+export function getDragHandle(page: Page, title: string): Locator {
+  return page.getByLabel(`Reorder ${title}`, { exact: true });
+}
+
 /** Drags `source` onto `target`, and drops it once `target` has moved out of the way. */
-export async function dragOnto(source: Locator, target: Locator): Promise<void> {
+export async function dragOnto(source: Locator, target: Locator, { needsLongPress = false } = {}): Promise<void> {
   const { mouse } = source.page();
+  const getSourceWidth = async () => (await source.boundingBox())!.width;
   await source.hover();
+  const restingWidth = await getSourceWidth();
   const { x, y, width, height } = (await target.boundingBox())!;
   await mouse.down();
-  await expect(async () => {
-    await mouse.move(x + width / 2, y + height / 2, { steps: 12 });
+  if (needsLongPress) {
+    // The element grows when the long press has activated the drag.
+    await expect.poll(getSourceWidth).toBeGreaterThan(restingWidth);
+  }
+  await mouse.move(x + width / 2, y + height / 2, { steps: 12 });
+  await expect.poll(async () => {
     const box = (await target.boundingBox())!;
-    expect(Math.hypot(box.x - x, box.y - y)).toBeGreaterThan(height / 2);
-  }).toPass({ timeout: 10_000 });
+    return Math.hypot(box.x - x, box.y - y);
+  }).toBeGreaterThan(height / 2);
   await mouse.up();
 }
