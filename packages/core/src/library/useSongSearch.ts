@@ -3,15 +3,11 @@ import { useEffect, useMemo, useState } from 'react';
 import { recordSelectors } from '../records';
 import {
   createSongIndex,
-  indexLyrics,
-  searchSongs,
+  indexLyrics, indexSliceMs, searchSongs,
   type IndexedSong,
   type SongMatch,
 } from '../search';
 import { useAppSelector, type RootState } from '../store';
-
-/** Half of a 60 Hz frame, so that touches are handled while a large library is indexed. */
-const indexSliceMs = 8;
 
 const selectSongIndex = createSelector(
   [(state: RootState) => recordSelectors.songs.selectAll(state)],

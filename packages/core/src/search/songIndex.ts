@@ -27,6 +27,9 @@ export interface IndexedSong {
   lyrics: IndexedLyrics | null;
 }
 
+/** Half of a 60 Hz frame, so that touches are handled while a large library is indexed. */
+export const indexSliceMs = 8;
+
 /** Records are immutable, so an edit re-indexes only the song that changed. */
 const indexedSongs = new WeakMap<Song, IndexedSong>();
 
