@@ -8,12 +8,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, IconButton, Screen, SearchField, SegmentedControl } from '../../ui';
+import { MediaSegment } from '../media/MediaSegment';
+import { TimersSegment } from '../media/TimersSegment';
 import { NameSheet } from './NameSheet';
 import { PlaylistsSegment } from './PlaylistsSegment';
 import { SongsSegment } from './SongsSegment';
 import { useSheet } from './useSheet';
 
-const segments = ['songs', 'playlists'] as const;
+const segments = ['songs', 'playlists', 'media', 'timers'] as const;
 
 type Segment = (typeof segments)[number];
 
@@ -83,7 +85,9 @@ export function LibraryScreen(): ReactElement {
       />
       {segment === 'songs' && <SongsSegment query={query} />}
       {segment === 'playlists' && <PlaylistsSegment query={query} onCreate={promptForPlaylist} />}
-      <NameSheet sheet={nameSheet} />
+      {segment === 'media' && <MediaSegment query={query} />}
+{segment === 'timers' && <TimersSegment query={query} />}
+<NameSheet sheet={nameSheet} />
     </Screen>
   );
 }

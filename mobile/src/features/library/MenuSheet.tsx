@@ -9,6 +9,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import ListRestart from 'lucide-react-native/icons/list-restart';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
 import Star from 'lucide-react-native/icons/star';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
@@ -22,6 +23,7 @@ const iconsByActionId = {
   delete: Trash,
   duplicate: Copy,
   edit: Pencil,
+  export: Share,
   makeDefault: Star,
   moveDown: ArrowDown,
   moveEarlier: ArrowLeft,

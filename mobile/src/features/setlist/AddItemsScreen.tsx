@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useItemPicker } from '@versicle/core/library';
 import { usePlaylistEditor } from '@versicle/core/playlists';
 import { useSetlist } from '@versicle/core/setlistEditor';
-import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Plus from 'lucide-react-native/icons/plus';
 import TimerIcon from 'lucide-react-native/icons/timer';
+import Type from 'lucide-react-native/icons/type';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/screenMap';
@@ -26,7 +26,7 @@ import type { SetlistParamList } from './screens';
 import { SelectionBadge } from './SelectionBadge';
 import { useOpenEditor } from './useOpenEditor';
 
-const emptyStateIcons = { song: undefined, text: BookOpenText, media: ImageIcon, timer: TimerIcon };
+const emptyStateIcons = { song: undefined, text: Type, media: ImageIcon, timer: TimerIcon };
 
 export function AddItemsScreen({ route }: ScreenProps<SetlistParamList, 'AddItems'>): ReactElement {
   const { t } = useTranslation(['setlist', 'library']);

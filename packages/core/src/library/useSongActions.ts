@@ -4,6 +4,7 @@ import { useFeedback, type MenuAction } from '../feedback';
 import { saveRecord } from '../records';
 import { selectSetlistItems } from '../setlist';
 import { useAddToSetlist } from '../setlistEditor';
+import { useSongExportAction } from '../songExport';
 import { duplicateSong, songLimits } from '../songs';
 import { useAppDispatch, useAppSelector } from '../store';
 import { useDeleteContent } from './useDeleteContent';
@@ -23,6 +24,7 @@ export function useSongActions(
   const { showToast } = useFeedback();
   const dispatch = useAppDispatch();
   const addToSetlist = useAddToSetlist();
+  const exportAction = useSongExportAction(song);
   const deleteContent = useDeleteContent();
 
   function saveDuplicate(): void {
@@ -39,6 +41,7 @@ export function useSongActions(
   const actions: MenuAction[] = [
     { id: 'add', label: t('addToSetlist'), onSelect: () => addToSetlist('song', song.id) },
     { id: 'duplicate', label: t('common:duplicate'), onSelect: saveDuplicate },
+    exportAction,
   ];
   if (onEdit) actions.unshift({ id: 'edit', label: t('common:edit'), onSelect: onEdit });
   if (deleteContent) {

@@ -1,55 +1,38 @@
 import { recordSelectors } from '@versicle/core/records';
 import { useAppSelector } from '@versicle/core/store';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
-import { paths } from '../../paths';
 import { Columns, Page, SearchField, SegmentedControl } from '../../ui';
+import { MediaSegment } from '../media/MediaSegment';
+import { TimersSegment } from '../media/TimersSegment';
+import { segmentPaths } from './libraryPaths';
+import { CreateSongButtons, SongsSegment } from './SongsSegment';
 
-export const segmentPaths = {
-  songs: paths.library,
-  media: `${paths.library}/media`,
-  timers: `${paths.library}/timers`,
-};
+const segments = ['songs', 'media', 'timers'] as const;
 
-type Segment = keyof typeof segmentPaths;
+type Segment = (typeof segments)[number];
 
-const segments = Object.keys(segmentPaths) as Segment[];
-
-interface LibraryPageProps {
-  segment: Segment;
-  actions: ReactNode;
-  renderResults: (query: string) => ReactNode;
-}
-
-/** The frame of the Library's three lists: title, segments and search field. */
-export function LibraryPage({ segment, actions, renderResults }: LibraryPageProps): ReactElement {
+export function LibraryPage({ segment }: { segment: Segment }): ReactElement {
   const { t } = useTranslation('library');
   const navigate = useNavigate();
   const [query, setQuery] = useState('');
   const songCount = useAppSelector(state => recordSelectors.songs.selectAll(state).length);
+
+  function selectSegment(nextSegment: Segment): void {
+    setQuery('');
+    void navigate(segmentPaths[nextSegment]);
+  }
+
   return (
-    <Page
-      title={t('title')}
-      subtitle={t('songCount', { count: songCount })}
-      actions={actions}
-      hasFixedHeight
-    >
+    <Page title={t('title')} subtitle={t('songCount', { count: songCount })} actions={segment === 'songs' && <CreateSongButtons importLabel={t('import')} createLabel={t('newSong')} />} hasFixedHeight>
       <Columns align="center">
-        <SegmentedControl
-          label={t('title')}
-          options={segments.map(value => ({ value, label: t(`segments.${value}`) }))}
-          value={segment}
-          onChange={value => navigate(segmentPaths[value])}
-        />
-        <SearchField
-          label={t('search')}
-          placeholder={t(segment === 'songs' ? 'searchSongs' : 'searchNames')}
-          value={query}
-          onChange={event => setQuery(event.target.value)}
-        />
+        <SegmentedControl label={t('title')} options={segments.map(value => ({ value, label: t(`segments.${value}`) }))} value={segment} onChange={selectSegment} />
+        <SearchField label={t('search')} placeholder={t(segment === 'songs' ? 'searchSongs' : 'searchNames')} value={query} onChange={event => setQuery(event.target.value)} />
       </Columns>
-      {renderResults(query)}
+      {segment === 'songs' && <SongsSegment query={query} />}
+      {segment === 'media' && <MediaSegment query={query} />}
+      {segment === 'timers' && <TimersSegment query={query} />}
     </Page>
   );
 }

@@ -8,7 +8,7 @@ import { Card, IconButton, TextArea, TextField } from '../../ui';
 import { AutoAdvanceField } from './AutoAdvanceField';
 import { EditorColumns, EditorPage } from './EditorPage';
 import { useInputProps } from './formFields';
-import { segmentPaths } from './LibraryPage';
+import { segmentPaths } from './libraryPaths';
 import { LongSlideNotice } from './LongSlideNotice';
 import { MissingRecordPage } from './MissingRecordPage';
 import { getSlideIndexAtCaret, SlidePreview } from './SlidePreview';

@@ -2,13 +2,15 @@ import type { RouteObject } from 'react-router';
 import { paths } from '../../paths';
 import { PlaylistPage } from '../setlist/PlaylistPage';
 import { PlaylistsPage } from '../setlist/PlaylistsPage';
-import { getEditorPath, getPlaylistPath } from './editorPaths';
+import { LibraryPage } from './LibraryPage';
+import { getEditorPath, getPlaylistPath, segmentPaths } from './libraryPaths';
 import { SongEditorPage } from './SongEditorPage';
-import { SongsPage } from './SongsPage';
 import { TextSlideEditorPage } from './TextSlideEditorPage';
 
 export const libraryRoutes: RouteObject[] = [
-  { path: paths.library, Component: SongsPage },
+  { path: segmentPaths.songs, element: <LibraryPage segment="songs" /> },
+{ path: segmentPaths.media, element: <LibraryPage segment="media" /> },
+{ path: segmentPaths.timers, element: <LibraryPage segment="timers" /> },
   { path: getEditorPath('song', ':songId'), Component: SongEditorPage },
   { path: getEditorPath('text', ':textSlideId'), Component: TextSlideEditorPage },
   { path: paths.playlists, Component: PlaylistsPage },

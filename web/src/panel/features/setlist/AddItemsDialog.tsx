@@ -1,7 +1,7 @@
 import { useItemPicker } from '@versicle/core/library';
 import type { ItemList } from '@versicle/core/setlistEditor';
 import clsx from 'clsx';
-import { BookOpenText, Image, Music, Plus, Timer } from 'lucide-react';
+import { Image, Music, Plus, Timer, Type } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
@@ -14,13 +14,13 @@ import {
   SegmentedControl,
   Stack,
 } from '../../ui';
-import { getEditorPath } from '../library/editorPaths';
+import { getEditorPath } from '../library/libraryPaths';
 import { RowList } from '../library/RowList';
 import { SongRow, type RowProps } from '../library/SongRow';
 import styles from './AddItemsDialog.module.css';
 import { EntryRow } from './EntryRow';
 
-const emptyStateIcons = { song: Music, text: BookOpenText, media: Image, timer: Timer };
+const emptyStateIcons = { song: Music, text: Type, media: Image, timer: Timer };
 
 export function AddItemsDialog({
   list,

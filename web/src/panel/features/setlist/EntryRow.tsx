@@ -1,30 +1,36 @@
+import { useUploadStatus } from '@versicle/core/media';
 import type { SetlistEntry } from '@versicle/core/setlist';
 import { useEntrySummary } from '@versicle/core/setlistEditor';
-import { BookOpenText, Timer } from 'lucide-react';
+import { RotateCw, Timer, Type } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconTile, ListRow, SongTile } from '../../ui';
+import { IconButton, IconTile, ListRow, SongTile, Text } from '../../ui';
 import type { RowProps } from '../library/SongRow';
+import { MediaTile } from '../media/MediaThumbnail';
 import styles from './EntryRow.module.css';
 
-export function EntryRow({
-  entry,
-  highlight,
-  ...rowProps
-}: RowProps & { entry: SetlistEntry }): ReactElement {
-  const { t } = useTranslation('setlist');
+interface EntryRowProps extends RowProps {
+  entry: SetlistEntry;
+}
+
+export function EntryRow({ entry, highlight, trailing, ...rowProps }: EntryRowProps): ReactElement {
+  const { t } = useTranslation(['setlist', 'common']);
   const { isLive, description } = useEntrySummary(entry);
-  const liveSubtitle = (
-    <>
-      <strong className={styles.live}>{t('live')}</strong> · {description}
-    </>
-  );
+  const upload = useUploadStatus(entry.mediaSlide);
+  const retryButton = upload?.retryUpload && <IconButton icon={RotateCw} label={t('common:retry')} onClick={upload.retryUpload} />;
   return (
     <ListRow
       {...rowProps}
       title={entry.title}
-      subtitle={isLive ? liveSubtitle : description}
+      subtitle={
+        <Text as="span" variant="caption" tone={retryButton && 'error'}>
+          {isLive && <strong className={styles.live}>{t('live')}</strong>}
+          {isLive && ' · '}
+          {upload?.text ?? description}
+        </Text>
+      }
       leading={<EntryTile entry={entry} />}
+      trailing={retryButton ? <>{retryButton}{trailing}</> : trailing}
       highlight={isLive ? 'live' : highlight}
     />
   );
@@ -32,5 +38,6 @@ export function EntryRow({
 
 function EntryTile({ entry }: { entry: SetlistEntry }): ReactElement {
   if (entry.song) return <SongTile sections={entry.song.sections} />;
-  return <IconTile icon={entry.timer ? Timer : BookOpenText} />;
+  if (entry.mediaSlide) return <MediaTile mediaSlide={entry.mediaSlide} />;
+  return <IconTile icon={entry.timer ? Timer : Type} />;
 }

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { Button, Dialog, IconButton, Row, SelectField, SwitchRow } from '../../ui';
-import { getEditorPath } from '../library/editorPaths';
+import { getEditorPath } from '../library/libraryPaths';
 import { KeyField } from '../library/KeyField';
 
 interface ItemOptionsDialogProps {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { paths } from '../../paths';
 import { Button, EmptyState, IconTile, Page, SearchField } from '../../ui';
-import { getPlaylistPath } from '../library/editorPaths';
+import { getPlaylistPath } from '../library/libraryPaths';
 import { NameDialog } from '../library/NameDialog';
 import { RowList } from '../library/RowList';
 import { LoadModeDialog } from './LoadPlaylistDialog';

@@ -1,6 +1,8 @@
 import type { ItemKind } from '@versicle/core/setlist';
 import { paths } from '../../paths';
 
+export const segmentPaths = { songs: paths.library, media: `${paths.library}/media`, timers: `${paths.library}/timers` };
+
 const directoriesByKind = { song: 'songs', text: 'text', media: 'media', timer: 'timers' };
 
 /** Returns the path of a library record's editor. Without `id`, the editor creates a record. */

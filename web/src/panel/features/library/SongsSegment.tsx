@@ -6,24 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { paths } from '../../paths';
 import { Button, EmptyState, IconTile, KeyBadge, Row } from '../../ui';
-import { getEditorPath } from './editorPaths';
-import { LibraryPage } from './LibraryPage';
+import { getEditorPath } from './libraryPaths';
 import { RowList } from './RowList';
 import { SongMenu } from './SongMenu';
 import { AddSongButton, SongRow } from './SongRow';
 
-export function SongsPage(): ReactElement {
-  const { t } = useTranslation('library');
-  return (
-    <LibraryPage
-      segment="songs"
-      actions={<CreateButtons importLabel={t('import')} createLabel={t('newSong')} />}
-      renderResults={query => <SongResults query={query} />}
-    />
-  );
-}
-
-function CreateButtons(labels: { importLabel: string; createLabel: string }): ReactElement {
+export function CreateSongButtons(labels: { importLabel: string; createLabel: string }): ReactElement {
   const navigate = useNavigate();
   return (
     <>
@@ -37,7 +25,7 @@ function CreateButtons(labels: { importLabel: string; createLabel: string }): Re
   );
 }
 
-function SongResults({ query }: { query: string }): ReactElement {
+export function SongsSegment({ query }: { query: string }): ReactElement {
   const { t } = useTranslation('library');
   const { matches, isPartial } = useSongSearch(query);
   return (
@@ -53,7 +41,7 @@ function SongResults({ query }: { query: string }): ReactElement {
           title={t('emptyTitle')}
           message={t('emptyMessage')}
         >
-          <CreateButtons importLabel={t('importSongs')} createLabel={t('addSong')} />
+          <CreateSongButtons importLabel={t('importSongs')} createLabel={t('addSong')} />
         </EmptyState>
       }
     />
