@@ -1,7 +1,17 @@
 import type { Page } from '@playwright/test';
 import { getCurrentSlide } from './pages/displays';
 import { openPanel } from './pages/panel';
-import { dragOnto, expectItemTitles, getButton, getDragHandle, getLyricsInput, getTextbox, pickItems, saveEditor, submitName } from './pages/planning';
+import {
+  dragOnto,
+  expectItemTitles,
+  getButton,
+  getDragHandle,
+  getLyricsInput,
+  getTextbox,
+  pickItems,
+  saveEditor,
+  submitName,
+} from './pages/planning';
 import { seedLibrary } from './pages/planningRecords';
 import { demoAccount, expect, findAccessibilityViolations, test } from './support';
 
@@ -23,7 +33,9 @@ test('creates a song and finds it by a lyric', async ({ server, openPage }) => {
 
   await panel.getByRole('searchbox').fill('lifes little');
 
-  await expect(panel.getByRole('listitem').filter({ hasText: 'Abide with Me' })).toContainText('Swift to its close');
+  await expect(panel.getByRole('listitem').filter({ hasText: 'Abide with Me' })).toContainText(
+    'Swift to its close',
+  );
 });
 
 test('previews the unsaved slide that has the caret', async ({ server, openPage }) => {
@@ -62,7 +74,10 @@ test('shows an unplanned line from the keyboard', async ({ server, openPage }) =
   await expectItemTitles(panel, ['Psalm 23', 'Amazing Grace', 'It Is Well']);
 });
 
-test('reorders the setlist from the keyboard without showing a slide', async ({ server, openPage }) => {
+test('reorders the setlist from the keyboard without showing a slide', async ({
+  server,
+  openPage,
+}) => {
   await seedLibrary(server.url, ['Psalm 23', 'It Is Well']);
   const panel = await openPanel(openPage, demoAccount);
 

@@ -2,7 +2,17 @@ import type { Page } from '@playwright/test';
 import { signIn } from './pages/account';
 import { getCurrentSlide } from './pages/displays';
 import { getSlideCard, getStepButton, openTab, pressForward, showSlide } from './pages/live';
-import { dragOnto, expectItemTitles, getButton, getDragHandle, getLyricsInput, getTextbox, pickItems, saveEditor, submitName } from './pages/planning';
+import {
+  dragOnto,
+  expectItemTitles,
+  getButton,
+  getDragHandle,
+  getLyricsInput,
+  getTextbox,
+  pickItems,
+  saveEditor,
+  submitName,
+} from './pages/planning';
 import { seedLibrary } from './pages/planningRecords';
 import { demoAccount, expect, test } from './support';
 
@@ -24,7 +34,11 @@ async function expectForwardSequence(phone: Page, display: Page, texts: string[]
   }
 }
 
-test('plans and runs a six-item service with an unplanned song', async ({ server, phone, openPage }) => {
+test('plans and runs a six-item service with an unplanned song', async ({
+  server,
+  phone,
+  openPage,
+}) => {
   const { createDisplayUrl } = await seedLibrary(server.url);
   const display = await openPage(await createDisplayUrl('main'));
   await signIn(phone, demoAccount);
@@ -48,7 +62,14 @@ test('plans and runs a six-item service with an unplanned song', async ({ server
 
   await test.step('drag a song above the reading', async () => {
     await dragOnto(getDragHandle(phone, 'Holy, Holy, Holy'), getDragHandle(phone, 'Psalm 23'));
-    await expectItemTitles(phone, ['Service starts', 'Holy, Holy, Holy', 'Psalm 23', 'It Is Well', 'Be Thou My Vision', 'Come, Thou Fount']);
+    await expectItemTitles(phone, [
+      'Service starts',
+      'Holy, Holy, Holy',
+      'Psalm 23',
+      'It Is Well',
+      'Be Thou My Vision',
+      'Come, Thou Fount',
+    ]);
   });
 
   await test.step('choose an arrangement', async () => {
@@ -59,7 +80,16 @@ test('plans and runs a six-item service with an unplanned song', async ({ server
 
   await test.step('run the plan up to the short arrangement’s last slide', async () => {
     await openTab(phone, 'Live');
-    await expectForwardSequence(phone, display, ['Service starts', 'Almighty', 'Merciful', 'shepherd', 'pastures', 'river', 'Whatever', 'It is well with']);
+    await expectForwardSequence(phone, display, [
+      'Service starts',
+      'Almighty',
+      'Merciful',
+      'shepherd',
+      'pastures',
+      'river',
+      'Whatever',
+      'It is well with',
+    ]);
   });
 
   await test.step('follow the leader into an unplanned song', async () => {
@@ -68,7 +98,13 @@ test('plans and runs a six-item service with an unplanned song', async ({ server
   });
 
   await test.step('return to the plan and finish it', async () => {
-    await expectForwardSequence(phone, display, ['brought', 'vision', 'thought', 'fount', 'Streams']);
+    await expectForwardSequence(phone, display, [
+      'brought',
+      'vision',
+      'thought',
+      'fount',
+      'Streams',
+    ]);
     await expect(getStepButton(phone, 'Forward')).toBeDisabled();
   });
 });
@@ -92,7 +128,9 @@ test('shows a song in the order of its dragged arrangement', async ({ server, ph
   await signIn(phone, demoAccount);
   await openSongEditor(phone, 'Blessed Assurance');
 
-  await dragOnto(getButton(phone, 'Chorus, 2 of 6'), getButton(phone, 'Verse 1, 1 of 6'), { needsLongPress: true });
+  await dragOnto(getButton(phone, 'Chorus, 2 of 6'), getButton(phone, 'Verse 1, 1 of 6'), {
+    needsLongPress: true,
+  });
   await expect(getButton(phone, 'Chorus, 1 of 6')).toBeVisible();
   await saveEditor(phone);
 
@@ -100,7 +138,11 @@ test('shows a song in the order of its dragged arrangement', async ({ server, ph
   await expect(getSlideCard(phone, 1)).toContainText('This is my story');
 });
 
-test('shows a section’s notes on the card and on the stage', async ({ server, phone, openPage }) => {
+test('shows a section’s notes on the card and on the stage', async ({
+  server,
+  phone,
+  openPage,
+}) => {
   const { createDisplayUrl } = await seedLibrary(server.url, ['Blessed Assurance']);
   const stage = await openPage(await createDisplayUrl('stage'));
   await signIn(phone, demoAccount);

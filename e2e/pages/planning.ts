@@ -64,7 +64,11 @@ export function getDragHandle(page: Page, title: string): Locator {
 }
 
 /** Drags `source` onto `target`, and drops it once `target` has moved out of the way. */
-export async function dragOnto(source: Locator, target: Locator, { needsLongPress = false } = {}): Promise<void> {
+export async function dragOnto(
+  source: Locator,
+  target: Locator,
+  { needsLongPress = false } = {},
+): Promise<void> {
   const { mouse } = source.page();
   const getSourceWidth = async () => (await source.boundingBox())!.width;
   await source.hover();
@@ -76,9 +80,11 @@ export async function dragOnto(source: Locator, target: Locator, { needsLongPres
     await expect.poll(getSourceWidth).toBeGreaterThan(restingWidth);
   }
   await mouse.move(x + width / 2, y + height / 2, { steps: 12 });
-  await expect.poll(async () => {
-    const box = (await target.boundingBox())!;
-    return Math.hypot(box.x - x, box.y - y);
-  }).toBeGreaterThan(height / 2);
+  await expect
+    .poll(async () => {
+      const box = (await target.boundingBox())!;
+      return Math.hypot(box.x - x, box.y - y);
+    })
+    .toBeGreaterThan(height / 2);
   await mouse.up();
 }

@@ -18,13 +18,23 @@ export async function seedLibrary(serverUrl: string, setlistTitles: string[] = [
 
   function buildItems(titles: string[], roomId: string | null) {
     const settings = { roomId, arrangementId: null, keyOverride: null, loop: false };
-    return titles.map((title, index) => ({ ...settings, ...references.get(title), id: randomUUID(), position: (index + 1) * 1024 }));
+    return titles.map((title, index) => ({
+      ...settings,
+      ...references.get(title),
+      id: randomUUID(),
+      position: (index + 1) * 1024,
+    }));
   }
 
   for (const song of hymnTitles.map(createHymn)) {
     if (song.title === 'It Is Well') {
       const sectionIds = song.sections.slice(0, 2).map(section => section.id);
-      song.arrangements.push({ id: randomUUID(), name: 'Short version', sectionIds, isDefault: false });
+      song.arrangements.push({
+        id: randomUUID(),
+        name: 'Short version',
+        sectionIds,
+        isDefault: false,
+      });
     }
     references.set(song.title, { kind: 'song', refId: await putRecord('/songs', song) });
   }
@@ -38,7 +48,10 @@ export async function seedLibrary(serverUrl: string, setlistTitles: string[] = [
   references.set(reading.title, { kind: 'text', refId: await putRecord('/text-slides', reading) });
   references.set(timer.label, { kind: 'timer', refId: await putRecord('/timers', timer) });
 
-  await putRecord('/playlists', { name: 'Communion', items: buildItems(['Be Thou My Vision', 'Come, Thou Fount'], null) });
+  await putRecord('/playlists', {
+    name: 'Communion',
+    items: buildItems(['Be Thou My Vision', 'Come, Thou Fount'], null),
+  });
   for (const item of buildItems(setlistTitles, room.id)) {
     await putRecord('/setlist-items', item);
   }

@@ -5,7 +5,13 @@ import { getButton, getLyricsInput } from '../pages/planning';
 import { seedLibrary } from '../pages/planningRecords';
 import { createHymn, demoAccount, saveScreenshot, test, viewports } from '../support';
 
-const setlistTitles = ['Service starts', 'Blessed Assurance', 'It Is Well', 'Psalm 23', 'Amazing Grace'];
+const setlistTitles = [
+  'Service starts',
+  'Blessed Assurance',
+  'It Is Well',
+  'Psalm 23',
+  'Amazing Grace',
+];
 const longTitle = 'O for a Thousand Tongues to Sing My Great Redeemer’s Praise';
 
 /** Waits until the button `buttonName` has stopped moving, then saves the screenshot. */
@@ -52,7 +58,11 @@ test('setlist', async ({ server, phone }) => {
 
 test('library and song editor', async ({ server, phone }) => {
   const { putRecord } = await seedLibrary(server.url, ['Blessed Assurance']);
-  await putRecord('/songs', { ...createHymn('It Is Well'), title: longTitle, author: 'Charles Wesley' });
+  await putRecord('/songs', {
+    ...createHymn('It Is Well'),
+    title: longTitle,
+    author: 'Charles Wesley',
+  });
   await signIn(phone, demoAccount);
   await showSlide(phone, 3);
   await openTab(phone, 'Library');

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCreatePlaylist } from '@versicle/core/playlists';
+import { useCanEditPlaylists, useCreatePlaylist } from '@versicle/core/playlists';
 import { recordSelectors } from '@versicle/core/records';
 import type { NamePrompt } from '@versicle/core/songEditor';
 import { useAppSelector } from '@versicle/core/store';
@@ -25,6 +25,7 @@ export function LibraryScreen(): ReactElement {
   const [segment, setSegment] = useState<Segment>('songs');
   const [query, setQuery] = useState('');
   const songCount = useAppSelector(state => recordSelectors.songs.selectAll(state).length);
+  const canEditPlaylists = useCanEditPlaylists();
   const createPlaylist = useCreatePlaylist();
   const nameSheet = useSheet<NamePrompt>();
 
@@ -60,7 +61,7 @@ export function LibraryScreen(): ReactElement {
               />
             </>
           )}
-          {segment === 'playlists' && (
+          {segment === 'playlists' && canEditPlaylists && (
             <IconButton
               icon={Plus}
               label={t('playlists:new')}
@@ -86,8 +87,8 @@ export function LibraryScreen(): ReactElement {
       {segment === 'songs' && <SongsSegment query={query} />}
       {segment === 'playlists' && <PlaylistsSegment query={query} onCreate={promptForPlaylist} />}
       {segment === 'media' && <MediaSegment query={query} />}
-{segment === 'timers' && <TimersSegment query={query} />}
-<NameSheet sheet={nameSheet} />
+      {segment === 'timers' && <TimersSegment query={query} />}
+      <NameSheet sheet={nameSheet} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { usePlaylists } from '@versicle/core/playlists';
+import { useCanEditPlaylists, usePlaylists } from '@versicle/core/playlists';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -16,6 +16,7 @@ interface PlaylistsSegmentProps {
 export function PlaylistsSegment({ query, onCreate }: PlaylistsSegmentProps): ReactElement {
   const { t } = useTranslation('playlists');
   const navigation = useNavigation();
+  const canEdit = useCanEditPlaylists();
   return (
     <RowList
       rows={usePlaylists(query)}
@@ -29,8 +30,12 @@ export function PlaylistsSegment({ query, onCreate }: PlaylistsSegmentProps): Re
         />
       )}
       emptyState={
-        <EmptyState icon={ListMusic} title={t('emptyTitle')} message={t('emptyMessage')}>
-          <Button label={t('create')} icon={Plus} onPress={onCreate} />
+        <EmptyState
+          icon={ListMusic}
+          title={t('playlistCount', { count: 0 })}
+          message={t(canEdit ? 'emptyMessage' : 'ownerOnly')}
+        >
+          {canEdit && <Button label={t('create')} icon={Plus} onPress={onCreate} />}
         </EmptyState>
       }
     />

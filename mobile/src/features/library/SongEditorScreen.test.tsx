@@ -25,7 +25,9 @@ test('saves a new song with a verse and a chorus', async () => {
   await user.paste(screen.getByLabelText('Chorus lyrics'), 'Amen');
   await pressButton('Save');
 
-  expect(getSongs()).toMatchObject([{ title: 'Doxology', sections: [{ text: 'Praise God' }, { type: 'chorus', text: 'Amen' }] }]);
+  expect(getSongs()).toMatchObject([
+    { title: 'Doxology', sections: [{ text: 'Praise God' }, { type: 'chorus', text: 'Amen' }] },
+  ]);
   expect(hasGoneBack()).toBe(true);
 });
 

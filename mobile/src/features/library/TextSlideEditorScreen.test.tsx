@@ -13,7 +13,9 @@ async function submitNotice(autoAdvanceText) {
 }
 
 test('saves a text slide with its auto-advance time', async () => {
-  expect(await submitNotice('10')).toMatchObject([{ text: 'Coffee in the hall', autoAdvanceSec: 10 }]);
+  expect(await submitNotice('10')).toMatchObject([
+    { text: 'Coffee in the hall', autoAdvanceSec: 10 },
+  ]);
 });
 
 test('refuses an auto-advance time above 600 seconds', async () => {

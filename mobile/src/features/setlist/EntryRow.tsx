@@ -18,20 +18,35 @@ export function EntryRow({ entry, trailing, ...rowProps }: EntryRowProps): React
   const { t } = useTranslation(['setlist', 'common']);
   const { isLive, description } = useEntrySummary(entry);
   const upload = useUploadStatus(entry.mediaSlide);
-  const retryButton = upload?.retryUpload && <Chip label={t('common:retry')} onPress={upload.retryUpload} />;
+  const retryButton = upload?.retryUpload && (
+    <Chip label={t('common:retry')} onPress={upload.retryUpload} />
+  );
   return (
     <ListRow
       title={entry.title}
       subtitle={
         <Text variant="caption" color={retryButton ? 'error' : 'textMuted'}>
-          {isLive && <Text variant="caption" color="primary" style={styles.live}>{t('live')}</Text>}
+          {isLive && (
+            <Text variant="caption" color="primary" style={styles.live}>
+              {t('live')}
+            </Text>
+          )}
           {isLive && ' · '}
           {upload?.text ?? description}
         </Text>
       }
       leading={<EntryTile entry={entry} />}
       accessory={<KeyBadge musicalKey={entry.key} />}
-      trailing={retryButton ? <>{retryButton}{trailing}</> : trailing}
+      trailing={
+        retryButton ? (
+          <>
+            {retryButton}
+            {trailing}
+          </>
+        ) : (
+          trailing
+        )
+      }
       isHighlighted={isLive}
       {...rowProps}
     />

@@ -1,4 +1,4 @@
-import { useLoadPlaylist, usePlaylists } from '@versicle/core/playlists';
+import { useCanEditPlaylists, useLoadPlaylist, usePlaylists } from '@versicle/core/playlists';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { LoadModeSheet } from './LoadModeSheet';
 export function LoadPlaylistSheet({ sheet }: { sheet: SheetState<void> }): ReactElement {
   const { t } = useTranslation('playlists');
   const playlists = usePlaylists();
+  const canEdit = useCanEditPlaylists();
   const loader = useLoadPlaylist();
   return (
     <>
@@ -18,7 +19,7 @@ export function LoadPlaylistSheet({ sheet }: { sheet: SheetState<void> }): React
           <EmptyState
             icon={ListMusic}
             title={t('playlistCount', { count: 0 })}
-            message={t('nothingToLoad')}
+            message={t(canEdit ? 'nothingToLoad' : 'ownerOnly')}
           />
         )}
         {playlists.map(playlist => (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
+  useCanEditPlaylists,
   useLoadPlaylist,
   usePlaylistActions,
   usePlaylistEditor,
@@ -17,6 +18,7 @@ import { Button, commonStyles, EmptyState, Header, IconButton, Screen } from '..
 import { MenuSheet } from '../library/MenuSheet';
 import { NameSheet } from '../library/NameSheet';
 import { useSheet } from '../library/useSheet';
+import { EntryRow } from './EntryRow';
 import { LoadModeSheet } from './LoadModeSheet';
 import type { SetlistParamList } from './screens';
 import { SortableItemList } from './SortableItemList';
@@ -45,31 +47,34 @@ function PlaylistDetails({ editor }: { editor: PlaylistEditor }): ReactElement {
   const loader = useLoadPlaylist(() =>
     navigation.navigate('Tabs', { screen: 'Setlist' }, { pop: true }),
   );
+  const canEdit = useCanEditPlaylists();
   const isEmpty = entries.length === 0;
   const openPicker = (): void => navigation.navigate('AddItems', { playlistId: playlist.id });
 
   return (
     <Screen
-      isScrollable={isEmpty}
+      isScrollable={isEmpty || !canEdit}
       header={
         <Header
           title={playlist.name}
           subtitle={t('setlist:itemCount', { count: entries.length })}
           onBack={navigation.goBack}
         >
-          <IconButton icon={Ellipsis} label={t('options')} onPress={menuSheet.open} />
+          {canEdit && <IconButton icon={Ellipsis} label={t('options')} onPress={menuSheet.open} />}
         </Header>
       }
       footer={
         !isEmpty && (
           <View style={commonStyles.row}>
-            <Button
-              label={t('setlist:addItem')}
-              icon={Plus}
-              variant="secondary"
-              style={commonStyles.fill}
-              onPress={openPicker}
-            />
+            {canEdit && (
+              <Button
+                label={t('setlist:addItem')}
+                icon={Plus}
+                variant="secondary"
+                style={commonStyles.fill}
+                onPress={openPicker}
+              />
+            )}
             <Button
               label={t('loadIntoSetlist')}
               style={commonStyles.fill}
@@ -79,13 +84,19 @@ function PlaylistDetails({ editor }: { editor: PlaylistEditor }): ReactElement {
         )
       }
     >
-      {isEmpty ? (
-        <EmptyState icon={ListMusic} title={t('noItemsTitle')} message={t('setlist:emptyMessage')}>
-          <Button label={t('setlist:addFromLibrary')} icon={Plus} onPress={openPicker} />
+      {isEmpty && (
+        <EmptyState
+          icon={ListMusic}
+          title={t('noItemsTitle')}
+          message={t(canEdit ? 'setlist:emptyMessage' : 'ownerOnly')}
+        >
+          {canEdit && (
+            <Button label={t('setlist:addFromLibrary')} icon={Plus} onPress={openPicker} />
+          )}
         </EmptyState>
-      ) : (
-        <SortableItemList list={editor} />
       )}
+      {!isEmpty && canEdit && <SortableItemList list={editor} />}
+      {!canEdit && entries.map(entry => <EntryRow key={entry.item.id} entry={entry} />)}
       <MenuSheet sheet={menuSheet} title={playlist.name} actions={actions} />
       <LoadModeSheet loader={loader} />
       <NameSheet sheet={nameSheet} />

@@ -22,7 +22,9 @@ test('prompts adding from the Library when empty', async () => {
 
 test('moves an item with a screen reader action', async () => {
   const { store } = await renderScreen(SetlistScreen, { records });
-  await fireEventAsync(screen.getByLabelText('Reorder Psalm 23'), 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
+  await fireEventAsync(screen.getByLabelText('Reorder Psalm 23'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveUp' },
+  });
 
   expect(selectSetlistEntries(store.getState())[0].title).toBe('Psalm 23');
 });
@@ -33,7 +35,10 @@ test('sets this week’s key without changing the song', async () => {
   await user.press(await screen.findByRole('button', { name: /^Key this week/ }));
   await user.press(screen.getByRole('radio', { name: 'Eb' }));
 
-  expect(selectSetlistEntries(store.getState())[0]).toMatchObject({ key: 'Eb', song: { key: 'D' } });
+  expect(selectSetlistEntries(store.getState())[0]).toMatchObject({
+    key: 'Eb',
+    song: { key: 'D' },
+  });
 });
 
 test('makes a text slide loop', async () => {

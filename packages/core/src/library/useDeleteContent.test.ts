@@ -12,12 +12,18 @@ function requestDeletion(options = {}) {
 
 describe('useDeleteContent', () => {
   it('names the setlists and playlists that lose the song', () => {
-    const playlists = ['Easter', 'Harvest'].map(name => buildPlaylist({ name, items: [buildSetlistItem({ refId: 'B' })] }));
-    expect(requestDeletion({ records: { playlists } }).message).toMatch(/setlist of Sunday AM.*2 playlists: Easter, Harvest/);
+    const playlists = ['Easter', 'Harvest'].map(name =>
+      buildPlaylist({ name, items: [buildSetlistItem({ refId: 'B' })] }),
+    );
+    expect(requestDeletion({ records: { playlists } }).message).toMatch(
+      /setlist of Sunday AM.*2 playlists: Easter, Harvest/,
+    );
   });
 
   it('warns that deleting the live song clears the screens', () => {
-    expect(requestDeletion({ liveUpdate: { itemId: 'item-B' } }).message).toContain('the screens will clear');
+    expect(requestDeletion({ liveUpdate: { itemId: 'item-B' } }).message).toContain(
+      'the screens will clear',
+    );
   });
 
   it('removes the song from the setlist once confirmed', async () => {

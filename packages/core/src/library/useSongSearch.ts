@@ -3,7 +3,9 @@ import { useEffect, useMemo, useState } from 'react';
 import { recordSelectors } from '../records';
 import {
   createSongIndex,
-  indexLyrics, indexSliceMs, searchSongs,
+  indexLyrics,
+  indexSliceMs,
+  searchSongs,
   type IndexedSong,
   type SongMatch,
 } from '../search';

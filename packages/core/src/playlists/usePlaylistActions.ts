@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import type { Playlist } from '../api';
 import { useFeedback, type MenuAction } from '../feedback';
 import { createId, deleteRecord, saveRecord } from '../records';
-import { selectIsVolunteer } from '../session';
 import { createItem, renumberItems, type ItemTemplate } from '../setlist';
 import { useSetlist } from '../setlistEditor';
 import type { NamePrompt } from '../songEditor';
-import { useAppDispatch, useAppSelector } from '../store';
+import { useAppDispatch } from '../store';
+import { useCanEditPlaylists } from './usePlaylists';
 
 type PromptForName = (prompt: NamePrompt) => void;
 
@@ -20,7 +20,7 @@ export function useCreatePlaylist(): (name: string, templates?: ItemTemplate[]) 
   };
 }
 
-/** Returns a playlist's menu. A volunteer gets no Delete, which the server would refuse. */
+/** Returns a playlist's menu: Rename and Delete. */
 export function usePlaylistActions(
   playlist: Playlist,
   promptForName: PromptForName,
@@ -29,7 +29,6 @@ export function usePlaylistActions(
   const { t } = useTranslation(['playlists', 'library', 'common']);
   const { confirm } = useFeedback();
   const dispatch = useAppDispatch();
-  const isVolunteer = useAppSelector(selectIsVolunteer);
 
   function renamePlaylist(): void {
     promptForName({
@@ -51,14 +50,10 @@ export function usePlaylistActions(
     onDeleted();
   }
 
-  const renameAction = { id: 'edit', label: t('rename'), onSelect: renamePlaylist };
-  const deleteAction = {
-    id: 'delete',
-    label: t('delete'),
-    isDestructive: true,
-    onSelect: deletePlaylist,
-  };
-  return isVolunteer ? [renameAction] : [renameAction, deleteAction];
+  return [
+    { id: 'edit', label: t('rename'), onSelect: renamePlaylist },
+    { id: 'delete', label: t('delete'), isDestructive: true, onSelect: deletePlaylist },
+  ];
 }
 
 /** Returns the setlist's menu: Save as playlist and Clear. */
@@ -67,6 +62,7 @@ export function useSetlistActions(promptForName: PromptForName): MenuAction[] {
   const { showToast } = useFeedback();
   const { entries, replaceItems } = useSetlist();
   const createPlaylist = useCreatePlaylist();
+  const canEditPlaylists = useCanEditPlaylists();
   const isDisabled = entries.length === 0;
 
   function saveAsPlaylist(name: string): void {
@@ -77,19 +73,18 @@ export function useSetlistActions(promptForName: PromptForName): MenuAction[] {
     showToast({ message: t('saved', { name }) });
   }
 
-  return [
-    {
-      id: 'savePlaylist',
-      label: t('saveSetlist'),
-      isDisabled,
-      onSelect: () => promptForName({ title: t('saveSetlist'), onSubmit: saveAsPlaylist }),
-    },
-    {
-      id: 'delete',
-      label: t('setlist:clear'),
-      isDisabled,
-      isDestructive: true,
-      onSelect: () => replaceItems([]),
-    },
-  ];
+  const saveAction: MenuAction = {
+    id: 'savePlaylist',
+    label: t('saveSetlist'),
+    isDisabled,
+    onSelect: () => promptForName({ title: t('saveSetlist'), onSubmit: saveAsPlaylist }),
+  };
+  const clearAction: MenuAction = {
+    id: 'delete',
+    label: t('setlist:clear'),
+    isDisabled,
+    isDestructive: true,
+    onSelect: () => replaceItems([]),
+  };
+  return canEditPlaylists ? [saveAction, clearAction] : [clearAction];
 }

@@ -2,7 +2,13 @@ import { useMemo } from 'react';
 import type { Playlist } from '../api';
 import { recordSelectors } from '../records';
 import { filterByQuery } from '../search';
+import { selectIsVolunteer } from '../session';
 import { useAppSelector } from '../store';
+
+/** The server lets a volunteer load playlists, but not create, edit or delete them. */
+export function useCanEditPlaylists(): boolean {
+  return !useAppSelector(selectIsVolunteer);
+}
 
 /** Returns the playlists that match `query`, in name order. */
 export function usePlaylists(query = ''): Playlist[] {

@@ -1,3 +1,9 @@
 export { filterByQuery, normalizeText, tokenizeText } from './normalizeText';
 export * from './searchSongs';
-export { createSongIndex, indexLyrics, indexSliceMs, type IndexedSong, type LyricLine } from './songIndex';
+export {
+  createSongIndex,
+  indexLyrics,
+  indexSliceMs,
+  type IndexedSong,
+  type LyricLine,
+} from './songIndex';

@@ -34,7 +34,9 @@ describe('useSetlist', () => {
   it('tells the server that removing the live item was confirmed', async () => {
     const { answerConfirmation, store } = await removeSecondEntry({ liveUpdate });
     await answerConfirmation(true);
-    expect(store.getState().outbox.writes).toMatchObject([{ recordId: 'item-B', confirmedLiveItemId: 'item-B' }]);
+    expect(store.getState().outbox.writes).toMatchObject([
+      { recordId: 'item-B', confirmedLiveItemId: 'item-B' },
+    ]);
   });
 
   it('refuses items beyond the limit', () => {

@@ -11,7 +11,10 @@ import { useShowSongMatch } from './useShowSongMatch';
 
 const chorusLineIndex = 4;
 
-async function showChorus(songId: string, options: TestOperatorOptions = { liveUpdate: { itemId: 'item-A' } }) {
+async function showChorus(
+  songId: string,
+  options: TestOperatorOptions = { liveUpdate: { itemId: 'item-A' } },
+) {
   const { result, store, getSetlistTitles } = renderWithSetlist(useShowSongMatch, options);
   const song = recordSelectors.songs.selectById(store.getState(), songId)!;
   await act(async () => result.current({ song, lineIndex: chorusLineIndex }));
@@ -22,21 +25,37 @@ async function showChorus(songId: string, options: TestOperatorOptions = { liveU
 
 describe('useShowSongMatch', () => {
   it('inserts the song after the live item and shows the matched slide', async () => {
-    expect(await showChorus('Unplanned')).toEqual({ liveSlide: 'Unplanned: Chorus', titles: ['A', 'Unplanned', 'B', 'C'] });
+    expect(await showChorus('Unplanned')).toEqual({
+      liveSlide: 'Unplanned: Chorus',
+      titles: ['A', 'Unplanned', 'B', 'C'],
+    });
   });
 
-  it.each([['live', 'A'], ['next', 'B']])('reuses the %s item if it is that song', async (_description, songId) => {
-    expect(await showChorus(songId)).toEqual({ liveSlide: `${songId}: Chorus`, titles: ['A', 'B', 'C'] });
+  it.each([
+    ['live', 'A'],
+    ['next', 'B'],
+  ])('reuses the %s item if it is that song', async (_description, songId) => {
+    expect(await showChorus(songId)).toEqual({
+      liveSlide: `${songId}: Chorus`,
+      titles: ['A', 'B', 'C'],
+    });
   });
 
   it('inserts the song first when offline with nothing live', async () => {
-    expect(await showChorus('Unplanned', {})).toEqual({ liveSlide: 'Unplanned: Chorus', titles: ['Unplanned', 'A', 'B', 'C'] });
+    expect(await showChorus('Unplanned', {})).toEqual({
+      liveSlide: 'Unplanned: Chorus',
+      titles: ['Unplanned', 'A', 'B', 'C'],
+    });
   });
 
   it('shows a section that no arrangement contains', async () => {
     const song = buildSong();
-    song.arrangements = [createArrangement({ isDefault: true, sectionIds: [song.sections[0]!.id] })];
-    const { liveSlide } = await showChorus(song.id, { records: { songs: [song], setlistItems: [] } });
+    song.arrangements = [
+      createArrangement({ isDefault: true, sectionIds: [song.sections[0]!.id] }),
+    ];
+    const { liveSlide } = await showChorus(song.id, {
+      records: { songs: [song], setlistItems: [] },
+    });
     expect(liveSlide).toBe('Blessed Assurance: Chorus');
   });
 });

@@ -16,7 +16,8 @@ function openEditor() {
     result,
     store,
     editTitle: () => act(() => result.current.editSong(current => ({ ...current, title: 'Mine' }))),
-    receiveEdit: () => act(() => store.dispatch(saveRecord('songs', { ...song, title: 'Theirs', version: 2 }))),
+    receiveEdit: () =>
+      act(() => store.dispatch(saveRecord('songs', { ...song, title: 'Theirs', version: 2 }))),
     saveSong: () => act(() => result.current.saveSong(vi.fn())),
     reopenEditor() {
       unmount();
@@ -63,12 +64,19 @@ describe('useSongEditor', () => {
     editTitle();
     receiveEdit();
     await saveSong();
-    expect(recordSelectors.songs.selectById(store.getState(), song.id)).toMatchObject({ title: 'Mine', version: 1 });
+    expect(recordSelectors.songs.selectById(store.getState(), song.id)).toMatchObject({
+      title: 'Mine',
+      version: 1,
+    });
   });
 
   it('keeps an error with its section when sections are reordered', async () => {
     const { result, saveSong } = openEditor();
-    act(() => result.current.editSong(current => updateSection(current, song.sections[0]!.id, { text: '' })));
+    act(() =>
+      result.current.editSong(current =>
+        updateSection(current, song.sections[0]!.id, { text: '' }),
+      ),
+    );
     await saveSong();
     act(() => result.current.editSong(current => moveSection(current, 0, 1)));
     expect(result.current.firstErrorPath).toBe('sections.1.text');

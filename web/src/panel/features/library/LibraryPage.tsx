@@ -25,10 +25,29 @@ export function LibraryPage({ segment }: { segment: Segment }): ReactElement {
   }
 
   return (
-    <Page title={t('title')} subtitle={t('songCount', { count: songCount })} actions={segment === 'songs' && <CreateSongButtons importLabel={t('import')} createLabel={t('newSong')} />} hasFixedHeight>
+    <Page
+      title={t('title')}
+      subtitle={t('songCount', { count: songCount })}
+      actions={
+        segment === 'songs' && (
+          <CreateSongButtons importLabel={t('import')} createLabel={t('newSong')} />
+        )
+      }
+      hasFixedHeight
+    >
       <Columns align="center">
-        <SegmentedControl label={t('title')} options={segments.map(value => ({ value, label: t(`segments.${value}`) }))} value={segment} onChange={selectSegment} />
-        <SearchField label={t('search')} placeholder={t(segment === 'songs' ? 'searchSongs' : 'searchNames')} value={query} onChange={event => setQuery(event.target.value)} />
+        <SegmentedControl
+          label={t('title')}
+          options={segments.map(value => ({ value, label: t(`segments.${value}`) }))}
+          value={segment}
+          onChange={selectSegment}
+        />
+        <SearchField
+          label={t('search')}
+          placeholder={t(segment === 'songs' ? 'searchSongs' : 'searchNames')}
+          value={query}
+          onChange={event => setQuery(event.target.value)}
+        />
       </Columns>
       {segment === 'songs' && <SongsSegment query={query} />}
       {segment === 'media' && <MediaSegment query={query} />}

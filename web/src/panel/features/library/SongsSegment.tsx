@@ -11,7 +11,10 @@ import { RowList } from './RowList';
 import { SongMenu } from './SongMenu';
 import { AddSongButton, SongRow } from './SongRow';
 
-export function CreateSongButtons(labels: { importLabel: string; createLabel: string }): ReactElement {
+export function CreateSongButtons(labels: {
+  importLabel: string;
+  createLabel: string;
+}): ReactElement {
   const navigate = useNavigate();
   return (
     <>

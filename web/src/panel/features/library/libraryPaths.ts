@@ -1,7 +1,11 @@
 import type { ItemKind } from '@versicle/core/setlist';
 import { paths } from '../../paths';
 
-export const segmentPaths = { songs: paths.library, media: `${paths.library}/media`, timers: `${paths.library}/timers` };
+export const segmentPaths = {
+  songs: paths.library,
+  media: `${paths.library}/media`,
+  timers: `${paths.library}/timers`,
+};
 
 const directoriesByKind = { song: 'songs', text: 'text', media: 'media', timer: 'timers' };
 

@@ -9,8 +9,8 @@ import { TextSlideEditorPage } from './TextSlideEditorPage';
 
 export const libraryRoutes: RouteObject[] = [
   { path: segmentPaths.songs, element: <LibraryPage segment="songs" /> },
-{ path: segmentPaths.media, element: <LibraryPage segment="media" /> },
-{ path: segmentPaths.timers, element: <LibraryPage segment="timers" /> },
+  { path: segmentPaths.media, element: <LibraryPage segment="media" /> },
+  { path: segmentPaths.timers, element: <LibraryPage segment="timers" /> },
   { path: getEditorPath('song', ':songId'), Component: SongEditorPage },
   { path: getEditorPath('text', ':textSlideId'), Component: TextSlideEditorPage },
   { path: paths.playlists, Component: PlaylistsPage },

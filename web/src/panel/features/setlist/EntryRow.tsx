@@ -17,7 +17,9 @@ export function EntryRow({ entry, highlight, trailing, ...rowProps }: EntryRowPr
   const { t } = useTranslation(['setlist', 'common']);
   const { isLive, description } = useEntrySummary(entry);
   const upload = useUploadStatus(entry.mediaSlide);
-  const retryButton = upload?.retryUpload && <IconButton icon={RotateCw} label={t('common:retry')} onClick={upload.retryUpload} />;
+  const retryButton = upload?.retryUpload && (
+    <IconButton icon={RotateCw} label={t('common:retry')} onClick={upload.retryUpload} />
+  );
   return (
     <ListRow
       {...rowProps}
@@ -30,7 +32,16 @@ export function EntryRow({ entry, highlight, trailing, ...rowProps }: EntryRowPr
         </Text>
       }
       leading={<EntryTile entry={entry} />}
-      trailing={retryButton ? <>{retryButton}{trailing}</> : trailing}
+      trailing={
+        retryButton ? (
+          <>
+            {retryButton}
+            {trailing}
+          </>
+        ) : (
+          trailing
+        )
+      }
       highlight={isLive ? 'live' : highlight}
     />
   );

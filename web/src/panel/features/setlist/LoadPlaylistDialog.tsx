@@ -1,4 +1,9 @@
-import { useLoadPlaylist, usePlaylists, type PlaylistLoader } from '@versicle/core/playlists';
+import {
+  useCanEditPlaylists,
+  useLoadPlaylist,
+  usePlaylists,
+  type PlaylistLoader,
+} from '@versicle/core/playlists';
 import { ListMusic } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +13,7 @@ import { PlaylistRow } from './PlaylistRow';
 export function LoadPlaylistDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('playlists');
   const playlists = usePlaylists();
+  const canEdit = useCanEditPlaylists();
   const loader = useLoadPlaylist(onClose);
   return (
     <Dialog title={t('load')} onClose={onClose}>
@@ -16,7 +22,7 @@ export function LoadPlaylistDialog({ onClose }: { onClose: () => void }): ReactE
           <EmptyState
             illustration={<IconTile icon={ListMusic} />}
             title={t('playlistCount', { count: 0 })}
-            message={t('nothingToLoad')}
+            message={t(canEdit ? 'nothingToLoad' : 'ownerOnly')}
           />
         )}
         {playlists.map(playlist => (

@@ -1,4 +1,5 @@
 import {
+  useCanEditPlaylists,
   useLoadPlaylist,
   usePlaylistActions,
   usePlaylistEditor,
@@ -14,6 +15,7 @@ import { Button, EmptyState, IconTile, OverflowMenu, Page } from '../../ui';
 import { MissingRecordPage } from '../library/MissingRecordPage';
 import { NameDialog } from '../library/NameDialog';
 import { AddItemsDialog } from './AddItemsDialog';
+import { EntryRow } from './EntryRow';
 import { LoadModeDialog } from './LoadPlaylistDialog';
 import { SortableItemList } from './SortableItemList';
 
@@ -32,6 +34,7 @@ function PlaylistDetails({ editor }: { editor: PlaylistEditor }): ReactElement {
     navigate(paths.playlists, { replace: true }),
   );
   const loader = useLoadPlaylist(() => navigate(paths.live));
+  const canEdit = useCanEditPlaylists();
   const isEmpty = entries.length === 0;
 
   return (
@@ -41,7 +44,7 @@ function PlaylistDetails({ editor }: { editor: PlaylistEditor }): ReactElement {
       parentPath={paths.playlists}
       actions={
         <>
-          <OverflowMenu label={t('options')} actions={actions} />
+          {canEdit && <OverflowMenu label={t('options')} actions={actions} />}
           {!isEmpty && (
             <Button variant="primary" onClick={() => loader.loadPlaylist(playlist)}>
               {t('loadIntoSetlist')}
@@ -50,17 +53,21 @@ function PlaylistDetails({ editor }: { editor: PlaylistEditor }): ReactElement {
         </>
       }
     >
-      {isEmpty ? (
+      {isEmpty && (
         <EmptyState
           illustration={<IconTile icon={ListMusic} />}
           title={t('noItemsTitle')}
-          message={t('setlist:emptyMessage')}
+          message={t(canEdit ? 'setlist:emptyMessage' : 'ownerOnly')}
         >
-          <Button variant="primary" icon={Plus} onClick={() => setIsAdding(true)}>
-            {t('setlist:addFromLibrary')}
-          </Button>
+          {canEdit && (
+            <Button variant="primary" icon={Plus} onClick={() => setIsAdding(true)}>
+              {t('setlist:addFromLibrary')}
+            </Button>
+          )}
         </EmptyState>
-      ) : (
+      )}
+      {!canEdit && entries.map(entry => <EntryRow key={entry.item.id} entry={entry} />)}
+      {!isEmpty && canEdit && (
         <>
           <SortableItemList list={editor} />
           <Button variant="text" icon={Plus} onClick={() => setIsAdding(true)}>

@@ -1,4 +1,9 @@
-import { useCreatePlaylist, useLoadPlaylist, usePlaylists } from '@versicle/core/playlists';
+import {
+  useCanEditPlaylists,
+  useCreatePlaylist,
+  useLoadPlaylist,
+  usePlaylists,
+} from '@versicle/core/playlists';
 import { ListMusic, Plus } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,10 +23,12 @@ export function PlaylistsPage(): ReactElement {
   const [isCreating, setIsCreating] = useState(false);
   const playlistCount = usePlaylists().length;
   const playlists = usePlaylists(query);
+  const canEdit = useCanEditPlaylists();
   const createPlaylist = useCreatePlaylist();
   const loader = useLoadPlaylist(() => navigate(paths.live));
 
-  function renderCreateButton(label: string): ReactElement {
+  function renderCreateButton(label: string): ReactElement | null {
+    if (!canEdit) return null;
     return (
       <Button variant="primary" icon={Plus} onClick={() => setIsCreating(true)}>
         {label}
@@ -32,7 +39,7 @@ export function PlaylistsPage(): ReactElement {
   return (
     <Page
       title={t('title')}
-      subtitle={t('playlistCount', { count: playlistCount })}
+      subtitle={playlistCount > 0 && t('playlistCount', { count: playlistCount })}
       actions={renderCreateButton(t('new'))}
       hasFixedHeight
     >
@@ -64,8 +71,8 @@ export function PlaylistsPage(): ReactElement {
         emptyState={
           <EmptyState
             illustration={<IconTile icon={ListMusic} />}
-            title={t('emptyTitle')}
-            message={t('emptyMessage')}
+            title={t('playlistCount', { count: 0 })}
+            message={t(canEdit ? 'emptyMessage' : 'ownerOnly')}
           >
             {renderCreateButton(t('create'))}
           </EmptyState>

@@ -3,7 +3,7 @@ export default {
   playlistCount_one: '{{count}} playlist',
   playlistCount_other: '{{count}} playlists',
   playlistCount_zero: 'No playlists yet',
-  emptyTitle: 'Plan ahead with playlists',
+  ownerOnly: 'Only the account’s owner can make or change playlists.',
   emptyMessage: 'Build next week’s service now, then load it into the setlist on the day.',
   new: 'New playlist',
   create: 'Create a playlist',

@@ -5,7 +5,7 @@ export default {
   playlistCount_one: '{{count}} lista',
   playlistCount_other: '{{count}} listas',
   playlistCount_zero: 'Aún no hay listas',
-  emptyTitle: 'Planea con listas',
+  ownerOnly: 'Solo el titular de la cuenta puede crear o cambiar listas.',
   emptyMessage: 'Prepara ya el próximo culto y cárgalo en el repertorio ese día.',
   new: 'Nueva lista',
   create: 'Crear una lista',

@@ -5,7 +5,7 @@ export default {
   playlistCount_one: '{{count}} playlist',
   playlistCount_other: '{{count}} playlists',
   playlistCount_zero: 'Nenhuma playlist ainda',
-  emptyTitle: 'Planeje com playlists',
+  ownerOnly: 'Só o titular da conta pode criar ou alterar playlists.',
   emptyMessage: 'Monte agora o próximo culto e carregue-o no repertório no dia.',
   new: 'Nova playlist',
   create: 'Criar uma playlist',
