@@ -1,4 +1,4 @@
-import { createBrowserRouter, Outlet } from 'react-router';
+import { createBrowserRouter } from 'react-router';
 import { accountRoutes, publicRoutes } from '../features/account/routes';
 import { displaysRoutes } from '../features/displays/routes';
 import { importRoutes } from '../features/import/routes';
@@ -7,18 +7,13 @@ import { libraryRoutes } from '../features/library/routes';
 import { LivePage } from '../features/live/LivePage';
 import { mediaRoutes } from '../features/media/routes';
 import { reportRoutes } from '../features/report/routes';
-import { FeedbackHost } from '../ui';
 import { CrashPage, NotFoundPage } from './ErrorPages';
+import { Root } from './Root';
 import { Workspace } from './Workspace';
 
 export const router = createBrowserRouter([
   {
-    element: (
-      <>
-        <Outlet />
-        <FeedbackHost />
-      </>
-    ),
+    Component: Root,
     ErrorBoundary: CrashPage,
     children: [
       ...publicRoutes,

@@ -4,8 +4,9 @@ import { Pencil, Radio } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
-import { getSongEditorPath } from '../../paths';
 import { Button, Text } from '../../ui';
+import { getEditorPath } from '../library/libraryPaths';
+import { ArrangementMenu } from '../setlist/ArrangementMenu';
 import styles from './EntryHeader.module.css';
 
 interface EntryHeaderProps {
@@ -28,7 +29,11 @@ export function EntryHeader({ entry, onReturnToLive }: EntryHeaderProps): ReactE
           {details}
         </Text>
       </div>
-      <Button icon={Pencil} onClick={() => navigate(getSongEditorPath(entry.item.refId))}>
+      <ArrangementMenu entry={entry} />
+      <Button
+        icon={Pencil}
+        onClick={() => navigate(getEditorPath(entry.item.kind, entry.item.refId))}
+      >
         {t('edit')}
       </Button>
       {onReturnToLive && (

@@ -2,6 +2,7 @@ import { useViewedEntry, useWakeLock } from '@versicle/core/liveControl';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DocumentTitle } from '../../ui';
+import { SetlistPane } from '../setlist/SetlistPane';
 import { EmptySetlist } from './EmptySetlist';
 import { EntryHeader } from './EntryHeader';
 import styles from './LivePage.module.css';
@@ -13,7 +14,7 @@ import { useLiveKeys } from './useLiveKeys';
 
 export function LivePage(): ReactElement {
   const { t } = useTranslation('panel');
-  const { viewedEntry, canReturnToLive, returnToLive } = useViewedEntry();
+  const { viewedEntry, canReturnToLive, openItem, returnToLive } = useViewedEntry();
   const searchInputRef = useRef<HTMLInputElement>(null);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
 
@@ -27,7 +28,13 @@ export function LivePage(): ReactElement {
   return (
     <div className={styles.page}>
       <DocumentTitle title={t('sections.live')} />
-      <div className={styles.setlist}></div>
+      <div className={styles.setlist}>
+        <SetlistPane
+          viewedItemId={viewedEntry?.item.id}
+          searchInputRef={searchInputRef}
+          onOpenItem={openItem}
+        />
+      </div>
       <div className={styles.slides}>
         {viewedEntry ? (
           <>

@@ -3,6 +3,8 @@ import type { SetlistEntry } from '@versicle/core/setlist';
 import type { Slide } from '@versicle/core/slides';
 import { StickyNote } from 'lucide-react';
 import { useEffect, useRef, type ReactElement } from 'react';
+import { MediaThumbnail } from '../media/MediaThumbnail';
+import { TimerReadout } from '../media/TimerReadout';
 import styles from './SlideCard.module.css';
 
 interface SlideCardProps {
@@ -40,6 +42,16 @@ export function SlideCard({ entry, slide, slideIndex }: SlideCardProps): ReactEl
         {badge ? <span className={styles.badge}>{badge}</span> : slideIndex + 1}
       </span>
       {slide.text && <span className={styles.text}>{slide.text}</span>}
+      {entry.mediaSlide && (
+        <span className={styles.thumbnail}>
+          <MediaThumbnail mediaSlide={entry.mediaSlide} />
+        </span>
+      )}
+      {entry.timer && (
+        <span className={styles.thumbnail}>
+          <TimerReadout timer={entry.timer} />
+        </span>
+      )}
       {slide.notes && (
         <span className={styles.notes}>
           <StickyNote size={14} />

@@ -8,3 +8,7 @@
   overflow-y: auto;
   scroll-padding: 20px;
 }
+
+.singleCard {
+  grid-template-columns: minmax(0, 480px);
+}

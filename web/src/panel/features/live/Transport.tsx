@@ -1,10 +1,13 @@
-import { useBlankControl, useStepControl } from '@versicle/core/liveControl';
+import { useBlankControl } from '@versicle/core/liveControl';
 import { useAppSelector } from '@versicle/core/store';
 import { selectNextSlideSummary } from '@versicle/core/transport';
-import { ChevronLeft, ChevronRight, Eraser, EyeOff, Keyboard, type LucideIcon } from 'lucide-react';
+import { Eraser, EyeOff, Keyboard, type LucideIcon } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Row, Text } from '../../ui';
+import { AutoAdvanceButton } from '../media/AutoAdvanceButton';
+import { PadButton } from '../media/PadButton';
+import { StepButtons } from './StepButtons';
 import styles from './Transport.module.css';
 
 function BlankButton({ mode, icon }: { mode: 'clear' | 'black'; icon: LucideIcon }): ReactElement {
@@ -23,24 +26,10 @@ function BlankButton({ mode, icon }: { mode: 'clear' | 'black'; icon: LucideIcon
 
 export function Transport({ onOpenHelp }: { onOpenHelp: () => void }): ReactElement {
   const { t } = useTranslation('panel');
-  const back = useStepControl(-1);
-  const forward = useStepControl(1);
   const nextSlide = useAppSelector(selectNextSlideSummary);
   return (
     <div className={styles.transport}>
-      <Button size="large" icon={ChevronLeft} disabled={back.isDisabled} onClick={back.step}>
-        {back.label}
-      </Button>
-      <Button
-        variant="primary"
-        size="large"
-        trailingIcon={ChevronRight}
-        className={styles.forward}
-        disabled={forward.isDisabled}
-        onClick={forward.step}
-      >
-        {forward.label}
-      </Button>
+      <StepButtons />
       <div className={styles.nextSlide}>
         {nextSlide && (
           <>
@@ -54,6 +43,8 @@ export function Transport({ onOpenHelp }: { onOpenHelp: () => void }): ReactElem
       <Row className={styles.controls}>
         <BlankButton mode="clear" icon={Eraser} />
         <BlankButton mode="black" icon={EyeOff} />
+        <AutoAdvanceButton />
+        <PadButton />
         <IconButton icon={Keyboard} label={t('shortcuts.title')} onClick={onOpenHelp} />
       </Row>
     </div>
