@@ -1,4 +1,3 @@
 export * from './errors';
 export type * from './generated';
 export * from './httpClient';
-export type * from './liveContract';
