@@ -377,6 +377,15 @@ components:
       required:
         - soundBlocked
       type: object
+    ExtractedText:
+      additionalProperties: false
+      properties:
+        text:
+          description: Lines in reading order, with a blank line between paragraphs.
+          type: string
+      required:
+        - text
+      type: object
     FollowerLanguage:
       additionalProperties: false
       properties:
@@ -696,6 +705,15 @@ components:
         - timerRunning
         - captionsOn
         - translationOn
+      type: object
+    MediaLink:
+      additionalProperties: false
+      properties:
+        url:
+          description: Signed and root-relative. It is valid until the file is deleted.
+          type: string
+      required:
+        - url
       type: object
     MediaSlide:
       additionalProperties: false
@@ -2056,6 +2074,35 @@ paths:
           description: Error
       summary: Check that the process is running
       x-access: public
+  /import/pdf:
+    post:
+      description: A rejected document has the code malformed_file, pdf_locked, pdf_no_text or pdf_too_large.
+      operationId: importPdf
+      requestBody:
+        content:
+          application/pdf:
+            schema:
+              contentMediaType: application/octet-stream
+              format: binary
+              type: string
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ExtractedText"
+          description: The document's text
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Extract the text of a PDF chord chart
+      x-access: volunteer
   /invitations/accept:
     post:
       operationId: acceptInvitation
@@ -2080,6 +2127,45 @@ paths:
           description: Error
       summary: Start a volunteer's session
       x-access: public
+  /media:
+    post:
+      operationId: uploadMedia
+      parameters:
+        - in: query
+          name: mediaSlideId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              properties:
+                file:
+                  contentMediaType: application/octet-stream
+                  format: binary
+                  type: string
+              required:
+                - file
+              type: object
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MediaSlide"
+          description: The slide with its new storagePath
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Upload or replace the file of a media slide
+      x-access: volunteer
   /media-slides:
     get:
       operationId: listMediaSlides
@@ -2229,6 +2315,86 @@ paths:
       security:
         - session: []
       summary: Create or replace a MediaSlide
+      x-access: volunteer
+  /media/{id}:
+    get:
+      operationId: downloadMedia
+      parameters:
+        - description: The slide's storagePath.
+          in: path
+          name: id
+          required: true
+          schema:
+            type: string
+        - in: query
+          name: signature
+          schema:
+            type: string
+        - in: header
+          name: Range
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            image/*:
+              schema:
+                contentMediaType: application/octet-stream
+                format: binary
+                type: string
+            video/*:
+              schema:
+                contentMediaType: application/octet-stream
+                format: binary
+                type: string
+          description: The whole file
+        "206":
+          content:
+            image/*:
+              schema:
+                contentMediaType: application/octet-stream
+                format: binary
+                type: string
+            video/*:
+              schema:
+                contentMediaType: application/octet-stream
+                format: binary
+                type: string
+          description: The requested range
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      summary: Download a file with its owner's session or with its signature
+      x-access: public
+  /media/{id}/link:
+    get:
+      operationId: getMediaLink
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            pattern: ^[A-Za-z0-9_-]{1,80}$
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MediaLink"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Get the signed URL of a file
       x-access: volunteer
   /pairing-codes:
     post:

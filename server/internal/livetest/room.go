@@ -3,6 +3,9 @@ package livetest
 import (
 	"strings"
 	"testing"
+	"time"
+
+	"github.com/jonboulle/clockwork"
 
 	"versicle/server/internal/apptest"
 	"versicle/server/internal/display"
@@ -111,8 +114,31 @@ func (r *Room) ConnectOperator(session *apptest.Client) *Socket {
 	return Connect(r.t, r.Server.URL, socketclient.Auth{"token": session.Token, "roomId": r.ID})
 }
 
-// InviteVolunteer returns the session of a new volunteer of the room.
-func (r *Room) InviteVolunteer() *apptest.Client {
-	invitation := apptest.Decode[struct{ Code string }](r.Owner.Post("/rooms/"+r.ID+"/invitations", nil))
-	return r.Server.StartSession("/invitations/accept", map[string]string{"code": invitation.Code, "name": "Volunteer"})
+// StartRoomWithFakeClock is StartRoom with a clock that stands at 10:00 on a summer Sunday in the room's time zone.
+func StartRoomWithFakeClock(t testing.TB, options ...apptest.Option) (*Room, *clockwork.FakeClock) {
+	t.Helper()
+	clock := clockwork.NewFakeClockAt(time.Date(2026, time.June, 7, 9, 0, 0, 0, time.UTC))
+	return StartRoom(t, append(options, apptest.WithClock(clock))...), clock
+}
+
+// AddNotice appends a text slide that advances after autoAdvanceSec.
+func (r *Room) AddNotice(text string, autoAdvanceSec int) *setlist.Item {
+	notice := apptest.NewTextSlide(text)
+	notice.AutoAdvanceSec = &autoAdvanceSec
+	return r.AddItem(setlist.KindText, apptest.Save(r.Owner, notice).ID)
+}
+
+// StartPairing requests a code as an unpaired TV does.
+func (r *Room) StartPairing() display.Pairing {
+	return apptest.Decode[display.Pairing](r.Server.NewClient("").Post("/pairing-codes", map[string]string{"kind": display.KindTV}))
+}
+
+// ClaimCode claims a pairing code as the owner.
+func (r *Room) ClaimCode(code string) apptest.Response {
+	return r.Owner.Post("/rooms/"+r.ID+"/displays/claim", display.Claim{Code: code})
+}
+
+// ConnectReader connects a follower who has chosen language.
+func (r *Room) ConnectReader(language string) *Socket {
+	return Connect(r.t, r.Server.URL, socketclient.Auth{"followCode": r.FollowCode, "language": language})
 }

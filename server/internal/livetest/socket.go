@@ -157,6 +157,20 @@ func (s *Socket) WaitForPresence(matches func(*display.Presence) bool) *display.
 	return WaitForEvent(s, realtime.EventDisplayPresence, matches)
 }
 
+// WaitForDisplay waits until the room's oldest display satisfies matches in a display:presence.
+func (s *Socket) WaitForDisplay(matches func(display.Display) bool) display.Display {
+	s.t.Helper()
+	return s.WaitForPresence(func(presence *display.Presence) bool {
+		return len(presence.Displays) > 0 && matches(presence.Displays[0])
+	}).Displays[0]
+}
+
+// WaitForDisplayOnline waits until the room's oldest display has the expected online state.
+func (s *Socket) WaitForDisplayOnline(expected bool) display.Display {
+	s.t.Helper()
+	return s.WaitForDisplay(func(listed display.Display) bool { return listed.Online == expected })
+}
+
 // WaitForFollowerCount waits for a display:presence with the expected followerCount.
 func (s *Socket) WaitForFollowerCount(expected int) *display.Presence {
 	s.t.Helper()
