@@ -2,8 +2,6 @@ import { getVideoPositionSec, useLoadRetry, type VideoNode } from '@versicle/cor
 import { useEffect, useState, type ReactElement } from 'react';
 import styles from './output.module.css';
 
-/** A display that is less late than this plays from the start instead of skipping frames. */
-const MIN_SEEK_POSITION_SEC = 1;
 const activationEvents = ['click', 'keydown'];
 
 interface VideoNodeViewProps {
@@ -65,7 +63,7 @@ export function VideoNodeView({
 
   function handleLoadedMetadata(video: HTMLVideoElement): void {
     const positionSec = getVideoPositionSec(node, video.duration);
-    if (positionSec >= MIN_SEEK_POSITION_SEC) {
+    if (positionSec > 0) {
       video.currentTime = positionSec;
     }
     setLoadedVideo(video);

@@ -8,6 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button, FormTextField } from '../../ui';
+import { MediaBackgroundSwatch } from './MediaBackgroundSwatch';
 import { OptionGroup } from './OptionGroup';
 import { Swatch } from './Swatch';
 
@@ -67,6 +68,7 @@ export function ColorControls({ editor }: { editor: StyleEditor }): ReactElement
         {editor.allowsCustomBackground && (
           <>
             <CustomColorSwatch editor={editor} field="bg" />
+            <MediaBackgroundSwatch editor={editor} />
           </>
         )}
       </OptionGroup>

@@ -3,8 +3,16 @@ import { useDisplayAddress, usePairingForm } from '@versicle/core/displays';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, fontFamilies, FormTextField, Header, Notice, Screen } from '../../ui';
-import { ScannerCard } from '../../ui/ScannerCard';
+import {
+  Button,
+  Card,
+  fontFamilies,
+  FormTextField,
+  Header,
+  Notice,
+  ScannerCard,
+  Screen,
+} from '../../ui';
 
 export function PairDisplayScreen(): ReactElement {
   const { t } = useTranslation('displays');

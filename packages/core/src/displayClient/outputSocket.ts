@@ -3,7 +3,7 @@ import type { ApiError, CaptionLine, LiveCommand, LiveUpdate } from '../api';
 import type { SessionEnd, StageMessage } from '../api';
 
 const RECONNECT_DELAY_MS = 500;
-const MAX_RECONNECT_DELAY_MS = 3_000;
+const MAX_RECONNECT_DELAY_MS = 2_000;
 const CONNECT_TIMEOUT_MS = 8_000;
 const finalRefusalCodes = ['unauthorized', 'not_found', 'code_unknown'];
 
@@ -39,6 +39,8 @@ export function openOutputSocket(
 ): OutputConnection {
   const socket: OutputConnection['socket'] = io(serverUrl, {
     auth: credentials,
+    // A congregation's Wi-Fi is often too congested for the displays' short heartbeat timeout.
+    query: 'followCode' in credentials ? { heartbeat: 'slow' } : {},
     forceNew: true,
     transports: ['websocket', 'polling'],
     tryAllTransports: true,
@@ -62,7 +64,8 @@ export function openOutputSocket(
   // Socket.IO does not reconnect by itself after the server refuses or disconnects a client.
   function scheduleRetry(): void {
     clearTimeout(retryTimeout);
-    const delayMs = RECONNECT_DELAY_MS + Math.random() * MAX_RECONNECT_DELAY_MS;
+    const delayMs =
+      RECONNECT_DELAY_MS + Math.random() * (MAX_RECONNECT_DELAY_MS - RECONNECT_DELAY_MS);
     retryTimeout = setTimeout(() => socket.connect(), delayMs);
   }
 

@@ -1,4 +1,5 @@
 export * from './styleOptions';
 export * from './useCustomColor';
+export * from './useMediaBackground';
 export * from './usePreview';
 export * from './useStyleEditor';

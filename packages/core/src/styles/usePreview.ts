@@ -1,25 +1,41 @@
 import { useMemo } from 'react';
-import type { LiveSlide, Style } from '../api';
+import type { LiveMedia, LiveSlide, Style } from '../api';
 import { selectClockOffsetMs, selectIsConnected, selectLiveUpdate } from '../live';
-import type { DisplayRole, OutputState, OutputUpdate } from '../output';
+import { useMediaUri } from '../media';
+import { parseBackground, type DisplayRole, type OutputState, type OutputUpdate } from '../output';
+import { recordSelectors } from '../records';
 import { selectServerUrl } from '../session';
 import { useAppSelector } from '../store';
 import { idleUpdate, specimenUpdate } from './previewUpdates';
 import { useRoomStyle } from './useRoomStyle';
 
+/** An operator's update carries only the main style's media, so previews look theirs up. */
+function useBackgroundMedia({ bg }: Style): LiveMedia | undefined {
+  const background = parseBackground(bg);
+  const mediaSlide = useAppSelector(state =>
+    background.kind === 'media'
+      ? recordSelectors.mediaSlides.selectById(state, background.mediaSlideId)
+      : undefined,
+  );
+  const url = useMediaUri(mediaSlide);
+  const kind = mediaSlide?.kind;
+  return useMemo(() => (kind && url ? { kind, url, fit: 'cover' } : undefined), [kind, url]);
+}
+
 function usePreviewState(update: OutputUpdate, style: Style, isOffline: boolean): OutputState {
   const serverUrl = useAppSelector(selectServerUrl);
   const clockOffsetMs = useAppSelector(selectClockOffsetMs);
+  const backgroundMedia = useBackgroundMedia(style);
 
   return useMemo(
     () => ({
-      update: { ...update, role: style.role, style, playsSound: false },
+      update: { ...update, role: style.role, style, backgroundMedia, playsSound: false },
       serverUrl,
       clockOffsetMs,
       caption: null,
       isOffline,
     }),
-    [update, style, serverUrl, clockOffsetMs, isOffline],
+    [update, style, backgroundMedia, serverUrl, clockOffsetMs, isOffline],
   );
 }
 

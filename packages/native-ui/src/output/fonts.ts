@@ -23,7 +23,8 @@ export function getFontFamily({ family, weight }: Typeface): keyof typeof glyphW
 }
 
 function estimateCharacterWidth(character: string, asciiWidths: number[]): number {
-  const baseCode = character.normalize('NFD').charCodeAt(0);
+  // Hermes normalises through a platform call, which is too slow to make for every character.
+  const baseCode = (character <= '~' ? character : character.normalize('NFD')).charCodeAt(0);
   const asciiWidth = asciiWidths[baseCode - FIRST_ASCII_CODE];
   if (asciiWidth !== undefined) {
     return asciiWidth / 1000;

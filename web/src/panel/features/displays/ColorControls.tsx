@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../ui';
 import { Form } from '../account/Form';
 import { FormTextField } from '../account/FormFields';
+import { MediaBackgroundSwatch } from './MediaBackgroundSwatch';
 import { OptionGroup } from './OptionGroup';
 import { Swatch } from './Swatch';
 
@@ -51,6 +52,7 @@ export function ColorControls({ editor }: { editor: StyleEditor }): ReactElement
         {editor.allowsCustomBackground && (
           <>
             <Swatch shape="tile" icon={Plus} {...backgroundColor.option} />
+            <MediaBackgroundSwatch editor={editor} />
           </>
         )}
       </OptionGroup>
