@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCanEditPlaylists, useCreatePlaylist } from '@versicle/core/playlists';
+import { useCanEditPlaylists, useCreatePlaylist, usePlaylists } from '@versicle/core/playlists';
 import { recordSelectors } from '@versicle/core/records';
 import type { NamePrompt } from '@versicle/core/songEditor';
 import { useAppSelector } from '@versicle/core/store';
@@ -25,6 +25,7 @@ export function LibraryScreen(): ReactElement {
   const [segment, setSegment] = useState<Segment>('songs');
   const [query, setQuery] = useState('');
   const songCount = useAppSelector(state => recordSelectors.songs.selectAll(state).length);
+  const playlistCount = usePlaylists().length;
   const canEditPlaylists = useCanEditPlaylists();
   const createPlaylist = useCreatePlaylist();
   const nameSheet = useSheet<NamePrompt>();
@@ -45,7 +46,14 @@ export function LibraryScreen(): ReactElement {
     <Screen
       isScrollable={false}
       header={
-        <Header title={t('title')} subtitle={t('songCount', { count: songCount })}>
+        <Header
+          title={t('title')}
+          subtitle={
+            segment === 'playlists'
+              ? t('playlists:playlistCount', { count: playlistCount })
+              : t('songCount', { count: songCount })
+          }
+        >
           {segment === 'songs' && (
             <>
               <IconButton

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Card, commonStyles, Dot, Field, IconButton, TextField, Touchable } from '../../ui';
+import { AutoAdvanceField } from './AutoAdvanceField';
 import { LongSlideNotice } from './LongSlideNotice';
 import { MenuSheet } from './MenuSheet';
 import { useSheet } from './useSheet';
@@ -72,14 +73,7 @@ export function SectionCard({ editor, section, index, autoFocus }: SectionCardPr
         <View style={styles.options}>
           <View style={styles.optionRow}>
             <TextField {...sectionEditor.label} label={t('label')} style={commonStyles.fill} />
-            <TextField
-              {...sectionEditor.autoAdvance}
-              label={t('autoAdvance')}
-              placeholder={t('autoAdvanceOff')}
-              inputMode="numeric"
-              maxLength={4}
-              style={commonStyles.fill}
-            />
+            <AutoAdvanceField {...sectionEditor.autoAdvance} style={commonStyles.fill} />
           </View>
           <TextField
             {...sectionEditor.notes}

@@ -4,7 +4,16 @@ import { spacing } from '@versicle/core/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BottomSheet, Card, FormTextField, SelectField } from '../../ui';
+import {
+  BottomSheet,
+  Card,
+  Field,
+  fieldStyles,
+  FormTextField,
+  SelectField,
+  Text,
+  Touchable,
+} from '../../ui';
 import { KeyOptions } from './KeyOptions';
 import { MenuSheet } from './MenuSheet';
 import { useSheet } from './useSheet';
@@ -31,18 +40,21 @@ export function SongDetailsCard({ editor }: { editor: SongFormState }): ReactEle
           autoCapitalize="words"
           style={styles.wideField}
         />
-        <SelectField
-          label={t('key')}
-          value={song.key || t('noKeyShort')}
-          style={styles.keyField}
-          onPress={keySheet.open}
-        />
+        <Field label={t('key')}>
+          <Touchable
+            aria-label={`${t('key')}: ${song.key || t('noKey')}`}
+            style={[fieldStyles.box, styles.keyButton]}
+            onPress={keySheet.open}
+          >
+            <Text>{song.key || t('noKeyShort')}</Text>
+          </Touchable>
+        </Field>
         <FormTextField
           control={control}
           name="ccliNumber"
           label={t('ccliNumber')}
           inputMode="numeric"
-          style={styles.numberField}
+          style={styles.narrowField}
         />
       </View>
       <BottomSheet title={t('key')} isVisible={keySheet.isVisible} onClose={keySheet.close}>
@@ -69,7 +81,7 @@ export function SongCopyrightCard({ editor }: { editor: SongFormState }): ReactE
       <SelectField
         label={t('language')}
         value={songLanguageNames[song.language] ?? song.language}
-        style={styles.languageField}
+        style={styles.narrowField}
         onPress={languageSheet.open}
       />
       <MenuSheet sheet={languageSheet} title={t('language')} actions={languageOptions} />
@@ -79,8 +91,7 @@ export function SongCopyrightCard({ editor }: { editor: SongFormState }): ReactE
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  wideField: { flex: 14 },
-  keyField: { flex: 8 },
-  numberField: { flex: 10 },
-  languageField: { flex: 10 },
+  wideField: { flex: 3 },
+  keyButton: { minWidth: 58 },
+  narrowField: { flex: 2 },
 });

@@ -7,7 +7,7 @@ async function submitNotice(autoAdvanceText) {
   const { user, store } = await renderScreen(TextSlideEditorScreen);
   await user.paste(screen.getByLabelText('Title'), 'Notices');
   await user.paste(screen.getByLabelText('Text'), 'Coffee in the hall');
-  await user.paste(screen.getByLabelText('Auto-advance (s)'), autoAdvanceText);
+  await user.paste(screen.getByLabelText('Auto-advance'), autoAdvanceText);
   await user.press(screen.getByRole('button', { name: 'Save' }));
   return recordSelectors.textSlides.selectAll(store.getState());
 }

@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../navigation/screenMap';
-import { Button, Card, FormTextField, TextField, useUnsavedChangesGuard } from '../../ui';
+import { Button, Card, FormTextField, useUnsavedChangesGuard } from '../../ui';
+import { AutoAdvanceField } from './AutoAdvanceField';
 import { EditorScreen } from './EditorScreen';
 import { LongSlideNotice } from './LongSlideNotice';
 import type { LibraryParamList } from './screens';
@@ -51,13 +52,7 @@ export function TextSlideEditorScreen({
           hint={t('notesHint')}
           multiline
         />
-        <TextField
-          {...editor.autoAdvance}
-          label={t('autoAdvance')}
-          placeholder={t('autoAdvanceOff')}
-          inputMode="numeric"
-          maxLength={4}
-        />
+        <AutoAdvanceField {...editor.autoAdvance} />
       </Card>
       {deleteTextSlide && (
         <Button

@@ -1,8 +1,10 @@
 import { useCallback, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import type { Song } from '../api';
-import { repairArrangements, songSchema } from '../songs';
+import { useFeedback } from '../feedback';
+import { fillEmptyLabels, repairArrangements, songSchema } from '../songs';
 import { hasSameContent } from './songContent';
+import { useSectionTypeNames } from './useSectionEditor';
 import { useValidation } from './useValidation';
 
 export interface SongFormState {
@@ -26,6 +28,8 @@ export interface SongFormState {
 
 /** Edits and validates a song in memory. The song does not have to be in the library. */
 export function useSongForm(initialSong: Song, draftSong?: Song): SongFormState {
+  const { showToast } = useFeedback();
+  const typeNames = useSectionTypeNames();
   const [baseSong, setBaseSong] = useState(initialSong);
   const [pristineSong, setPristineSong] = useState(() => repairArrangements(initialSong));
   const { resolver, findErrors } = useValidation<Song>(songSchema);
@@ -48,6 +52,14 @@ export function useSongForm(initialSong: Song, draftSong?: Song): SongFormState 
     [reset],
   );
 
+  // These errors have no input that could take the focus, so they may be scrolled out of view.
+  function announceStructureError(): void {
+    const [path = '', error] = Object.entries(findErrors(song))[0] ?? [];
+    if (error?.message && (path === 'sections' || path.startsWith('arrangements'))) {
+      showToast({ message: error.message, tone: 'error' });
+    }
+  }
+
   return {
     control,
     song,
@@ -58,6 +70,11 @@ export function useSongForm(initialSong: Song, draftSong?: Song): SongFormState 
     getError: path => errors[path]?.message,
     firstErrorPath: Object.keys(errors)[0],
     submitCount: formState.submitCount,
-    submit: onValid => handleSubmit(validSong => onValid(validSong))(),
+    submit: onValid =>
+      handleSubmit(
+        validSong =>
+          onValid({ ...validSong, sections: fillEmptyLabels(validSong.sections, typeNames) }),
+        announceStructureError,
+      )(),
   };
 }

@@ -62,3 +62,8 @@ export function numberSections(
     return { ...section, label: isNumbered ? `${name} ${index + 1}` : name };
   });
 }
+
+/** Labels each section whose label is empty with the name of its type. */
+export function fillEmptyLabels(sections: Section[], typeNames: SectionTypeNames): Section[] {
+  return sections.map(section => ({ ...section, label: section.label || typeNames[section.type] }));
+}

@@ -9,6 +9,7 @@ export function AutoAdvanceField({ binding }: { binding: TextBinding }): ReactEl
   return (
     <TextField
       label={t('autoAdvance')}
+      hint={t('autoAdvanceHint')}
       placeholder={t('autoAdvanceOff')}
       inputMode="numeric"
       maxLength={4}
