@@ -25,7 +25,7 @@ export default {
   newSong: 'New song',
   import: 'Import',
   importSongs: 'Import songs',
-  ccliNumber: 'CCLI {{number}}',
+  ccliNumber: 'CCLI\u00a0{{number}}',
   matchedLine: '“{{line}}”',
   addToSetlist: 'Add to setlist',
   addNamedToSetlist: 'Add {{title}} to setlist',

@@ -27,7 +27,7 @@ export default {
   newSong: 'Nueva canción',
   import: 'Importar',
   importSongs: 'Importar canciones',
-  ccliNumber: 'CCLI {{number}}',
+  ccliNumber: 'CCLI\u00a0{{number}}',
   matchedLine: '«{{line}}»',
   addToSetlist: 'Añadir al repertorio',
   addNamedToSetlist: 'Añadir {{title}} al repertorio',

@@ -27,7 +27,7 @@ export default {
   newSong: 'Nova música',
   import: 'Importar',
   importSongs: 'Importar músicas',
-  ccliNumber: 'CCLI {{number}}',
+  ccliNumber: 'CCLI\u00a0{{number}}',
   matchedLine: '“{{line}}”',
   addToSetlist: 'Adicionar ao repertório',
   addNamedToSetlist: 'Adicionar {{title}} ao repertório',
