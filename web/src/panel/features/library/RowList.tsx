@@ -47,7 +47,7 @@ export function NoMatches({ isPartial }: { isPartial?: boolean }): ReactElement 
   );
 }
 
-function VirtualRows<Row>({ rows, getKey, renderRow }: VirtualRowsProps<Row>): ReactElement {
+export function VirtualRows<Row>({ rows, getKey, renderRow }: VirtualRowsProps<Row>): ReactElement {
   const viewportRef = useRef<HTMLDivElement>(null);
   const virtualizer = useVirtualizer({
     count: rows.length,
