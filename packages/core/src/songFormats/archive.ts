@@ -4,6 +4,7 @@ import { decodeUtf8 } from './decodeText';
 import { isSongCandidate } from './fileFormat';
 import { ImportError, toImportError } from './importError';
 import { MAX_ARCHIVE_ENTRY_COUNT, MAX_EXPANDED_BYTES, MAX_SONG_FILE_BYTES } from './limits';
+import { listPlaylistPaths, PLAYLIST_INDEX_NAME } from './proPresenter/playlistIndex';
 
 /** Running totals that an archive shares with the archives inside it. */
 export interface ExpansionTotals {
@@ -14,6 +15,7 @@ export interface ExpansionTotals {
 // Word, PowerPoint, OpenDocument and Pages files are ZIP archives too.
 const OFFICE_ENTRY = /^(?:\[Content_Types\]\.xml|mimetype|Index\/Document\.iwa)$/;
 const MAX_BATCH_ENTRY_COUNT = 250;
+const MAX_PLAYLIST_INDEX_BYTES = 256 * 1024;
 const MAX_DEFLATE_OVERHEAD_BYTES = 1024;
 
 function unzipEntries(bytes: Uint8Array, filter: (entry: UnzipFileInfo) => boolean): Unzipped {
@@ -70,6 +72,20 @@ function inflateBatch(bytes: Uint8Array, entries: UnzipFileInfo[]): Unzipped {
   }
 }
 
+function getBaseName(path: string): string {
+  return (path.split(/[/\\]/).at(-1) ?? '').normalize('NFC');
+}
+
+function sortInPlaylistOrder(bytes: Uint8Array, entries: UnzipFileInfo[]): void {
+  const indexBytes = unzipEntries(
+    bytes,
+    entry => entry.name === PLAYLIST_INDEX_NAME && Math.max(entry.size, entry.originalSize) <= MAX_PLAYLIST_INDEX_BYTES,
+  )[PLAYLIST_INDEX_NAME];
+  if (!indexBytes) return;
+  const names = listPlaylistPaths(indexBytes).map(getBaseName);
+  entries.sort((first, second) => names.indexOf(getBaseName(first.name)) - names.indexOf(getBaseName(second.name)));
+}
+
 /** Lists the entries of a ZIP archive that can hold songs. Each is inflated when it is read. */
 export function openArchive(bytes: Uint8Array, totals: ExpansionTotals): PickedDocument[] {
   const allEntries = listEntries(bytes);
@@ -84,10 +100,11 @@ export function openArchive(bytes: Uint8Array, totals: ExpansionTotals): PickedD
     );
   }
   reserveExpansion(entries, totals);
+  sortInPlaylistOrder(bytes, entries);
 
   let batch: Unzipped = {};
   return entries.map((entry, index) => ({
-    name: entry.name.split(/[/\\]/).at(-1) ?? '',
+    name: getBaseName(entry.name),
     sizeBytes: entry.originalSize,
     readBytes: async () => {
       if (!Object.hasOwn(batch, entry.name)) {

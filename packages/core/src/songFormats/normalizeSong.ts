@@ -39,7 +39,7 @@ function normalizeKey(text = ''): string {
 }
 
 function joinAuthors(authors: string[] = []): string {
-  const names = authors.flatMap(author => author.split(/[|;]| & /)).map(normalizeLine);
+  const names = authors.map(normalizeLine);
   return [...new Set(names.filter(Boolean))].join(', ');
 }
 
@@ -89,13 +89,12 @@ export function normalizeSong(song: ParsedSong, fallbackTitle: string): Imported
       `section count ${sections.length} exceeds ${songLimits.sectionCount}`,
     );
   }
-  const copyright = normalizeField(song.copyright, songLimits.copyrightLength);
   return {
     title:
       normalizeField(song.title, songLimits.titleLength) ||
       normalizeField(fallbackTitle.trim() || getFirstLine(sections), songLimits.titleLength),
     author: normalizeField(joinAuthors(song.authors), songLimits.authorLength),
-    copyright: copyright.replace(/^(?:(?:copyright(?= [©(\d])|©|\(c\)) ?)+/i, ''),
+    copyright: normalizeField(song.copyright, songLimits.copyrightLength),
     key: normalizeKey(song.key),
     ccliNumber:
       /\d+/.exec(song.ccliNumber ?? '')?.[0].slice(0, songLimits.ccliNumberLength) ?? null,

@@ -19,6 +19,7 @@ export interface ParsedArrangement {
 
 export interface SongMetadata {
   title?: string;
+  /** One name per element. `splitAuthors` divides a credit line. */
   authors?: string[];
   copyright?: string;
   key?: string;
@@ -31,4 +32,8 @@ export interface ParsedSong extends SongMetadata {
   sections: ParsedSection[];
   arrangements?: ParsedArrangement[];
   translations?: SongTranslation[];
+}
+
+export function splitAuthors(credit: string): string[] {
+  return credit.split(/[|;]| & /);
 }

@@ -1,4 +1,4 @@
-import type { ParsedArrangement, ParsedSong } from '../parsedSong';
+import { splitAuthors, type ParsedArrangement, type ParsedSong } from '../parsedSong';
 import { extractRtfText } from '../rtf';
 import { ProtobufMessage } from './protobufMessage';
 import { convertGroups, type PresentationSlide, type SlideGroup, type TextBox } from './slides';
@@ -119,7 +119,7 @@ export function parseProPresenter7(bytes: Uint8Array): ParsedSong {
   const ccli = presentation.getMessage(PRESENTATION.ccli);
   return {
     title: ccli.getString(CCLI.title).trim() || presentation.getString(PRESENTATION.name),
-    authors: [ccli.getString(CCLI.author) || ccli.getString(CCLI.artistCredits)],
+    authors: splitAuthors(ccli.getString(CCLI.author) || ccli.getString(CCLI.artistCredits)),
     copyright: `${ccli.getNumber(CCLI.year) || ''} ${ccli.getString(CCLI.publisher)}`,
     key: readKey(presentation),
     ccliNumber: String(ccli.getNumber(CCLI.songNumber) || ''),

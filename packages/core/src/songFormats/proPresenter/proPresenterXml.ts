@@ -1,5 +1,5 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import type { ParsedArrangement, ParsedSong } from '../parsedSong';
+import { splitAuthors, type ParsedArrangement, type ParsedSong } from '../parsedSong';
 import { extractRtfText } from '../rtf';
 import { findElements, findText, getText, type XmlElement } from '../xml/xmlDocument';
 import { convertGroups, type PresentationSlide, type SlideGroup, type TextBox } from './slides';
@@ -57,7 +57,7 @@ export function parseProPresenterXml(root: XmlElement): ParsedSong {
     attributes.CCLIAuthor || attributes.author || attributes.CCLIArtistCredits || attributes.artist;
   return {
     title: attributes.CCLISongTitle,
-    authors: [author ?? ''],
+    authors: splitAuthors(author ?? ''),
     copyright: `${year} ${attributes.CCLIPublisher ?? ''}`,
     // Before version 6, CCLILicenseNumber holds the song number.
     ccliNumber: attributes.CCLISongNumber ?? attributes.CCLILicenseNumber,

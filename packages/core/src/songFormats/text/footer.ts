@@ -11,6 +11,7 @@ const LICENCE_LINE = /^(?!\{)(?=.*\bCCLI\b).*(?:licen[csçt]|lizenz|lisens)/i;
 const SONG_NUMBER_LINE =
   /^(?:n[uú]mero (?:\S+ ){0,3}|canci[oó]n |chant |\()?CCLI\b\D{0,30}(\d*)\)?$/i;
 const COPYRIGHT_LINE = /^(?:©|\(c\) ?\d{4}|copyright (?:©|\(c\)|\d{4})|public domain\.?$)/i;
+const COPYRIGHT_MARK = /^(?:(?:copyright|©|\(c\)) ?)+/i;
 const TERMS_LINE = /^for use solely|^all rights reserved|^(?!\{).*(?:songselect|\bccli\.com)/i;
 const MAX_FOOTER_LINE_COUNT = 12;
 
@@ -22,25 +23,31 @@ function isBoilerplate(line: string): boolean {
   return LICENCE_LINE.test(line) || (TERMS_LINE.test(line) && !COPYRIGHT_LINE.test(line));
 }
 
+function isFooterLine(line: string): boolean {
+  return isSongNumberLine(line) || COPYRIGHT_LINE.test(line) || isBoilerplate(line);
+}
+
+/** Whether `line` is a label, or the first of two ordinary lines that open a paragraph. */
+function startsLyrics(line: string, index: number, lines: string[]): boolean {
+  const isOrdinary = [line, lines[index + 1]].every(text => text && !isFooterLine(text));
+  return parseLabelLine(line) !== null || (lines[index - 1] === '' && isOrdinary);
+}
+
 /**
  * Returns the lines of the footer that starts at `startIndex`. Only a closing licence or terms
  * line, or a song number in the last paragraph, proves that the lines in between are not lyrics.
  */
 function sliceFooter(lines: string[], startIndex: number): string[] {
   const candidates = lines.slice(startIndex, startIndex + MAX_FOOTER_LINE_COUNT);
-  const labelIndex = candidates.findIndex(line => parseLabelLine(line) !== null);
-  let endIndex = candidates
-    .slice(0, labelIndex < 0 ? undefined : labelIndex)
-    .findIndex(isBoilerplate);
+  const lyricsIndex = candidates.findIndex(startsLyrics);
+  let endIndex = candidates.slice(0, lyricsIndex < 0 ? undefined : lyricsIndex).findIndex(isBoilerplate);
   if (endIndex >= 0) {
     while (isBoilerplate(candidates[endIndex + 1] ?? '')) endIndex += 1;
     return candidates.slice(0, endIndex + 1);
   }
   const paragraph = candidates.slice(0, [...candidates, ''].indexOf(''));
-  const isLastParagraph = lines.every(
-    (line, index) => index < startIndex + paragraph.length || !line,
-  );
-  const isWholeParagraph = lines[startIndex - 1] === '' && isLastParagraph && labelIndex < 0;
+  const isLastParagraph = startIndex + paragraph.length === lines.length;
+  const isWholeParagraph = lines[startIndex - 1] === '' && isLastParagraph && lyricsIndex < 0;
   return isWholeParagraph ? paragraph : candidates.slice(0, 1);
 }
 
@@ -59,7 +66,7 @@ function parseFooter(footerLines: string[]): MetadataEntry[] {
       entries.push({ field: 'author', value: line });
     }
   }
-  return [...entries, { field: 'copyright', value: copyrightLines.join(' | ') }];
+  return [...entries, { field: 'copyright', value: copyrightLines.join(' | ').replace(COPYRIGHT_MARK, '') }];
 }
 
 /** Since 2023, SongSelect prints the authors on the line above "CCLI Song #123". */
@@ -78,7 +85,7 @@ export function extractFooters(lines: string[]): ExtractedMetadata {
   let nextIndex = 0;
   for (const [index, line] of lines.entries()) {
     if (index < nextIndex) continue;
-    if (!isSongNumberLine(line) && !COPYRIGHT_LINE.test(line) && !isBoilerplate(line)) {
+    if (!isFooterLine(line)) {
       remainingLines.push(line);
       continue;
     }

@@ -1,4 +1,4 @@
-import type { SongMetadata } from '../parsedSong';
+import { splitAuthors, type SongMetadata } from '../parsedSong';
 
 export type MetadataField =
   'title' | 'author' | 'artist' | 'copyright' | 'key' | 'ccliNumber' | 'ignored';
@@ -65,7 +65,7 @@ export function collectMetadata(entries: MetadataEntry[]): SongMetadata {
   const authors = listValues('author');
   return {
     title: listValues('title')[0],
-    authors: authors.length > 0 ? authors : listValues('artist'),
+    authors: (authors.length > 0 ? authors : listValues('artist')).flatMap(splitAuthors),
     copyright: listValues('copyright')[0],
     key: listValues('key')[0],
     ccliNumber: listValues('ccliNumber')[0],

@@ -1,4 +1,4 @@
-import type { ParsedSong } from '../parsedSong';
+import { splitAuthors, type ParsedSong } from '../parsedSong';
 
 export function isSongSelectUsr(text: string): boolean {
   return /^\[File\]/i.test(text);
@@ -12,7 +12,7 @@ export function parseSongSelectUsr(text: string): ParsedSong {
   const labels = getValue('Fields').split('/t');
   return {
     title: getValue('Title'),
-    authors: getValue('Author').split('/t'),
+    authors: getValue('Author').split('/t').flatMap(splitAuthors),
     copyright: getValue('Copyright'),
     key: getValue('Keys').split('/t')[0],
     ccliNumber: /\[S A?(\d+)\]/i.exec(text)?.[1],

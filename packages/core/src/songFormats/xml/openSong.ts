@@ -1,5 +1,5 @@
 import { splitLines } from '../lines';
-import type { ParsedSection, ParsedSong } from '../parsedSong';
+import { splitAuthors, type ParsedSection, type ParsedSong } from '../parsedSong';
 import { findText, type XmlElement } from './xmlDocument';
 
 interface SectionLines {
@@ -49,7 +49,7 @@ export function parseOpenSong(root: XmlElement): ParsedSong {
   const sectionIds = findText(root, 'presentation').toUpperCase().match(/\S+/g) ?? [];
   return {
     title: findText(root, 'title'),
-    authors: [findText(root, 'author')],
+    authors: splitAuthors(findText(root, 'author')),
     copyright: findText(root, 'copyright'),
     key: findText(root, 'key'),
     ccliNumber: findText(root, 'ccli'),
