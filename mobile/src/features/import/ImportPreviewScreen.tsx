@@ -10,11 +10,10 @@ import { SlidesPreview } from './SlidesPreview';
 import { useImportNavigation } from './useImportNavigation';
 
 function EntryPreview({ entry }: { entry: SongEntry }): ReactElement {
-  const { t } = useTranslation(['import', 'common']);
+  const { t } = useTranslation('import');
   const navigation = useNavigation();
   const { openLibrary } = useImportNavigation();
   const preview = useImportPreview(entry);
-  const [view, setView] = useState<'slides' | 'edit'>('slides');
   const [isSaved, setIsSaved] = useState(false);
   useUnsavedChangesGuard(preview.editor.isDirty && !isSaved);
 
@@ -23,11 +22,6 @@ function EntryPreview({ entry }: { entry: SongEntry }): ReactElement {
   useEffect(() => {
     if (isSaved) leaveScreen();
   }, [isSaved]);
-
-  const { firstErrorPath, submitCount } = preview.editor;
-  useEffect(() => {
-    if (firstErrorPath !== undefined) setView('edit');
-  }, [firstErrorPath, submitCount]);
 
   return (
     <Screen
@@ -40,19 +34,12 @@ function EntryPreview({ entry }: { entry: SongEntry }): ReactElement {
               onPress={() => preview.saveSong(() => setIsSaved(true))}
             />
           </Header>
-          <SegmentedControl
-            options={[
-              { value: 'slides', label: t('slides') },
-              { value: 'edit', label: t('common:edit') },
-            ]}
-            value={view}
-            onChange={setView}
-          />
+          <SegmentedControl {...preview.view} />
         </>
       }
     >
       {preview.duplicateWarning && <Notice tone="warning" message={preview.duplicateWarning} />}
-      {view === 'slides' ? <SlidesPreview {...preview} /> : <SongForm editor={preview.editor} />}
+      {preview.view.value === 'slides' ? <SlidesPreview {...preview} /> : <SongForm editor={preview.editor} />}
     </Screen>
   );
 }

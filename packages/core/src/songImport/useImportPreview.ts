@@ -5,6 +5,7 @@ import { useFeedback } from '../feedback';
 import { saveRecord } from '../records';
 import { buildSongSlides, type Slide } from '../slides';
 import { useSongForm, type SongFormState } from '../songEditor';
+import { songSchema } from '../songs';
 import { useAppDispatch, useAppSelector, useAppStore } from '../store';
 import type { SongEntry } from './entries';
 import { findSongEntry, importActions, selectImportState } from './importSlice';
@@ -16,7 +17,14 @@ export function usePreviewEntry(entryId: string): SongEntry | undefined {
   return entry;
 }
 
+type PreviewView = 'slides' | 'edit';
+
 export interface ImportPreview {
+  /** The props of the control that switches between the slides and the editor. */
+  view: {
+ options: { value: PreviewView; label: string }[];
+ value: PreviewView;
+ onChange: (view: PreviewView) => void };
   editor: SongFormState;
   isInBatch: boolean;
   slides: Slide[];
@@ -34,6 +42,7 @@ export function useImportPreview(entry: SongEntry): ImportPreview {
   const { showToast } = useFeedback();
   const dispatch = useAppDispatch();
   const isInBatch = useAppSelector(state => selectImportState(state).entries.length > 1);
+  const [view, setView] = useState<PreviewView>('slides');
   const editor = useSongForm(entry.song);
   const slides = buildSongSlides(editor.song, null);
   const { author, ccliNumber } = editor.song;
@@ -49,7 +58,24 @@ export function useImportPreview(entry: SongEntry): ImportPreview {
     showToast({ message: t('importedSong', { title: song.title }) });
   }
 
+  function saveSong(onSaved: () => void): Promise<void> {
+    // Errors appear beside their fields, which only the editor has.
+    if (!songSchema.safeParse(editor.song).success) setView('edit');
+    return editor.submit(song => {
+      storeSong(song);
+      onSaved();
+    });
+  }
+
   return {
+    view: {
+      options: [
+        { value: 'slides', label: t('slides') },
+        { value: 'edit', label: t('common:edit') },
+      ],
+      value: view,
+      onChange: setView,
+    },
     editor,
     isInBatch,
     slides,
@@ -59,10 +85,6 @@ export function useImportPreview(entry: SongEntry): ImportPreview {
       .join(' · '),
     duplicateWarning: entry.duplicateSource === 'library' ? t('duplicateWarning') : undefined,
     saveLabel: t(isInBatch ? 'common:done' : 'common:save'),
-    saveSong: onSaved =>
-      editor.submit(song => {
-        storeSong(song);
-        onSaved();
-      }),
+    saveSong,
   };
 }

@@ -1,0 +1,9 @@
+.progress {
+  width: 280px;
+}
+
+.failure {
+  margin: auto;
+  overflow-wrap: anywhere;
+  white-space: pre-line;
+}
