@@ -1,5 +1,12 @@
 import { readFile } from 'node:fs/promises';
-import { chooseFiles, createFile, getPreviewSlides, openImportScreen, songFiles, textBlocks } from './pages/import';
+import {
+  chooseFiles,
+  createFile,
+  getPreviewSlides,
+  openImportScreen,
+  songFiles,
+  textBlocks,
+} from './pages/import';
 import { openTab, startAsGuest } from './pages/live';
 import { getButton, getTextbox, saveEditor } from './pages/planning';
 import { expect, test } from './support';
@@ -23,7 +30,10 @@ test('previews a ProPresenter 7 file in the order of its arrangement', async ({ 
   await chooseFiles(phone, songFiles.proPresenter);
 
   await expect(getPreviewSlides(phone)).toHaveText([
-    /^Verse 1.*Blessed assurance/, /^Verse 1.*Heir of salvation/, /^Chorus.*This is my story/, /^Chorus.*This is my story/,
+    /^Verse 1.*Blessed assurance/,
+    /^Verse 1.*Heir of salvation/,
+    /^Chorus.*This is my story/,
+    /^Chorus.*This is my story/,
   ]);
 });
 
@@ -84,5 +94,7 @@ test('recognises every song of its own export as a duplicate', async ({ phone })
   await openImportScreen(phone);
   await chooseFiles(phone, createFile('library.zip', archive));
 
-  await expect(phone.getByRole('checkbox', { name: 'Already in your library', checked: false })).toHaveCount(2);
+  await expect(
+    phone.getByRole('checkbox', { name: 'Already in your library', checked: false }),
+  ).toHaveCount(2);
 });

@@ -1,4 +1,11 @@
-import { chooseFiles, createFile, dragPaths, getPreviewSlides, songFiles, writeFiles } from './pages/import';
+import {
+  chooseFiles,
+  createFile,
+  dragPaths,
+  getPreviewSlides,
+  songFiles,
+  writeFiles,
+} from './pages/import';
 import { openPanel } from './pages/panel';
 import { getButton } from './pages/planning';
 import { demoAccount, expect, findAccessibilityViolations, seedRoom, test } from './support';
@@ -7,7 +14,10 @@ test.beforeEach(({ server }) => seedRoom(server.url, [], demoAccount));
 
 test('imports several files dropped on Live Control', async ({ openPage }, testInfo) => {
   const panel = await openPanel(openPage, demoAccount);
-  const paths = await writeFiles(testInfo.outputPath('songs'), [songFiles.text, songFiles.proPresenter]);
+  const paths = await writeFiles(testInfo.outputPath('songs'), [
+    songFiles.text,
+    songFiles.proPresenter,
+  ]);
 
   const dropFiles = await dragPaths(panel, paths);
   await dropFiles();
@@ -17,7 +27,9 @@ test('imports several files dropped on Live Control', async ({ openPage }, testI
   await expect(getButton(panel, 'Add Blessed Assurance to setlist')).toBeVisible();
 });
 
-test('reads a dropped directory at every depth and skips its media', async ({ openPage }, testInfo) => {
+test('reads a dropped directory at every depth and skips its media', async ({
+  openPage,
+}, testInfo) => {
   const panel = await openPanel(openPage, demoAccount);
   await writeFiles(testInfo.outputPath('library'), [songFiles.text, createFile('sky.jpg', '')]);
   await writeFiles(testInfo.outputPath('library/hymns'), [songFiles.proPresenter]);

@@ -20,13 +20,18 @@ export const textBlocks = [
 export const songFiles = {
   text: createFile('Abide with Me.txt', textBlocks.join('\n\n')),
   proPresenter: createFile('assurance.pro', buildProPresenter7({ arrangements: [[0, 1, 1]] })),
-  pdf: createFile('chart.pdf', await readFile(new URL('../fixtures/two-column-chart.pdf', import.meta.url))),
+  pdf: createFile(
+    'chart.pdf',
+    await readFile(new URL('../fixtures/two-column-chart.pdf', import.meta.url)),
+  ),
   empty: createFile('Notices.pro', ''),
 };
 
 export async function openImportScreen(phone: Page) {
   await openTab(phone, 'Library');
-  await getButton(phone, /^Import/).first().click();
+  await getButton(phone, /^Import/)
+    .first()
+    .click();
 }
 
 export async function chooseFiles(page: Page, ...files: SongFile[]) {

@@ -1,5 +1,14 @@
 import type { Page } from '@playwright/test';
-import { chooseFiles, createFile, dragPaths, getPreviewSlides, openImportScreen, songFiles, textBlocks, writeFiles } from '../pages/import';
+import {
+  chooseFiles,
+  createFile,
+  dragPaths,
+  getPreviewSlides,
+  openImportScreen,
+  songFiles,
+  textBlocks,
+  writeFiles,
+} from '../pages/import';
 import { startAsGuest } from '../pages/live';
 import { openPanel } from '../pages/panel';
 import { getButton } from '../pages/planning';
@@ -24,7 +33,7 @@ async function captureImport(page: Page, prefix: string) {
   // An unanswered request holds the screen in its reading state.
   await page.route('**/import/pdf', () => {});
   await chooseFiles(page, ...batch, songFiles.pdf);
-  await page.getByText('5 of 6').waitFor();
+  await page.getByRole('progressbar').waitFor();
   await saveScreenshot(page, `${prefix}-reading`);
   await getButton(page, 'Cancel').click();
 

@@ -39,7 +39,11 @@ function EntryPreview({ entry }: { entry: SongEntry }): ReactElement {
       }
     >
       {preview.duplicateWarning && <Notice tone="warning" message={preview.duplicateWarning} />}
-      {preview.view.value === 'slides' ? <SlidesPreview {...preview} /> : <SongForm editor={preview.editor} />}
+      {preview.view.value === 'slides' ? (
+        <SlidesPreview {...preview} />
+      ) : (
+        <SongForm editor={preview.editor} />
+      )}
     </Screen>
   );
 }

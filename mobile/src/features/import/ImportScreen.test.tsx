@@ -11,7 +11,8 @@ async function chooseFiles(documents, options = {}) {
   const { user, platform, store } = await renderScreen(ImportScreen, options);
   platform.state.documentsToPick = documents;
   await user.press(screen.getByRole('button', { name: 'Choose files' }));
-  const listTitles = () => recordSelectors.songs.selectAll(store.getState()).map(song => song.title);
+  const listTitles = () =>
+    recordSelectors.songs.selectAll(store.getState()).map(song => song.title);
   return { user, listTitles };
 }
 
@@ -46,7 +47,9 @@ test('saves only the selected songs', async () => {
 test('shows a failed file with its cause beside the other results', async () => {
   await chooseFiles([createDocument('Notices.pro', ''), nicaea]);
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/Notices\.pro.*Could not read file\. It’s empty/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    /Notices\.pro.*Could not read file\. It’s empty/,
+  );
 });
 
 test('asks before discarding a batch', async () => {

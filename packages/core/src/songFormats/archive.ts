@@ -79,11 +79,16 @@ function getBaseName(path: string): string {
 function sortInPlaylistOrder(bytes: Uint8Array, entries: UnzipFileInfo[]): void {
   const indexBytes = unzipEntries(
     bytes,
-    entry => entry.name === PLAYLIST_INDEX_NAME && Math.max(entry.size, entry.originalSize) <= MAX_PLAYLIST_INDEX_BYTES,
+    entry =>
+      entry.name === PLAYLIST_INDEX_NAME &&
+      Math.max(entry.size, entry.originalSize) <= MAX_PLAYLIST_INDEX_BYTES,
   )[PLAYLIST_INDEX_NAME];
   if (!indexBytes) return;
   const names = listPlaylistPaths(indexBytes).map(getBaseName);
-  entries.sort((first, second) => names.indexOf(getBaseName(first.name)) - names.indexOf(getBaseName(second.name)));
+  entries.sort(
+    (first, second) =>
+      names.indexOf(getBaseName(first.name)) - names.indexOf(getBaseName(second.name)),
+  );
 }
 
 /** Lists the entries of a ZIP archive that can hold songs. Each is inflated when it is read. */

@@ -4,7 +4,13 @@ import { describe, expect, test } from 'vitest';
 import { englishSectionTypeNames, songSchema } from '../songs';
 import { createLibrarySong } from './createLibrarySong';
 import { readDocuments } from './readDocuments';
-import { buildOpenLyrics, buildOpenSong, buildProPresenter7, buildProPresenterXml, createDocument } from './testing/songFiles';
+import {
+  buildOpenLyrics,
+  buildOpenSong,
+  buildProPresenter7,
+  buildProPresenterXml,
+  createDocument,
+} from './testing/songFiles';
 
 const defaults = { typeNames: englishSectionTypeNames, arrangementName: 'Default', language: 'en' };
 const parameters = { seed: 1847, numRuns: 100 };
@@ -14,7 +20,9 @@ const files = {
   'ProPresenter 6': buildProPresenterXml(6, { arrangements: [[0, 1, 1]] }),
   'ProPresenter 7': buildProPresenter7({ arrangements: [[0, 1, 1]] }),
   bundle: zipSync({ 'a.pro': buildProPresenter7(), 'b.txt': strToU8('One\nTwo') }),
-  OpenLyrics: strToU8(buildOpenLyrics('<verse name="v1"><lines>Señor<br/>Two</lines></verse>', '<key>Eb</key>')),
+  OpenLyrics: strToU8(
+    buildOpenLyrics('<verse name="v1"><lines>Señor<br/>Two</lines></verse>', '<key>Eb</key>'),
+  ),
   OpenSong: strToU8(buildOpenSong('[V]\n.G D\n1One|Two\n2Three||\n[C]\n Four')),
   ChordPro: strToU8('{t: Eventide}\n{key: F#m}\n{soc}\nA[G]bide\n{eoc}\n\nTwo\n{chorus}'),
   SongSelect: strToU8('Eventide\n\nVerse 1 (x2)\nG D\nSeñor\n\nCCLI Song # 43190\nLyte\n© 1847'),
@@ -23,7 +31,10 @@ const files = {
 
 /** A TypeError would be a parser's crash, which the reader reports like a damaged file. */
 async function expectValidSongsOrFailure(bytes) {
-  for await (const { songs, error } of readDocuments([createDocument('song', bytes)], expect.unreachable)) {
+  for await (const { songs, error } of readDocuments(
+    [createDocument('song', bytes)],
+    expect.unreachable,
+  )) {
     expect(songs.length > 0).toBe(error === null);
     expect(error?.message ?? '').not.toMatch(/^TypeError|call stack/);
     for (const song of songs) {
@@ -36,7 +47,10 @@ describe.each(Object.entries(files))('%s gives valid songs or a failure', (_, by
   const offset = fc.nat(bytes.length - 1);
 
   test('when truncated', async () => {
-    await fc.assert(fc.asyncProperty(offset, length => expectValidSongsOrFailure(bytes.subarray(0, length))), parameters);
+    await fc.assert(
+      fc.asyncProperty(offset, length => expectValidSongsOrFailure(bytes.subarray(0, length))),
+      parameters,
+    );
   });
 
   test('when bytes are overwritten', async () => {

@@ -1,6 +1,12 @@
 import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
-import { MAX_ARCHIVE_BYTES, MAX_ARCHIVE_ENTRY_COUNT, MAX_EXPANDED_BYTES, MAX_PDF_BYTES, MAX_SONG_FILE_BYTES } from './limits';
+import {
+  MAX_ARCHIVE_BYTES,
+  MAX_ARCHIVE_ENTRY_COUNT,
+  MAX_EXPANDED_BYTES,
+  MAX_PDF_BYTES,
+  MAX_SONG_FILE_BYTES,
+} from './limits';
 import { readDocuments } from './readDocuments';
 import { buildProPresenter7, createDocument, encodeMessage } from './testing/songFiles';
 
@@ -25,7 +31,9 @@ const COMPRESSION_METHOD_OFFSET = 10;
 const ORIGINAL_SIZE_OFFSET = 24;
 
 test('recognises a format by content, whatever the extension', async () => {
-  expect(await readOutcomes(createDocument('song.txt', buildProPresenter7()))).toEqual(['Blessed Assurance']);
+  expect(await readOutcomes(createDocument('song.txt', buildProPresenter7()))).toEqual([
+    'Blessed Assurance',
+  ]);
 });
 
 test('parses the text that the extractor returns for a PDF', async () => {
@@ -33,32 +41,58 @@ test('parses the text that the extractor returns for a PDF', async () => {
 });
 
 test('continues after a file that cannot be opened', async () => {
-  const missing = { name: 'a', sizeBytes: null, readBytes: () => Promise.reject(new Error('ENOENT')) };
-  expect(await readOutcomes(missing, createDocument('Next.txt', lyrics))).toEqual(['unreadable_file', 'Next']);
+  const missing = {
+    name: 'a',
+    sizeBytes: null,
+    readBytes: () => Promise.reject(new Error('ENOENT')),
+  };
+  expect(await readOutcomes(missing, createDocument('Next.txt', lyrics))).toEqual([
+    'unreadable_file',
+    'Next',
+  ]);
 });
 
 test('reads songs and bundles in an archive, and skips media and system files', async () => {
   const archive = zipSync({
     'Songs/Señor.txt': lyrics,
     '__MACOSX/._Señor.txt': lyrics,
-    'song.proBundle': zipSync({ 'song.pro': buildProPresenter7(), 'Media/sky.jpg': lyrics, data: lyrics }),
+    'song.proBundle': zipSync({
+      'song.pro': buildProPresenter7(),
+      'Media/sky.jpg': lyrics,
+      data: lyrics,
+    }),
   });
-  expect(await readOutcomes(createDocument('library.zip', archive))).toEqual(['Señor', 'Blessed Assurance']);
+  expect(await readOutcomes(createDocument('library.zip', archive))).toEqual([
+    'Señor',
+    'Blessed Assurance',
+  ]);
 });
 
 test('reads a ProPresenter playlist in service order', async () => {
-  const items = ['Opening%20Hymn', 'Closing'].map(name => ({ 4: { 1: { 1: `file:///${name}.pro` } } }));
+  const items = ['Opening%20Hymn', 'Closing'].map(name => ({
+    4: { 1: { 1: `file:///${name}.pro` } },
+  }));
   const playlist = zipSync({
     'Closing.pro': buildProPresenter7({ title: 'Last' }),
     'Opening Hymn.pro': buildProPresenter7({ title: 'First' }),
     data: encodeMessage({ 3: { 12: { 1: { 13: { 1: items } } } } }),
   });
-  expect(await readOutcomes(createDocument('Sunday.proplaylist', playlist))).toEqual(['First', 'Last']);
+  expect(await readOutcomes(createDocument('Sunday.proplaylist', playlist))).toEqual([
+    'First',
+    'Last',
+  ]);
 });
 
 test('continues after an archive entry that cannot be inflated', async () => {
-  const archive = patchDirectory(zipSync({ 'a.txt': lyrics, 'Next.txt': lyrics }), COMPRESSION_METHOD_OFFSET, 99);
-  expect(await readOutcomes(createDocument('library.zip', archive))).toEqual(['malformed_file', 'Next']);
+  const archive = patchDirectory(
+    zipSync({ 'a.txt': lyrics, 'Next.txt': lyrics }),
+    COMPRESSION_METHOD_OFFSET,
+    99,
+  );
+  expect(await readOutcomes(createDocument('library.zip', archive))).toEqual([
+    'malformed_file',
+    'Next',
+  ]);
 });
 
 test.each([
@@ -80,11 +114,36 @@ test.each([
   ['a song file above its limit', 'file_too_large', () => 'a\n'.repeat(MAX_SONG_FILE_BYTES)],
   ['a PDF above its limit', 'pdf_too_large', () => '%PDF-'.padEnd(MAX_PDF_BYTES + 1)],
   ['201 sections', 'song_too_large', () => 'One\nTwo\n\n'.repeat(201)],
-  ['an XML entity declaration', 'expansion_limit', () => '<!DOCTYPE song [<!ENTITY a "b">]><song>&a;</song>'],
-  ['archives nested four deep', 'expansion_limit', () => [1, 2, 3, 4].reduce(content => zipSync({ content }), lyrics)],
-  ['an archive that expands past its limit', 'expansion_limit', () => patchDirectory(zipSync({ a: lyrics }, { level: 0 }), ORIGINAL_SIZE_OFFSET, MAX_EXPANDED_BYTES + 1)],
-  ['an entry that understates its size', 'malformed_file', () => patchDirectory(zipSync({ a: new Uint8Array(5_000_000) }), ORIGINAL_SIZE_OFFSET, 10)],
-  ['an archive with too many entries', 'expansion_limit', () => zipSync({ ...Array(MAX_ARCHIVE_ENTRY_COUNT + 1).fill(lyrics) }, { level: 0 })],
+  [
+    'an XML entity declaration',
+    'expansion_limit',
+    () => '<!DOCTYPE song [<!ENTITY a "b">]><song>&a;</song>',
+  ],
+  [
+    'archives nested four deep',
+    'expansion_limit',
+    () => [1, 2, 3, 4].reduce(content => zipSync({ content }), lyrics),
+  ],
+  [
+    'an archive that expands past its limit',
+    'expansion_limit',
+    () =>
+      patchDirectory(
+        zipSync({ a: lyrics }, { level: 0 }),
+        ORIGINAL_SIZE_OFFSET,
+        MAX_EXPANDED_BYTES + 1,
+      ),
+  ],
+  [
+    'an entry that understates its size',
+    'malformed_file',
+    () => patchDirectory(zipSync({ a: new Uint8Array(5_000_000) }), ORIGINAL_SIZE_OFFSET, 10),
+  ],
+  [
+    'an archive with too many entries',
+    'expansion_limit',
+    () => zipSync({ ...Array(MAX_ARCHIVE_ENTRY_COUNT + 1).fill(lyrics) }, { level: 0 }),
+  ],
 ])('refuses %s with %s', async (_, code, buildContent) => {
   expect(await readOutcomes(createDocument('song', buildContent()))).toEqual([code]);
 });

@@ -8,12 +8,26 @@ import { formatOpenLyrics } from './xml/formatOpenLyrics';
 const typeNames = englishSectionTypeNames;
 
 function importSong(content) {
-  return createLibrarySong(parseSong(content), { typeNames, arrangementName: 'Default', language: 'de' });
+  return createLibrarySong(parseSong(content), {
+    typeNames,
+    arrangementName: 'Default',
+    language: 'de',
+  });
 }
 
-const details = { title: 'Faith & <Hope>', author: 'Henry Lyte, William Monk', key: 'Ebm', ccliNumber: '43190', copyright: 'Public Domain' };
+const details = {
+  title: 'Faith & <Hope>',
+  author: 'Henry Lyte, William Monk',
+  key: 'Ebm',
+  ccliNumber: '43190',
+  copyright: 'Public Domain',
+};
 const sections = [
-  { type: 'verse', label: 'Verse 1', text: 'Abide with me\nFast "falls" &amp; fades\n\nThe darkness deepens' },
+  {
+    type: 'verse',
+    label: 'Verse 1',
+    text: 'Abide with me\nFast "falls" &amp; fades\n\nThe darkness deepens',
+  },
   { type: 'chorus', label: 'Chorus', text: 'Help of the helpless' },
   { type: 'chorus', label: 'Chorus', text: 'O abide with me' },
   { type: 'chorus', label: 'Refrain', text: 'In life, in death' },
@@ -23,7 +37,13 @@ const sections = [
 const song = createSong({
   ...details,
   language: 'en',
-  sections: sections.map((section, index) => createSection({ ...section, id: String(index), notes: index === 0 ? 'Piano only\nSlowly' : '' })),
+  sections: sections.map((section, index) =>
+    createSection({
+      ...section,
+      id: String(index),
+      notes: index === 0 ? 'Piano only\nSlowly' : '',
+    }),
+  ),
   arrangements: [createArrangement({ sectionIds: ['3', '0', '2', '3'] })],
   translations: [{ language: 'es', lines: [{ source: 'Abide with me', text: 'Habita en mí' }] }],
 });
@@ -62,5 +82,8 @@ test.each(['v2', 'VERSE 2', 'verse2', '2.'])('the label "%s" is saved as "Verse 
 });
 
 test('unlabelled sections are saved as numbered verses', () => {
-  expect(importSong('One\nTwo\n\nThree\nFour').sections.map(({ label }) => label)).toEqual(['Verse 1', 'Verse 2']);
+  expect(importSong('One\nTwo\n\nThree\nFour').sections.map(({ label }) => label)).toEqual([
+    'Verse 1',
+    'Verse 2',
+  ]);
 });

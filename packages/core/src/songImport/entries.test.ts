@@ -5,7 +5,11 @@ import { createSection, createSong, englishSectionTypeNames } from '../songs';
 import { collectEntries } from './entries';
 
 const lyrics = 'Abide with me\nFast falls the eventide';
-const librarySong = createSong({ title: 'Abide with Me', ccliNumber: '43190', sections: [createSection({ text: lyrics })] });
+const librarySong = createSong({
+  title: 'Abide with Me',
+  ccliNumber: '43190',
+  sections: [createSection({ text: lyrics })],
+});
 
 function collectTexts(texts, isCancelled = () => false) {
   const documents = texts.map((text, index) => createDocument(`${index}.txt`, text));
@@ -21,11 +25,15 @@ test.each([
   ['the same CCLI number', 'Title: Eventide\nCCLI: 43190\n\nOther words'],
   ['the same title and words', `ABIDE WITH ME! (Live)\n\n${lyrics}`],
 ])('a song with %s is an unselected duplicate', async (_, text) => {
-  expect(await collectTexts([text])).toMatchObject([{ duplicateSource: 'library', isSelected: false }]);
+  expect(await collectTexts([text])).toMatchObject([
+    { duplicateSource: 'library', isSelected: false },
+  ]);
 });
 
 test('another song with the same title is not a duplicate', async () => {
-  expect(await collectTexts(['Abide with Me\n\nStay close\nThrough every storm'])).toMatchObject([{ duplicateSource: null, isSelected: true }]);
+  expect(await collectTexts(['Abide with Me\n\nStay close\nThrough every storm'])).toMatchObject([
+    { duplicateSource: null, isSelected: true },
+  ]);
 });
 
 test('only the second copy in a batch is a duplicate', async () => {
@@ -36,7 +44,9 @@ test('only the second copy in a batch is a duplicate', async () => {
 });
 
 test('a song that the server would refuse as too large is a failure', async () => {
-  expect(await collectTexts([`${lyrics}\n`.repeat(3000)])).toMatchObject([{ errorCode: 'song_too_large' }]);
+  expect(await collectTexts([`${lyrics}\n`.repeat(3000)])).toMatchObject([
+    { errorCode: 'song_too_large' },
+  ]);
 });
 
 test('cancelling stops before the next file', async () => {

@@ -22,9 +22,10 @@ type PreviewView = 'slides' | 'edit';
 export interface ImportPreview {
   /** The props of the control that switches between the slides and the editor. */
   view: {
- options: { value: PreviewView; label: string }[];
- value: PreviewView;
- onChange: (view: PreviewView) => void };
+    options: { value: PreviewView; label: string }[];
+    value: PreviewView;
+    onChange: (view: PreviewView) => void;
+  };
   editor: SongFormState;
   isInBatch: boolean;
   slides: Slide[];

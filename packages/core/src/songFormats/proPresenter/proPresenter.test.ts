@@ -12,12 +12,18 @@ const chorus = { name: 'Chorus', slides: ['Three'] };
 describe.each([4, 5, 6, 7])('ProPresenter %i', version => {
   test('keeps the CCLI details', () => {
     expect(parseSong(buildFile(version))).toMatchObject({
-      title: 'Blessed Assurance', author: 'Fanny Crosby, Phoebe Knapp', copyright: '1873 Public Domain', ccliNumber: '22324',
+      title: 'Blessed Assurance',
+      author: 'Fanny Crosby, Phoebe Knapp',
+      copyright: '1873 Public Domain',
+      ccliNumber: '22324',
     });
   });
 
   test('keeps sections and slide breaks in order', () => {
-    expect(parseSections(buildFile(version, { groups: [verse, chorus] }))).toEqual([['Verse 1', 'One\n\nTwo'], ['Chorus', 'Three']]);
+    expect(parseSections(buildFile(version, { groups: [verse, chorus] }))).toEqual([
+      ['Verse 1', 'One\n\nTwo'],
+      ['Chorus', 'Three'],
+    ]);
   });
 
   test('keeps slide notes', () => {
@@ -40,7 +46,11 @@ describe.each([5, 6, 7])('ProPresenter %i arrangements', version => {
   const groups = [{ name: 'Blank', slides: [''] }, verse, chorus];
 
   test('the selected one is the default', () => {
-    const file = buildFile(version, { groups, arrangements: [[1], [2, 1, 2]], selectedArrangementIndex: 1 });
+    const file = buildFile(version, {
+      groups,
+      arrangements: [[1], [2, 1, 2]],
+      selectedArrangementIndex: 1,
+    });
     expect(listArrangedLabels(parseSong(file))).toEqual(['Chorus', 'Verse 1', 'Chorus']);
   });
 

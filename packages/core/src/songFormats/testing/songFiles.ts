@@ -47,7 +47,9 @@ export function createDocument(name: string, content: string | Uint8Array): Pick
 /** The colour table gives a text box the size that it has in real files. */
 function buildRtf(body: string) {
   const colorTable = '\\red255\\green255\\blue255;'.repeat(40);
-  return strToU8(`{\\rtf1\\ansi{\\fonttbl\\f0\\fnil Arial;}{\\colortbl;${colorTable}}\\f0 ${body}}`);
+  return strToU8(
+    `{\\rtf1\\ansi{\\fonttbl\\f0\\fnil Arial;}{\\colortbl;${colorTable}}\\f0 ${body}}`,
+  );
 }
 
 type ProtobufValue = string | number | Uint8Array | ProtobufFields;

@@ -3,15 +3,30 @@ import { parseSongText } from '../parseSongFile';
 import { listArrangedLabels, parseSections, parseSong } from '../testing/parseSong';
 
 test('reads metadata from directives in any case', () => {
-  const song = parseSong('{T:Eventide}\n{Artist: A Choir}\n{meta: lyricist Henry Lyte}\n{key: Eb}\n{ccli: 43190}\nAbide');
-  expect(song).toMatchObject({ title: 'Eventide', author: 'Henry Lyte', key: 'Eb', ccliNumber: '43190' });
+  const song = parseSong(
+    '{T:Eventide}\n{Artist: A Choir}\n{meta: lyricist Henry Lyte}\n{key: Eb}\n{ccli: 43190}\nAbide',
+  );
+  expect(song).toMatchObject({
+    title: 'Eventide',
+    author: 'Henry Lyte',
+    key: 'Eb',
+    ccliNumber: '43190',
+  });
 });
 
 test('keeps blank lines inside an environment as slide breaks', () => {
-  expect(parseSections('{soc}\n[G]One\n\nTwo\n{eoc}\nThree')).toEqual([['Chorus', 'One\n\nTwo'], ['', 'Three']]);
+  expect(parseSections('{soc}\n[G]One\n\nTwo\n{eoc}\nThree')).toEqual([
+    ['Chorus', 'One\n\nTwo'],
+    ['', 'Three'],
+  ]);
 });
 
-test.each(['{sov: Verse 2}', '{start_of_verse label="Verse 2"}', '{sov}\nVerse 2:', '{c: Verse 2}\n{sov}'])('labels a section with %j', start => {
+test.each([
+  '{sov: Verse 2}',
+  '{start_of_verse label="Verse 2"}',
+  '{sov}\nVerse 2:',
+  '{c: Verse 2}\n{sov}',
+])('labels a section with %j', start => {
   expect(parseSections(`${start}\nAbide\n{eov}`)).toEqual([['Verse 2', 'Abide']]);
 });
 

@@ -40,7 +40,9 @@ function startsLyrics(line: string, index: number, lines: string[]): boolean {
 function sliceFooter(lines: string[], startIndex: number): string[] {
   const candidates = lines.slice(startIndex, startIndex + MAX_FOOTER_LINE_COUNT);
   const lyricsIndex = candidates.findIndex(startsLyrics);
-  let endIndex = candidates.slice(0, lyricsIndex < 0 ? undefined : lyricsIndex).findIndex(isBoilerplate);
+  let endIndex = candidates
+    .slice(0, lyricsIndex < 0 ? undefined : lyricsIndex)
+    .findIndex(isBoilerplate);
   if (endIndex >= 0) {
     while (isBoilerplate(candidates[endIndex + 1] ?? '')) endIndex += 1;
     return candidates.slice(0, endIndex + 1);
@@ -66,7 +68,10 @@ function parseFooter(footerLines: string[]): MetadataEntry[] {
       entries.push({ field: 'author', value: line });
     }
   }
-  return [...entries, { field: 'copyright', value: copyrightLines.join(' | ').replace(COPYRIGHT_MARK, '') }];
+  return [
+    ...entries,
+    { field: 'copyright', value: copyrightLines.join(' | ').replace(COPYRIGHT_MARK, '') },
+  ];
 }
 
 /** Since 2023, SongSelect prints the authors on the line above "CCLI Song #123". */

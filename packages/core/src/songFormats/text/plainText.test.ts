@@ -7,7 +7,10 @@ const chorus = 'Help of the helpless\nO abide with me';
 
 describe('title', () => {
   test('is a first paragraph of one line', () => {
-    expect(parseSong(`Eventide\n\n${verse}`)).toMatchObject({ title: 'Eventide', sections: [{ text: verse }] });
+    expect(parseSong(`Eventide\n\n${verse}`)).toMatchObject({
+      title: 'Eventide',
+      sections: [{ text: verse }],
+    });
   });
 
   test('is the file name when the text starts with lyrics', () => {
@@ -23,48 +26,89 @@ describe('title', () => {
   });
 
   test('can be followed by credits and a key', () => {
-    const song = parseSong(`Eventide\nWords by: Henry Lyte | Music by: William Monk\nKey - Eb | Time - 4/4\n\n${verse}`);
-    expect(song).toMatchObject({ title: 'Eventide', author: 'Henry Lyte, William Monk', key: 'Eb' });
+    const song = parseSong(
+      `Eventide\nWords by: Henry Lyte | Music by: William Monk\nKey - Eb | Time - 4/4\n\n${verse}`,
+    );
+    expect(song).toMatchObject({
+      title: 'Eventide',
+      author: 'Henry Lyte, William Monk',
+      key: 'Eb',
+    });
   });
 
   test('comes from an OnSong header', () => {
-    const song = parseSong(`Title: Eventide\nArtist: Lyte; Monk\nKey: [F#m]\nCCLI: 43190\n\n${verse}`);
-    expect(song).toMatchObject({ title: 'Eventide', author: 'Lyte, Monk', key: 'F#m', ccliNumber: '43190' });
+    const song = parseSong(
+      `Title: Eventide\nArtist: Lyte; Monk\nKey: [F#m]\nCCLI: 43190\n\n${verse}`,
+    );
+    expect(song).toMatchObject({
+      title: 'Eventide',
+      author: 'Lyte, Monk',
+      key: 'F#m',
+      ccliNumber: '43190',
+    });
   });
 });
 
 describe('sections', () => {
   test('each unlabelled paragraph is a section', () => {
-    expect(parseSections(`${verse}\n\n\n${chorus}`)).toEqual([['', verse], ['', chorus]]);
+    expect(parseSections(`${verse}\n\n\n${chorus}`)).toEqual([
+      ['', verse],
+      ['', chorus],
+    ]);
   });
 
   test.each([
-    ['Verse 1', 'verse'], ['[VERSE 1]', 'verse'], ['verse3', 'verse'], ['V2', 'verse'], ['2.', 'verse'],
-    ['Chorus:', 'chorus'], ['(Refrão)', 'chorus'], ['Припев', 'chorus'], ['Pre Chorus', 'preChorus'],
-    ['Puente', 'bridge'], ['1. Strophe', 'verse'], ['[Alt Chorus]', 'chorus'], ['[Spoken]', 'other'],
+    ['Verse 1', 'verse'],
+    ['[VERSE 1]', 'verse'],
+    ['verse3', 'verse'],
+    ['V2', 'verse'],
+    ['2.', 'verse'],
+    ['Chorus:', 'chorus'],
+    ['(Refrão)', 'chorus'],
+    ['Припев', 'chorus'],
+    ['Pre Chorus', 'preChorus'],
+    ['Puente', 'bridge'],
+    ['1. Strophe', 'verse'],
+    ['[Alt Chorus]', 'chorus'],
+    ['[Spoken]', 'other'],
   ])('the line "%s" labels a section of type %s', (label, type) => {
     expect(parseSong(`${label}\n${verse}`).sections).toMatchObject([{ type, text: verse }]);
   });
 
-  test.each(['Solo Tú', 'And He said:', 'A', 'La La La', 'Bridge the great divide'])('the line "%s" stays in the lyrics', line => {
-    expect(parseSections(`${verse}\n${line}`)).toEqual([['', `${verse}\n${line}`]]);
-  });
+  test.each(['Solo Tú', 'And He said:', 'A', 'La La La', 'Bridge the great divide'])(
+    'the line "%s" stays in the lyrics',
+    line => {
+      expect(parseSections(`${verse}\n${line}`)).toEqual([['', `${verse}\n${line}`]]);
+    },
+  );
 
   test('a paragraph under a labelled verse is its next slide', () => {
-    expect(parseSections(`Verse 1\n${verse}\n\n${secondVerse}`)).toEqual([['Verse 1', `${verse}\n\n${secondVerse}`]]);
+    expect(parseSections(`Verse 1\n${verse}\n\n${secondVerse}`)).toEqual([
+      ['Verse 1', `${verse}\n\n${secondVerse}`],
+    ]);
   });
 
   test('a paragraph after the chorus is a new verse when verses have no labels', () => {
     const sections = parseSections(`${verse}\n\nChorus\n${chorus}\n\n${secondVerse}`);
-    expect(sections).toEqual([['', verse], ['Chorus', chorus], ['', secondVerse]]);
+    expect(sections).toEqual([
+      ['', verse],
+      ['Chorus', chorus],
+      ['', secondVerse],
+    ]);
   });
 
   test('a label can be followed by a blank line', () => {
-    expect(parseSections(`Verse 1\n\n${verse}\n\nChorus\n\n${chorus}`)).toEqual([['Verse 1', verse], ['Chorus', chorus]]);
+    expect(parseSections(`Verse 1\n\n${verse}\n\nChorus\n\n${chorus}`)).toEqual([
+      ['Verse 1', verse],
+      ['Chorus', chorus],
+    ]);
   });
 
   test('a hymnal’s verse numbers are removed from the lyrics', () => {
-    expect(parseSections(`1. ${verse}\n\n2. ${secondVerse}`)).toEqual([['1', verse], ['2', secondVerse]]);
+    expect(parseSections(`1. ${verse}\n\n2. ${secondVerse}`)).toEqual([
+      ['1', verse],
+      ['2', secondVerse],
+    ]);
   });
 
   test.each(['(chorus)', 'Repeat Chorus', 'CHORUS'])('"%s" without lyrics is a repeat', line => {
@@ -78,7 +122,13 @@ describe('sections', () => {
 });
 
 describe('chords', () => {
-  test.each(['G   D/F#  Em7', '| Bb . . . | Cm7add2 | N.C.', 'Sol  Lam  Re7', '1  6m  5/7', 'e|--3--2-----|'])('the line "%s" is removed', line => {
+  test.each([
+    'G   D/F#  Em7',
+    '| Bb . . . | Cm7add2 | N.C.',
+    'Sol  Lam  Re7',
+    '1  6m  5/7',
+    'e|--3--2-----|',
+  ])('the line "%s" is removed', line => {
     expect(parseSections(`Verse 1\n${line}\n${verse}`)).toEqual([['Verse 1', verse]]);
   });
 
@@ -95,13 +145,19 @@ describe('SongSelect', () => {
   const terms = 'For use solely with the SongSelect® Terms of Use.';
 
   test.each([
-    ['before 2023', `\nCCLI Song # 43190\nLyte | Monk\n© Public Domain\n${terms}\nCCLI License # 999`],
+    [
+      'before 2023',
+      `\nCCLI Song # 43190\nLyte | Monk\n© Public Domain\n${terms}\nCCLI License # 999`,
+    ],
     ['since 2023', `\nLyte, Monk\nCCLI Song #43190\n© Public Domain\n${terms}\nCCLI License #999`],
     ['without a blank line', `Lyte, Monk\nCCLI Song #43190\n© Public Domain\nCCLI License #999`],
     ['in German', `\nCCLI-Liednummer 43190\nLyte | Monk\n© Public Domain\nCCLI-Lizenznummer 999`],
   ])('the footer %s becomes metadata', (_, footer) => {
     expect(parseSong(`Eventide\n\nVerse 1\n${verse}\n${footer}`)).toMatchObject({
-      author: 'Lyte, Monk', ccliNumber: '43190', copyright: 'Public Domain', sections: [{ text: verse }],
+      author: 'Lyte, Monk',
+      ccliNumber: '43190',
+      copyright: 'Public Domain',
+      sections: [{ text: verse }],
     });
   });
 
@@ -111,24 +167,36 @@ describe('SongSelect', () => {
 
   test('lyrics continue after a page’s footer', () => {
     const text = `Verse 1\n${verse}\n\nCCLI Song # 43190\n${terms}\n\nVerse 2\n${secondVerse}`;
-    expect(parseSections(text)).toEqual([['Verse 1', verse], ['Verse 2', secondVerse]]);
+    expect(parseSections(text)).toEqual([
+      ['Verse 1', verse],
+      ['Verse 2', secondVerse],
+    ]);
   });
 
   test('a copyright line above short lyrics does not start a footer', () => {
-    expect(parseSections(`Eventide\n© 1847 Lyte\n\n${verse}\n\nCCLI Licence 999`)).toEqual([['', verse]]);
+    expect(parseSections(`Eventide\n© 1847 Lyte\n\n${verse}\n\nCCLI Licence 999`)).toEqual([
+      ['', verse],
+    ]);
   });
 
   test('a USR file gives its sections and metadata', () => {
-    const usr = '[File]\n[S A43190]\nTitle=Eventide\nKeys=Eb\nFields=Verse 1/tChorus\nWords=One/nTwo/n/tThree/n/t';
+    const usr =
+      '[File]\n[S A43190]\nTitle=Eventide\nKeys=Eb\nFields=Verse 1/tChorus\nWords=One/nTwo/n/tThree/n/t';
     expect(parseSong(usr)).toMatchObject({
-      title: 'Eventide', key: 'Eb', ccliNumber: '43190',
-      sections: [{ label: 'Verse 1', text: 'One\nTwo' }, { label: 'Chorus', text: 'Three' }],
+      title: 'Eventide',
+      key: 'Eb',
+      ccliNumber: '43190',
+      sections: [
+        { label: 'Verse 1', text: 'One\nTwo' },
+        { label: 'Chorus', text: 'Three' },
+      ],
     });
   });
 });
 
 describe('the same song results', () => {
-  const text = 'Santo, Santo\n\nEstrofa 1\nSeñor omnipotente\nSiempre el labio mío loores te dará\n\nCoro\nDios en tres personas\nBendita Trinidad\n';
+  const text =
+    'Santo, Santo\n\nEstrofa 1\nSeñor omnipotente\nSiempre el labio mío loores te dará\n\nCoro\nDios en tres personas\nBendita Trinidad\n';
   const utf16 = Buffer.from(`\ufeff${text}`, 'utf16le');
 
   test.each([

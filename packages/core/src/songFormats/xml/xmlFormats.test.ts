@@ -8,20 +8,28 @@ function buildVerse(attributes, lines) {
 
 describe('OpenLyrics', () => {
   test('breaks lines only at br and keeps words whole around chords', () => {
-    const xml = buildOpenLyrics(buildVerse('name="v1"', 'A<chord root="G"/>bide\n with me<br/>Fast &amp; near'));
+    const xml = buildOpenLyrics(
+      buildVerse('name="v1"', 'A<chord root="G"/>bide\n with me<br/>Fast &amp; near'),
+    );
     expect(parseSections(xml)).toEqual([['v1', 'Abide with me\nFast & near']]);
   });
 
   test('expands a name in the verse order to its parts', () => {
-    const verses = buildVerse('name="v1a"', 'One') + buildVerse('name="v1b"', 'Two') + buildVerse('name="c"', 'Three');
+    const verses =
+      buildVerse('name="v1a"', 'One') +
+      buildVerse('name="v1b"', 'Two') +
+      buildVerse('name="c"', 'Three');
     const song = parseSong(buildOpenLyrics(verses, '<verseOrder>i C v1</verseOrder>'));
     expect(listArrangedLabels(song)).toEqual(['c', 'v1a', 'v1b']);
   });
 
   test('keeps a verse in a second language as a translation', () => {
-    const verses = buildVerse('name="v1" lang="en"', 'Holy') + buildVerse('name="v1" lang="es"', 'Santo');
+    const verses =
+      buildVerse('name="v1" lang="en"', 'Holy') + buildVerse('name="v1" lang="es"', 'Santo');
     expect(parseSong(buildOpenLyrics(verses))).toMatchObject({
-      language: 'en', sections: [{ text: 'Holy' }], translations: [{ language: 'es', lines: [{ source: 'Holy', text: 'Santo' }] }],
+      language: 'en',
+      sections: [{ text: 'Holy' }],
+      translations: [{ language: 'es', lines: [{ source: 'Holy', text: 'Santo' }] }],
     });
   });
 });
@@ -29,11 +37,16 @@ describe('OpenLyrics', () => {
 describe('OpenSong', () => {
   test('separates interleaved verses and removes chords and padding', () => {
     const xml = buildOpenSong('[V]\n.G   D\n1A__bide\n2Swift\n.C\n1With me\n2To its close');
-    expect(parseSections(xml)).toEqual([['V1', 'Abide\nWith me'], ['V2', 'Swift\nTo its close']]);
+    expect(parseSections(xml)).toEqual([
+      ['V1', 'Abide\nWith me'],
+      ['V2', 'Swift\nTo its close'],
+    ]);
   });
 
   test('breaks lines at one bar and slides at two', () => {
-    expect(parseSections(buildOpenSong('[C]\n One|Two||\n\n Three'))).toEqual([['C', 'One\nTwo\n\nThree']]);
+    expect(parseSections(buildOpenSong('[C]\n One|Two||\n\n Three'))).toEqual([
+      ['C', 'One\nTwo\n\nThree'],
+    ]);
   });
 
   test('keeps an all-digit title as text', () => {

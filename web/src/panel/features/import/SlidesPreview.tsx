@@ -18,7 +18,10 @@ export function SlidesPreview({ editor: { song }, credits, slides }: ImportPrevi
       <ul aria-label={t('slides')} className={styles.slides}>
         {slides.map(({ label, sectionType, text }, index) => (
           <li key={index} className={styles.slide}>
-            <div className={styles.band} style={{ background: sectionColors[sectionType ?? 'other'] }}>
+            <div
+              className={styles.band}
+              style={{ background: sectionColors[sectionType ?? 'other'] }}
+            >
               <span>{label}</span>
               <span>{index + 1}</span>
             </div>
