@@ -13,7 +13,7 @@ export function SlidesPreview({ editor: { song }, credits, slides }: ImportPrevi
         title={song.title}
         subtitle={credits}
         leading={<SongTile sections={song.sections} />}
-        trailing={<KeyBadge musicalKey={song.key} />}
+        trailing={song.key && <KeyBadge>{song.key}</KeyBadge>}
       />
       <ul aria-label={t('slides')} className={styles.slides}>
         {slides.map(({ label, sectionType, text }, index) => (
