@@ -11,12 +11,13 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"versicle/server/internal/account"
 	"versicle/server/internal/apierror"
-	"versicle/server/internal/changefeed"
 	"versicle/server/internal/media"
 )
 
 func TestDeleteSlide_RemovesItsFile(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	signedURL := f.getSignedURL(f.uploadFile(buildImage()))
 
@@ -27,6 +28,7 @@ func TestDeleteSlide_RemovesItsFile(t *testing.T) {
 }
 
 func TestDeleteSlide_DiscardsUploadInProgress(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	remainder, remainderWriter := io.Pipe()
 	saveResult := make(chan error)
@@ -45,6 +47,7 @@ func TestDeleteSlide_DiscardsUploadInProgress(t *testing.T) {
 }
 
 func TestUpload_RemovesReplacedFile(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.uploadFile(buildImage())
 
@@ -54,33 +57,31 @@ func TestUpload_RemovesReplacedFile(t *testing.T) {
 }
 
 func TestDeleteAccount_RemovesOnlyItsOwnFiles(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	otherOwnersPath := f.uploadFile(buildImage())
 	f.owner = f.server.CreateGuest()
 	f.slide = f.createSlide()
 	f.uploadFile(buildImage())
 
-	require.NoError(t, f.server.Writer.Write(t.Context(), f.owner.User.ID, func(tx *changefeed.Tx) error {
-		tx.IsOwnerDeleted = true
-		return nil
-	}))
+	f.owner.Post("/account/deletion", struct{}{}).RequireStatus(http.StatusNoContent)
 
 	assert.Equal(t, []string{otherOwnersPath}, f.listFileNames())
 }
 
 func TestMergeGuest_TransfersFilesToNewOwner(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	storagePath := f.uploadFile(buildImage())
-	newOwner := f.server.CreateGuest()
+	newOwner := f.server.CreateAccount("operator@example.com")
 
-	require.NoError(t, f.server.Writer.Write(t.Context(), newOwner.User.ID, func(tx *changefeed.Tx) error {
-		return tx.MergeGuest(f.owner.User.ID)
-	}))
+	newOwner.Post("/auth/merge-guest", account.GuestMerge{GuestToken: f.owner.Token}).RequireStatus(http.StatusNoContent)
 
 	assert.Equal(t, buildImage(), newOwner.Get("/media/"+storagePath).Body)
 }
 
 func TestDeleteOrphanedFiles_KeepsUploadInProgress(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.startUpload(1_000_000)
 	f.waitForFileCount(1)
@@ -91,6 +92,7 @@ func TestDeleteOrphanedFiles_KeepsUploadInProgress(t *testing.T) {
 }
 
 func TestDeleteOrphanedFiles_RemovesUploadPastItsDeadline(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.startUpload(1_000_000)
 	f.waitForFileCount(1)

@@ -12,6 +12,7 @@ import (
 )
 
 func TestDownload_ServesSignedURLWithoutSession(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	signedURL := f.getSignedURL(f.uploadFile(buildImage()))
 
@@ -23,6 +24,7 @@ func TestDownload_ServesSignedURLWithoutSession(t *testing.T) {
 }
 
 func TestDownload_RejectsSignatureOfAnotherFile(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	firstPath := f.uploadFile(buildImage())
 	f.slide = f.createSlide()
@@ -34,6 +36,7 @@ func TestDownload_RejectsSignatureOfAnotherFile(t *testing.T) {
 }
 
 func TestDownload_HidesFileFromAnotherOwner(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	path := "/media/" + f.uploadFile(buildImage())
 	otherOwner := f.server.CreateGuest()
@@ -43,6 +46,7 @@ func TestDownload_HidesFileFromAnotherOwner(t *testing.T) {
 }
 
 func TestDownload_ServesRequestedRange(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	content := buildContent(mp4Header, 1000)
 	path := "/media/" + f.uploadFile(content)
@@ -68,6 +72,7 @@ func TestDownload_ServesRequestedRange(t *testing.T) {
 }
 
 func TestDownload_RejectsRangeBeyondEndOfFile(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	response := f.owner.WithHeader("Range", "bytes=100000-").Get("/media/" + f.uploadFile(buildImage()))
@@ -77,6 +82,7 @@ func TestDownload_RejectsRangeBeyondEndOfFile(t *testing.T) {
 }
 
 func TestDownload_ReportsFileMissingFromDirectory(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	storagePath := f.uploadFile(buildImage())
 	require.NoError(t, f.getDirectory().RemoveFile(storagePath))

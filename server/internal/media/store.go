@@ -3,7 +3,6 @@ package media
 
 import (
 	"context"
-	"errors"
 	"log/slog"
 	"time"
 
@@ -12,6 +11,7 @@ import (
 
 	"versicle/server/internal/apierror"
 	"versicle/server/internal/changefeed"
+	"versicle/server/internal/database"
 )
 
 // Config holds the package's settings.
@@ -50,10 +50,12 @@ func queryOwnedFiles(db *gorm.DB, ownerID string) *gorm.DB {
 
 // getAttachedFile returns the file of query that has the given id, if it is complete and has a slide.
 func getAttachedFile(ctx context.Context, query *gorm.DB, id string) (mediaFile, error) {
-	var file mediaFile
-	err := query.WithContext(ctx).Take(&file, "id = ? AND media_slide_id IS NOT NULL AND upload_deadline IS NULL", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
+	file, err := database.FindOne[mediaFile](query.WithContext(ctx).Where("id = ? AND media_slide_id IS NOT NULL AND upload_deadline IS NULL", id))
+	if err != nil {
+		return mediaFile{}, err
+	}
+	if file == nil {
 		return mediaFile{}, apierror.NotFound("media file", id)
 	}
-	return file, err
+	return *file, nil
 }

@@ -20,6 +20,7 @@ import (
 var withQuotaForOneImage = apptest.WithEnv("MEDIA_QUOTA_BYTES", "150000")
 
 func TestUpload_SetsStoragePathOfSlide(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	storagePath := f.uploadFile(buildContent(pngHeader, 70))
@@ -29,6 +30,7 @@ func TestUpload_SetsStoragePathOfSlide(t *testing.T) {
 }
 
 func TestUpload_TakesKindFromContentInsteadOfFileName(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	f.uploadFile(buildContent(mp4Header, 5000))
@@ -37,6 +39,7 @@ func TestUpload_TakesKindFromContentInsteadOfFileName(t *testing.T) {
 }
 
 func TestUpload_RejectsUnsupportedContent(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	for _, content := range []string{
@@ -50,10 +53,12 @@ func TestUpload_RejectsUnsupportedContent(t *testing.T) {
 }
 
 func TestUpload_AcceptsImageAtLimit(t *testing.T) {
+	t.Parallel()
 	newFixture(t).postFile(buildContent(pngHeader, media.MaxImageBytes)).RequireStatus(http.StatusOK)
 }
 
 func TestUpload_RejectsImageAboveLimit(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	response := f.postFile(buildContent(pngHeader, media.MaxImageBytes+1))
@@ -63,10 +68,12 @@ func TestUpload_RejectsImageAboveLimit(t *testing.T) {
 }
 
 func TestUpload_AcceptsVideoAboveImageLimit(t *testing.T) {
+	t.Parallel()
 	newFixture(t).postFile(buildContent(mp4Header, media.MaxImageBytes+1)).RequireStatus(http.StatusOK)
 }
 
 func TestUpload_RejectsOversizedVideoBeforeReceivingIt(t *testing.T) {
+	t.Parallel()
 	connection := newFixture(t).startUpload(media.MaxVideoBytes + 1<<20)
 
 	statusLine, err := bufio.NewReader(connection).ReadString('\n')
@@ -76,6 +83,7 @@ func TestUpload_RejectsOversizedVideoBeforeReceivingIt(t *testing.T) {
 }
 
 func TestUpload_RejectsBodyWithoutClosingBoundary(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	body := f.encodeForm(buildImage())
 
@@ -88,6 +96,7 @@ func TestUpload_RejectsBodyWithoutClosingBoundary(t *testing.T) {
 }
 
 func TestUpload_RejectsJSONBody(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	response := f.owner.Post("/media?mediaSlideId="+f.slide.ID, f.slide)
@@ -96,6 +105,7 @@ func TestUpload_RejectsJSONBody(t *testing.T) {
 }
 
 func TestUpload_KeepsOnlyPreviousFileWhenConnectionDrops(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	storagePath := f.uploadFile(buildImage())
 	connection := f.startUpload(1_000_000)
@@ -108,6 +118,7 @@ func TestUpload_KeepsOnlyPreviousFileWhenConnectionDrops(t *testing.T) {
 }
 
 func TestUpload_RejectsSlideOfAnotherOwner(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	response := postForm(f.server.CreateGuest(), f.slide.ID, f.encodeForm(buildImage()))
@@ -116,6 +127,7 @@ func TestUpload_RejectsSlideOfAnotherOwner(t *testing.T) {
 }
 
 func TestUpload_RejectsFileBeyondQuota(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t, withQuotaForOneImage)
 	f.uploadFile(buildImage())
 
@@ -125,6 +137,7 @@ func TestUpload_RejectsFileBeyondQuota(t *testing.T) {
 }
 
 func TestUpload_CountsUploadInProgressTowardsQuota(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t, withQuotaForOneImage)
 	f.startUpload(100_000)
 	f.waitForFileCount(1)
@@ -133,6 +146,7 @@ func TestUpload_CountsUploadInProgressTowardsQuota(t *testing.T) {
 }
 
 func TestUpload_ExcludesReplacedFileFromQuota(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t, withQuotaForOneImage)
 	f.uploadFile(buildImage())
 
@@ -151,6 +165,7 @@ func (d fullDirectory) WriteFile(name string, content io.Reader) (int64, error) 
 }
 
 func TestSaveFile_ReportsFullDiskAndRemovesPartialFile(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	store := f.newStore()
 	store.Directory = fullDirectory{f.getDirectory()}

@@ -1,25 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { useUploadStatus, type MediaLibraryRow } from '@versicle/core/media';
 import { useAddToSetlist } from '@versicle/core/setlistEditor';
 import type { TimerLibraryRow } from '@versicle/core/timers';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import TimerIcon from 'lucide-react-native/icons/timer';
 import Type from 'lucide-react-native/icons/type';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  commonStyles,
-  EmptyState,
-  IconButton,
-  IconTile,
-  ListRow,
-  ListSeparator,
-  SCREEN_GAP,
-  Text,
-} from '../../ui';
+import { View } from 'react-native';
+import { Button, commonStyles, IconButton, IconTile, ListRow, Text } from '../../ui';
+import { RowList } from '../library/RowList';
 import { MediaTile } from './MediaThumbnail';
 
 type Row = MediaLibraryRow | TimerLibraryRow;
@@ -67,31 +56,23 @@ function ContentRow({ row, onOpen }: { row: Row; onOpen: (row: Row) => void }): 
 
 interface ContentListProps {
   rows: Row[];
+  query: string;
+  emptyState: ReactElement;
   onOpen: (row: Row) => void;
-  /** Buttons that stay below the list. */
+  /** Buttons that stay below the rows. */
   children: ReactNode;
 }
 
 /** The list of the Library's Media and Timers segments. */
-export function ContentList({ rows, onOpen, children }: ContentListProps): ReactElement {
-  const { t } = useTranslation('media');
-  if (rows.length === 0) {
-    return <EmptyState icon={Search} title={t('noMatchesTitle')} message={t('noMatchesMessage')} />;
-  }
+export function ContentList({ onOpen, children, ...listProps }: ContentListProps): ReactElement {
   return (
-    <View style={styles.segment}>
-      <FlashList
-        data={rows}
+    <>
+      <RowList
+        {...listProps}
         keyExtractor={row => row.id}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={ListSeparator}
         renderItem={({ item }) => <ContentRow row={item} onOpen={onOpen} />}
       />
-      <View style={commonStyles.row}>{children}</View>
-    </View>
+      {listProps.rows.length > 0 && <View style={commonStyles.row}>{children}</View>}
+    </>
   );
 }
-
-const styles = StyleSheet.create({ segment: { flex: 1, gap: SCREEN_GAP } });

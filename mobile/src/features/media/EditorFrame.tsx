@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { RecordEditor } from '@versicle/core/media';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Header, Screen, useUnsavedChangesGuard } from '../../ui';
+import { Button, useUnsavedChangesGuard } from '../../ui';
+import { EditorScreen } from '../library/EditorScreen';
 
 /** The header, Save, Delete and unsaved-changes guard of the media and timer editors. */
 export function EditorFrame({
@@ -14,17 +14,10 @@ export function EditorFrame({
   children: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { heading, isDirty, saveChanges, deleteRecord } = editor;
+  const { heading, isLive, isDirty, saveChanges, deleteRecord } = editor;
   const { leaveScreen } = useUnsavedChangesGuard(isDirty);
   return (
-    <Screen
-      header={
-        <Header title={heading} onBack={navigation.goBack}>
-          <Button size="small" label={t('save')} onPress={() => saveChanges(leaveScreen)} />
-        </Header>
-      }
-    >
+    <EditorScreen title={heading} isLive={isLive} onSave={() => saveChanges(leaveScreen)}>
       {children}
       {deleteRecord && (
         <Button
@@ -34,6 +27,6 @@ export function EditorFrame({
           onPress={() => deleteRecord(leaveScreen)}
         />
       )}
-    </Screen>
+    </EditorScreen>
   );
 }

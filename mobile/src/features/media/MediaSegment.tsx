@@ -11,22 +11,22 @@ import { ContentList } from './ContentList';
 export function MediaSegment({ query }: { query: string }): ReactElement {
   const { t } = useTranslation('media');
   const navigation = useNavigation();
-  const { rows, isEmpty } = useMediaLibrary(query);
+  const rows = useMediaLibrary(query);
   const openMediaEditor = (mediaSlideId?: string): void =>
     navigation.navigate('MediaEditor', { mediaSlideId });
   const openTextEditor = (textSlideId?: string): void =>
     navigation.navigate('TextSlideEditor', { textSlideId });
 
-  if (isEmpty) {
-    return (
-      <EmptyState icon={Images} title={t('emptyTitle')} message={t('emptyMessage')}>
-        <Button icon={Plus} label={t('newMedia')} onPress={() => openMediaEditor()} />
-        <Button variant="link" icon={Plus} label={t('newText')} onPress={() => openTextEditor()} />
-      </EmptyState>
-    );
-  }
+  const emptyState = (
+    <EmptyState icon={Images} title={t('emptyTitle')} message={t('emptyMessage')}>
+      <Button icon={Plus} label={t('newMedia')} onPress={() => openMediaEditor()} />
+      <Button variant="link" icon={Plus} label={t('newText')} onPress={() => openTextEditor()} />
+    </EmptyState>
+  );
   return (
     <ContentList
+      query={query}
+      emptyState={emptyState}
       rows={rows}
       onOpen={row => (row.kind === 'text' ? openTextEditor(row.id) : openMediaEditor(row.id))}
     >

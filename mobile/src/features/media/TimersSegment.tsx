@@ -10,18 +10,21 @@ import { ContentList } from './ContentList';
 export function TimersSegment({ query }: { query: string }): ReactElement {
   const { t } = useTranslation('timers');
   const navigation = useNavigation();
-  const { rows, isEmpty } = useTimerLibrary(query);
+  const rows = useTimerLibrary(query);
   const openEditor = (timerId?: string): void => navigation.navigate('TimerEditor', { timerId });
 
-  if (isEmpty) {
-    return (
-      <EmptyState icon={TimerIcon} title={t('emptyTitle')} message={t('emptyMessage')}>
-        <Button icon={Plus} label={t('newTimer')} onPress={() => openEditor()} />
-      </EmptyState>
-    );
-  }
+  const emptyState = (
+    <EmptyState icon={TimerIcon} title={t('emptyTitle')} message={t('emptyMessage')}>
+      <Button icon={Plus} label={t('newTimer')} onPress={() => openEditor()} />
+    </EmptyState>
+  );
   return (
-    <ContentList rows={rows} onOpen={row => openEditor(row.id)}>
+    <ContentList
+      query={query}
+      emptyState={emptyState}
+      rows={rows}
+      onOpen={row => openEditor(row.id)}
+    >
       <Button
         icon={Plus}
         label={t('newTimer')}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { MediaSlide } from '../api';
 import { useDeleteContent } from '../library';
 import { createId, recordSelectors, saveRecord } from '../records';
+import { selectLiveEntry } from '../setlistEditor';
 import { useAppDispatch, useAppSelector } from '../store';
 import {
   createMediaSchema,
@@ -37,6 +38,7 @@ export function useMediaEditor(mediaSlideId = ''): MediaEditor {
   const { t } = useTranslation('media');
   const dispatch = useAppDispatch();
   const deleteContent = useDeleteContent();
+  const isLive = useAppSelector(state => selectLiveEntry(state)?.item.refId === mediaSlideId);
   const stored = useAppSelector(state =>
     recordSelectors.mediaSlides.selectById(state, mediaSlideId),
   );
@@ -94,6 +96,8 @@ export function useMediaEditor(mediaSlideId = ''): MediaEditor {
       onChange: fit => setValue('fit', fit, { shouldDirty: true }),
     },
     isPicking: picked.isPicking,
+    isNew: stored === undefined,
+    isLive,
     isDirty: formState.isDirty || picked.file !== undefined,
     pickFile,
     saveChanges,

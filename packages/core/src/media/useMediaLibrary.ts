@@ -15,7 +15,7 @@ export interface MediaLibraryRow {
 }
 
 /** Lists the images, videos and text slides that match `query`, by title. */
-export function useMediaLibrary(query: string): { rows: MediaLibraryRow[]; isEmpty: boolean } {
+export function useMediaLibrary(query: string): MediaLibraryRow[] {
   const { t, i18n } = useTranslation('media');
   const mediaSlides = useAppSelector(recordSelectors.mediaSlides.selectAll);
   const textSlides = useAppSelector(recordSelectors.textSlides.selectAll);
@@ -44,8 +44,5 @@ export function useMediaLibrary(query: string): { rows: MediaLibraryRow[]; isEmp
     return rows.sort((first, second) => collator.compare(first.title, second.title));
   }, [mediaSlides, textSlides, t, i18n.language]);
 
-  return {
-    rows: filterByQuery(allRows, query, row => `${row.title} ${row.textSlide?.text ?? ''}`),
-    isEmpty: allRows.length === 0,
-  };
+  return filterByQuery(allRows, query, row => `${row.title} ${row.textSlide?.text ?? ''}`);
 }

@@ -7,6 +7,7 @@ import { useDeleteContent } from '../library';
 import type { RecordEditor } from '../media';
 import { formatDuration } from '../output';
 import { createId, recordSelectors, saveRecord } from '../records';
+import { selectLiveEntry } from '../setlistEditor';
 import { useAppDispatch, useAppSelector } from '../store';
 import {
   buildTimerRecord,
@@ -41,6 +42,7 @@ export function useTimerEditor(timerId = ''): TimerEditor {
   const { t } = useTranslation(['timers', 'media']);
   const dispatch = useAppDispatch();
   const deleteContent = useDeleteContent();
+  const isLive = useAppSelector(state => selectLiveEntry(state)?.item.refId === timerId);
   const stored = useAppSelector(state => recordSelectors.timers.selectById(state, timerId));
   const [id] = useState(() => stored?.id ?? createId());
   const { control, formState, handleSubmit, setValue, watch } = useForm({
@@ -84,6 +86,8 @@ export function useTimerEditor(timerId = ''): TimerEditor {
     hint: t(`hints.${values.type}`),
     numberFields: getNumberFields(values.type),
     presets: values.type === 'target' ? [] : PRESET_MINUTES.map(createPreset),
+    isNew: stored === undefined,
+    isLive,
     isDirty: formState.isDirty,
     saveChanges: onSaved =>
       handleSubmit(validValues => {

@@ -13,10 +13,10 @@ export interface TimerLibraryRow {
 }
 
 /** Lists the timers that match `query`, by label. */
-export function useTimerLibrary(query: string): { rows: TimerLibraryRow[]; isEmpty: boolean } {
+export function useTimerLibrary(query: string): TimerLibraryRow[] {
   const { t, i18n } = useTranslation('timers');
   const timers = useAppSelector(recordSelectors.timers.selectAll);
-  const rows = filterByQuery(timers, query, timer => timer.label)
+  return filterByQuery(timers, query, timer => timer.label)
     .sort((first, second) => first.label.localeCompare(second.label, i18n.language))
     .map(({ id, label, mode, durationSec, targetTime }): TimerLibraryRow => {
       const timeText = targetTime ?? formatDuration(durationSec);
@@ -25,5 +25,4 @@ export function useTimerLibrary(query: string): { rows: TimerLibraryRow[]; isEmp
       });
       return { id, kind: 'timer', title: label, description, timeText };
     });
-  return { rows, isEmpty: timers.length === 0 };
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { Button, EmptyState, IconButton, IconTile, Row, Text } from '../../ui';
 import styles from './ContentGrid.module.css';
-import { getEditorPath } from './mediaPaths';
+import { getEditorPath } from '../library/libraryPaths';
 import { MediaThumbnail } from './MediaThumbnail';
 import { TimerFace } from './TimerFace';
 
@@ -66,7 +66,7 @@ export function ContentGrid({
   rows: LibraryRow[];
   children: ReactNode;
 }): ReactElement {
-  const { t } = useTranslation('media');
+  const { t } = useTranslation('library');
   if (rows.length === 0) {
     return (
       <EmptyState

@@ -4,9 +4,9 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
 import { Notice, SegmentedControl, TextArea, TextField } from '../../ui';
-import { EditorPage } from './EditorPage';
+import { EditorFrame } from './EditorFrame';
 import { FilePreview } from './FilePreview';
-import { mediaLibraryPath } from './mediaPaths';
+import { segmentPaths } from '../library/libraryPaths';
 import { UploadNotice } from './UploadNotice';
 
 export function MediaEditorPage(): ReactElement {
@@ -15,9 +15,9 @@ export function MediaEditorPage(): ReactElement {
   const { control, fileError } = editor;
   const { errors } = useFormState({ control });
   return (
-    <EditorPage
+    <EditorFrame
       editor={editor}
-      parentPath={mediaLibraryPath}
+      parentPath={segmentPaths.media}
       preview={
         <>
           <FilePreview editor={editor} />
@@ -51,6 +51,6 @@ export function MediaEditorPage(): ReactElement {
         rows={4}
         error={errors.notes?.message}
       />
-    </EditorPage>
+    </EditorFrame>
   );
 }

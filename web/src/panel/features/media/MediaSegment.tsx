@@ -8,14 +8,14 @@ import { NewButton } from './NewButton';
 
 export function MediaSegment({ query }: { query: string }): ReactElement {
   const { t } = useTranslation('media');
-  const { rows, isEmpty } = useMediaLibrary(query);
+  const rows = useMediaLibrary(query);
   const buttons = (
     <>
       <NewButton kind="media">{t('newMedia')}</NewButton>
       <NewButton kind="text">{t('newText')}</NewButton>
     </>
   );
-  return isEmpty ? (
+  return rows.length === 0 && query.trim() === '' ? (
     <EmptyState
       illustration={<IconTile icon={Images} />}
       title={t('emptyTitle')}

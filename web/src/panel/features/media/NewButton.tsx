@@ -1,16 +1,11 @@
+import type { ItemKind } from '@versicle/core/setlist';
 import { Plus } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useNavigate } from 'react-router';
 import { Button } from '../../ui';
-import { getEditorPath } from './mediaPaths';
+import { getEditorPath } from '../library/libraryPaths';
 
-export function NewButton({
-  kind,
-  children,
-}: {
-  kind: Parameters<typeof getEditorPath>[0];
-  children: string;
-}): ReactElement {
+export function NewButton({ kind, children }: { kind: ItemKind; children: string }): ReactElement {
   const navigate = useNavigate();
   return (
     <Button

@@ -4,8 +4,8 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
 import { Button, Columns, Row, SegmentedControl, Text, TextField } from '../../ui';
-import { EditorPage } from './EditorPage';
-import { timerLibraryPath } from './mediaPaths';
+import { EditorFrame } from './EditorFrame';
+import { segmentPaths } from '../library/libraryPaths';
 import styles from './preview.module.css';
 import { TimerFace } from './TimerFace';
 
@@ -15,9 +15,9 @@ export function TimerEditorPage(): ReactElement {
   const { control, presets } = editor;
   const { errors } = useFormState({ control });
   return (
-    <EditorPage
+    <EditorFrame
       editor={editor}
-      parentPath={timerLibraryPath}
+      parentPath={segmentPaths.timers}
       preview={
         <div className={styles.frame}>
           <TimerFace {...editor.preview} />
@@ -52,6 +52,6 @@ export function TimerEditorPage(): ReactElement {
         </Row>
       )}
       <Text variant="caption">{editor.hint}</Text>
-    </EditorPage>
+    </EditorFrame>
   );
 }

@@ -8,9 +8,9 @@ import { NewButton } from './NewButton';
 
 export function TimersSegment({ query }: { query: string }): ReactElement {
   const { t } = useTranslation('timers');
-  const { rows, isEmpty } = useTimerLibrary(query);
+  const rows = useTimerLibrary(query);
   const button = <NewButton kind="timer">{t('newTimer')}</NewButton>;
-  return isEmpty ? (
+  return rows.length === 0 && query.trim() === '' ? (
     <EmptyState
       illustration={<IconTile icon={Timer} />}
       title={t('emptyTitle')}

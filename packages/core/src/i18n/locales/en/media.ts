@@ -5,11 +5,9 @@ export default {
   advancesAfter: 'advances after {{seconds}} s',
   newMedia: 'Image or video',
   newText: 'Text slide',
-  addToSetlist: 'Add {{title}} to the setlist',
+  addToSetlist: 'Add {{title}} to setlist',
   emptyTitle: 'Add notices, photos and videos',
   emptyMessage: 'Show them between songs, or use one as the background behind your lyrics.',
-  noMatchesTitle: 'Nothing found',
-  noMatchesMessage: 'Check the spelling, or try another word.',
   editor: {
     newTitle: 'New image or video',
     editTitle: {

@@ -10,8 +10,6 @@ export default {
   addToSetlist: 'Añadir {{title}} al repertorio',
   emptyTitle: 'Añade avisos, fotos y vídeos',
   emptyMessage: 'Muéstralos entre canciones o usa uno como fondo de la letra.',
-  noMatchesTitle: 'Sin resultados',
-  noMatchesMessage: 'Revisa la ortografía o prueba con otra palabra.',
   editor: {
     newTitle: 'Nueva imagen o vídeo',
     editTitle: {

@@ -10,8 +10,6 @@ export default {
   addToSetlist: 'Adicionar {{title}} ao repertório',
   emptyTitle: 'Adicione avisos, fotos e vídeos',
   emptyMessage: 'Mostre-os entre as músicas ou use um como fundo da letra.',
-  noMatchesTitle: 'Nada encontrado',
-  noMatchesMessage: 'Confira a grafia ou tente outra palavra.',
   editor: {
     newTitle: 'Nova imagem ou vídeo',
     editTitle: {
