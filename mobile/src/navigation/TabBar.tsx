@@ -9,7 +9,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { commonStyles, DockButton } from '../ui';
+import { commonStyles, DockButton, SIDE_TAB_BAR_WIDTH, useIsShortWindow } from '../ui';
 import type { TabParamList } from './routes';
 
 const tabIcons: Record<keyof TabParamList, LucideIcon> = {
@@ -22,10 +22,22 @@ const tabIcons: Record<keyof TabParamList, LucideIcon> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('live');
-  const paddingBottom = Math.max(insets.bottom, spacing.screenMargin);
+  const isAtSide = useIsShortWindow();
+  const [top, bottom, left] = [insets.top, insets.bottom, insets.left].map(inset =>
+    Math.max(inset, spacing.screenMargin),
+  );
   return (
-    <View style={[commonStyles.readable, styles.container, { paddingBottom }]}>
-      <View role="tablist" style={[commonStyles.floating, styles.bar]}>
+    <View
+      style={
+        isAtSide
+          ? [styles.sideContainer, { top, bottom, left }]
+          : [commonStyles.readable, styles.bottomContainer, { paddingBottom: bottom }]
+      }
+    >
+      <View
+        role="tablist"
+        style={[commonStyles.floating, isAtSide ? styles.sideBar : styles.bottomBar]}
+      >
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParamList;
           return (
@@ -36,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               icon={tabIcons[name]}
               label={t(`tabs.${name}`)}
               isActive={index === state.index}
-              style={styles.tab}
+              style={isAtSide ? styles.sideTab : styles.bottomTab}
               onPress={() => navigation.navigate(name)}
             />
           );
@@ -47,13 +59,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.screenMargin },
-  bar: {
+  bottomContainer: { paddingHorizontal: spacing.screenMargin },
+  bottomBar: {
     flexDirection: 'row',
     alignItems: 'center',
     height: sizes.tabBar,
     paddingHorizontal: 6,
     borderRadius: radii.pill,
   },
-  tab: { borderRadius: radii.pill },
+  bottomTab: { borderRadius: radii.pill },
+  sideContainer: { position: 'absolute', width: SIDE_TAB_BAR_WIDTH },
+  sideBar: { flex: 1, padding: 3, borderRadius: radii.dock },
+  sideTab: { borderRadius: radii.dock - 4 },
 });

@@ -14,6 +14,8 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
   /** When defined on a pressable chip, the chip is a radio button unless `role` says otherwise. */
   isSelected?: boolean;
+  /** `neutral` is for a selection that must not look live. */
+  selectionTone?: 'primary' | 'neutral';
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
   dotColor?: string;
@@ -26,6 +28,7 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
 export function Chip({
   label,
   isSelected,
+  selectionTone = 'primary',
   icon: Icon,
   trailingIcon: TrailingIcon,
   dotColor,
@@ -34,13 +37,13 @@ export function Chip({
   style,
   ...touchableProps
 }: ChipProps): ReactElement {
-  const outlinedLabelColor = isSelected ? 'primary' : 'text';
+  const outlinedLabelColor = isSelected && selectionTone === 'primary' ? 'primary' : 'text';
   const labelColor: ColorName = fillColor ? 'onSection' : outlinedLabelColor;
   const pill = (
     <View
       style={[
         styles.pill,
-        isSelected && styles.selected,
+        isSelected && styles[selectionTone],
         fillColor !== undefined && { backgroundColor: fillColor, borderColor: fillColor },
       ]}
     >
@@ -89,5 +92,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.borderStrong,
   },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  neutral: { borderColor: colors.text, backgroundColor: colors.surfaceElevated },
+  primary: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
 });

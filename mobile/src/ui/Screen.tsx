@@ -1,13 +1,9 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { spacing } from '@versicle/core/theme';
 import { Glow } from '@versicle/native-ui/brand';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStyles } from './commonStyles';
-
-/** Vertical distance between the header, the blocks of the body, the footer and the tab bar. */
-export const SCREEN_GAP = 10;
+import { SCREEN_GAP, useScreenPadding } from './windowLayout';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -28,20 +24,12 @@ export function Screen({
   isFullWidth = false,
   children,
 }: ScreenProps): ReactElement {
-  const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const safeAreaPadding = {
-    paddingTop: Math.max(insets.top, spacing.screenMargin),
-    paddingBottom: hasTabBar ? SCREEN_GAP : Math.max(insets.bottom, spacing.screenMargin),
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-  };
-
+  const padding = useScreenPadding();
   return (
     <View style={commonStyles.fill}>
       <Glow />
       <KeyboardAvoidingView behavior="padding" style={commonStyles.fill}>
-        <View style={[commonStyles.fill, safeAreaPadding]}>
+        <View style={[commonStyles.fill, padding]}>
           <View style={[styles.column, !isFullWidth && commonStyles.readable]}>
             {header ? <View style={styles.block}>{header}</View> : null}
             {isScrollable ? (

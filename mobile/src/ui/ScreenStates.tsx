@@ -8,6 +8,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { SongTile } from './SongTile';
+import { useIsShortWindow } from './windowLayout';
 
 const TILE_SIZE = 82;
 const ILLUSTRATION_SECTIONS = [
@@ -27,13 +28,15 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const isShort = useIsShortWindow();
+  const tile = icon ? (
+    <IconTile icon={icon} color="primary" size={TILE_SIZE} />
+  ) : (
+    <SongTile sections={ILLUSTRATION_SECTIONS} size={TILE_SIZE} />
+  );
   return (
     <View style={styles.state}>
-      {icon ? (
-        <IconTile icon={icon} color="primary" size={TILE_SIZE} />
-      ) : (
-        <SongTile sections={ILLUSTRATION_SECTIONS} size={TILE_SIZE} />
-      )}
+      {!isShort && tile}
       <Text role="heading" variant="title" isCentered>
         {title}
       </Text>
@@ -42,7 +45,9 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
           {message}
         </Text>
       ) : null}
-      {children ? <View style={styles.actions}>{children}</View> : null}
+      {children ? (
+        <View style={[styles.actions, isShort && styles.compactActions]}>{children}</View>
+      ) : null}
     </View>
   );
 }
@@ -81,8 +86,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 14,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xl,
+    paddingVertical: spacing.md,
   },
   message: { maxWidth: 310 },
   actions: { minWidth: 202, maxWidth: '100%', gap: spacing.sm, marginTop: 6 },
+  compactActions: { gap: 0, marginTop: 0 },
 });

@@ -34,3 +34,4 @@ export * from './TextField';
 export * from './ToastHost';
 export * from './Touchable';
 export * from './useUnsavedChangesGuard';
+export * from './windowLayout';

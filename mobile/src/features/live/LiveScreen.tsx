@@ -2,8 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useViewedEntry, useWakeLock } from '@versicle/core/liveControl';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Screen, SCREEN_GAP } from '../../ui';
+import { Screen, SCREEN_GAP, useIsShortWindow, useScreenPadding } from '../../ui';
 import { RoomPreview } from '../displays/RoomPreview';
 import { SetlistPane } from '../setlist/SetlistPane';
 import { Dock } from './Dock';
@@ -14,10 +13,11 @@ import { SetlistRail } from './SetlistRail';
 import { SlidePane } from './SlidePane';
 
 export function LiveScreen(): ReactElement {
-  const insets = useSafeAreaInsets();
-  const { setlistPaneWidth, previewPaneWidth, columnCount, isShort } = getLiveLayout({
+  const { paddingLeft, paddingRight } = useScreenPadding();
+  const isShort = useIsShortWindow();
+  const { setlistPaneWidth, previewPaneWidth, columnCount } = getLiveLayout({
     ...useWindowDimensions(),
-    horizontalInset: insets.left + insets.right,
+    horizontalInset: paddingLeft + paddingRight,
   });
   const { viewedEntry, openItem } = useViewedEntry();
   useWakeLock(useIsFocused());

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { SCREEN_GAP, SectionLabel } from '../../ui';
+import { BOTTOM_FADE_HEIGHT, BottomFade, SCREEN_GAP, SectionLabel } from '../../ui';
 import { RoomPreview } from '../displays/RoomPreview';
 import { StageMessageForm } from './StageMessageForm';
 
@@ -9,15 +9,20 @@ import { StageMessageForm } from './StageMessageForm';
 export const PreviewPane = memo(function PreviewPane(): ReactElement {
   const { t } = useTranslation('live');
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <SectionLabel>{t('previews.main')}</SectionLabel>
-      <RoomPreview role="main" />
-      <SectionLabel>{t('previews.stage')}</SectionLabel>
-      <RoomPreview role="stage" />
-      <SectionLabel>{t('stageMessage.title')}</SectionLabel>
-      <StageMessageForm />
-    </ScrollView>
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <SectionLabel>{t('previews.main')}</SectionLabel>
+        <RoomPreview role="main" />
+        <SectionLabel>{t('previews.stage')}</SectionLabel>
+        <RoomPreview role="stage" />
+        <SectionLabel>{t('stageMessage.title')}</SectionLabel>
+        <StageMessageForm />
+      </ScrollView>
+      <BottomFade />
+    </>
   );
 });
 
-const styles = StyleSheet.create({ content: { gap: SCREEN_GAP } });
+const styles = StyleSheet.create({
+  content: { gap: SCREEN_GAP, paddingBottom: BOTTOM_FADE_HEIGHT },
+});

@@ -47,6 +47,7 @@ export function SetlistRail(): ReactElement {
                 // Every chip has a dot, so that its width does not change when it goes live.
                 dotColor={isLive ? colors.primary : colors.track}
                 isSelected={entry === viewedEntry}
+                selectionTone={isLive ? 'primary' : 'neutral'}
                 onPress={() => openItem(entry.item.id)}
               />
             </View>

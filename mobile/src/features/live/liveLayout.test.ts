@@ -1,6 +1,6 @@
 import { getLiveLayout } from './liveLayout';
 
-const phoneWindow = { width: 390, height: 844, fontScale: 1, horizontalInset: 0 };
+const phoneWindow = { width: 390, fontScale: 1, horizontalInset: 0 };
 
 test.each([
   [699, 1],

@@ -4,15 +4,13 @@ export const PANE_GAP = spacing.lg;
 
 const TWO_PANE_MIN_WIDTH = 700;
 const THREE_PANE_MIN_WIDTH = 1000;
-const SHORT_WINDOW_MAX_HEIGHT = 500;
-const MIN_CARD_WIDTH = 160;
+const MIN_CARD_WIDTH = 165;
 const MAX_COLUMN_COUNT = 3;
 
 export interface LiveWindow {
   width: number;
-  height: number;
   fontScale: number;
-  /** The sum of the left and right safe-area insets. */
+  /** The sum of the left and right padding of the screen. */
   horizontalInset: number;
 }
 
@@ -22,17 +20,10 @@ export interface LiveLayout {
   /** 0 when there is no preview pane. */
   previewPaneWidth: number;
   columnCount: number;
-  /** True for a phone in landscape, where the grid needs all the height it can get. */
-  isShort: boolean;
 }
 
 /** Chooses the layout from the window, not the device type, so that Split View works. */
-export function getLiveLayout({
-  width,
-  height,
-  fontScale,
-  horizontalInset,
-}: LiveWindow): LiveLayout {
+export function getLiveLayout({ width, fontScale, horizontalInset }: LiveWindow): LiveLayout {
   const setlistPaneWidth = width >= TWO_PANE_MIN_WIDTH ? Math.max(290, Math.round(width / 4)) : 0;
   const previewPaneWidth = width >= THREE_PANE_MIN_WIDTH ? Math.round(width / 4) : 0;
   const gridWidth = [setlistPaneWidth, previewPaneWidth]
@@ -42,11 +33,10 @@ export function getLiveLayout({
       width - horizontalInset - 2 * spacing.screenMargin,
     );
   // Cards widen more slowly than their text, so a slightly larger font keeps two columns.
-  const fittingCount = Math.floor(gridWidth / (MIN_CARD_WIDTH * Math.sqrt(fontScale)));
+  const fittingCount = Math.floor(gridWidth / (MIN_CARD_WIDTH * Math.cbrt(fontScale)));
   return {
     setlistPaneWidth,
     previewPaneWidth,
     columnCount: Math.min(Math.max(fittingCount, 1), MAX_COLUMN_COUNT),
-    isShort: height <= SHORT_WINDOW_MAX_HEIGHT,
   };
 }

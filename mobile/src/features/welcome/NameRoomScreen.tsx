@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRoomNameForm } from '@versicle/core/rooms';
 import { Logo } from '@versicle/native-ui/brand';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +11,7 @@ import {
   Chip,
   commonStyles,
   FormTextField,
+  IconButton,
   Screen,
   Text,
 } from '../../ui';
@@ -18,11 +21,22 @@ const SUGGESTION_NAMES = ['morning', 'hall', 'youth'] as const;
 
 export function NameRoomScreen(): ReactElement {
   const { t } = useTranslation('welcome', { keyPrefix: 'nameRoom' });
+  const navigation = useNavigation();
   const { control, setValue, submit } = useRoomNameForm();
   const suggestions = SUGGESTION_NAMES.map(name => t(`suggestions.${name}`));
 
   return (
     <Screen
+      isFullWidth
+      header={
+        <IconButton
+          icon={Settings}
+          label={t('settings')}
+          variant="muted"
+          style={welcomeStyles.headerButton}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
       footer={
         <View style={welcomeStyles.actions}>
           <Button label={t('submit')} onPress={submit} />

@@ -7,7 +7,7 @@ import Server from 'lucide-react-native/icons/server';
 import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, IconButton, Notice, Screen, Text } from '../../ui';
+import { Button, commonStyles, IconButton, Notice, Screen, Text, useIsShortWindow } from '../../ui';
 import { welcomeStyles } from './welcomeStyles';
 
 /** The narrowest window in which the headline's longest line fits at the display size. */
@@ -18,50 +18,59 @@ export function WelcomeScreen(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const isSessionRevoked = useAppSelector(selectIsSessionRevoked);
+  const isShort = useIsShortWindow();
   const fontSize =
     fontSizes.display * Math.min(1, useWindowDimensions().width / FULL_HEADLINE_WIDTH);
 
   return (
     <Screen
+      isFullWidth
       header={
         <IconButton
           icon={Server}
           label={t('serverAddress')}
           variant="muted"
-          style={styles.serverButton}
+          style={welcomeStyles.headerButton}
           onPress={() => navigation.navigate('ServerAddress')}
         />
       }
     >
-      <View style={welcomeStyles.content}>
-        <Wordmark />
-        <Text role="heading" variant="display" allowFontScaling={false} style={{ fontSize }}>
-          <Trans
-            t={t}
-            i18nKey="headline"
-            components={{ accent: <Text variant="display" color="primary" style={{ fontSize }} /> }}
+      <View style={[styles.columns, isShort && commonStyles.row]}>
+        <View style={[welcomeStyles.content, isShort && styles.sideContent]}>
+          <Wordmark />
+          <Text role="heading" variant="display" allowFontScaling={false} style={{ fontSize }}>
+            <Trans
+              t={t}
+              i18nKey="headline"
+              components={{
+                accent: <Text variant="display" color="primary" style={{ fontSize }} />,
+              }}
+            />
+          </Text>
+          <Text color="textMuted" style={welcomeStyles.message}>
+            {t('tagline')}
+          </Text>
+        </View>
+        <View style={[welcomeStyles.actions, isShort && commonStyles.fill]}>
+          {isSessionRevoked && <Notice message={t('sessionRevoked')} />}
+          <Button label={t('getStarted')} onPress={() => dispatch(startGuestSession())} />
+          <Button
+            label={t('signIn')}
+            variant="secondary"
+            onPress={() => navigation.navigate('SignIn')}
           />
-        </Text>
-        <Text color="textMuted" style={welcomeStyles.message}>
-          {t('tagline')}
-        </Text>
-      </View>
-      <View style={welcomeStyles.actions}>
-        {isSessionRevoked && <Notice message={t('sessionRevoked')} />}
-        <Button label={t('getStarted')} onPress={() => dispatch(startGuestSession())} />
-        <Button
-          label={t('signIn')}
-          variant="secondary"
-          onPress={() => navigation.navigate('SignIn')}
-        />
-        <Button
-          label={t('joinRoom')}
-          variant="link"
-          onPress={() => navigation.navigate('JoinRoom')}
-        />
+          <Button
+            label={t('joinRoom')}
+            variant="link"
+            onPress={() => navigation.navigate('JoinRoom')}
+          />
+        </View>
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ serverButton: { alignSelf: 'flex-end' } });
+const styles = StyleSheet.create({
+  columns: { flexGrow: 1 },
+  sideContent: { flexGrow: 0, width: FULL_HEADLINE_WIDTH },
+});

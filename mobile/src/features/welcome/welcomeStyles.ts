@@ -17,6 +17,7 @@ export const welcomeStyles = StyleSheet.create({
     gap: 20,
     paddingVertical: spacing.lg,
   },
+  headerButton: { alignSelf: 'flex-end' },
   message: { fontSize: 17, lineHeight: 23 },
   actions: { ...column, gap: SCREEN_GAP, paddingBottom: spacing.sm },
 });

@@ -34,7 +34,6 @@ export default {
   black: 'Black',
   returnToLive: 'Return to live',
   liveItem: '{{title}}, live',
-  findSong: 'Find a song',
   editItem: 'Edit {{title}}',
   share: 'Share with followers',
   empty: {

@@ -12,6 +12,7 @@ export default {
     label: 'Room name',
     placeholder: 'Your service or your space',
     submit: 'Create room',
+    settings: 'Settings',
     suggestions: {
       morning: 'Sunday AM',
       hall: 'Main hall',

@@ -36,7 +36,6 @@ export default {
   black: 'Negro',
   returnToLive: 'Volver a lo que está en vivo',
   liveItem: '{{title}}, en vivo',
-  findSong: 'Buscar una canción',
   editItem: 'Editar {{title}}',
   share: 'Compartir con la congregación',
   empty: {

@@ -16,6 +16,7 @@ export default {
     label: 'Nombre de la sala',
     placeholder: 'Tu culto o tu espacio',
     submit: 'Crear sala',
+    settings: 'Ajustes',
     suggestions: {
       morning: 'Domingo AM',
       hall: 'Salón principal',

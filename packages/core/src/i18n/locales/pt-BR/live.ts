@@ -36,7 +36,6 @@ export default {
   black: 'Preto',
   returnToLive: 'Voltar ao que está ao vivo',
   liveItem: '{{title}}, ao vivo',
-  findSong: 'Buscar uma música',
   editItem: 'Editar {{title}}',
   share: 'Compartilhar com a congregação',
   empty: {

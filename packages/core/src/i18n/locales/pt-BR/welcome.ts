@@ -15,6 +15,7 @@ export default {
     label: 'Nome da sala',
     placeholder: 'Seu culto ou seu espaço',
     submit: 'Criar sala',
+    settings: 'Configurações',
     suggestions: {
       morning: 'Domingo de manhã',
       hall: 'Salão principal',
