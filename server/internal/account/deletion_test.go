@@ -17,6 +17,7 @@ import (
 var deletionRequest = account.DeletionRequest{Password: apptest.Password}
 
 func TestDeleteAccount_LeavesNoRowThatMentionsTheUserOrTheRoom(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	owner := server.CreateAccount(email).WithHeader("Idempotency-Key", "key")
 	roomID := apptest.Save(owner, apptest.NewRoom()).ID
@@ -41,6 +42,7 @@ func TestDeleteAccount_LeavesNoRowThatMentionsTheUserOrTheRoom(t *testing.T) {
 }
 
 func TestDeleteAccount_KeepsOtherUsersRecords(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	otherUser := server.CreateGuest()
 	apptest.Save(otherUser, apptest.NewRoom())
@@ -51,12 +53,14 @@ func TestDeleteAccount_KeepsOtherUsersRecords(t *testing.T) {
 }
 
 func TestDeleteAccount_RequiresThePassword(t *testing.T) {
+	t.Parallel()
 	owner := apptest.Start(t).CreateAccount(email)
 
 	owner.Post("/account/deletion", account.DeletionRequest{}).RequireError(http.StatusForbidden, apierror.CodeInvalidCredentials)
 }
 
 func TestDeleteAccount_DeletesAGuestWithoutAPassword(t *testing.T) {
+	t.Parallel()
 	guest := apptest.Start(t).CreateGuest()
 
 	guest.Post("/account/deletion", account.DeletionRequest{}).RequireStatus(http.StatusNoContent)
@@ -65,6 +69,7 @@ func TestDeleteAccount_DeletesAGuestWithoutAPassword(t *testing.T) {
 }
 
 func TestDeleteAccount_SendsAConfirmationMail(t *testing.T) {
+	t.Parallel()
 	server, inbox := startWithMail(t)
 	owner := server.CreateAccount(email)
 	inbox.ReceiveMail()

@@ -22,11 +22,11 @@ var credentials = account.Credentials{Email: email, Password: apptest.Password}
 
 func startWithMail(t *testing.T, options ...apptest.Option) (*apptest.Server, *mailtest.Inbox) {
 	inbox := mailtest.Start(t)
-	options = append(options, apptest.WithEnv("SMTP_URL", inbox.URL), apptest.WithEnv("MAIL_FROM", "versicle@example.org"))
-	return apptest.Start(t, options...), inbox
+	return apptest.Start(t, append(options, apptest.WithSMTP(inbox.URL))...), inbox
 }
 
 func TestCreateGuest_IsRateLimitedPerAddress(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t, apptest.WithEnv("GUEST_LIMIT_PER_HOUR", "1"))
 	server.CreateGuest()
 
@@ -34,6 +34,7 @@ func TestCreateGuest_IsRateLimitedPerAddress(t *testing.T) {
 }
 
 func TestUpgradeGuest_KeepsSongsForAnotherDevice(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	guest := server.CreateGuest()
 	apptest.Save(guest, apptest.NewSong("Amazing Grace", "Amazing grace"))
@@ -45,6 +46,7 @@ func TestUpgradeGuest_KeepsSongsForAnotherDevice(t *testing.T) {
 }
 
 func TestUpgradeGuest_SucceedsOnRetryWithTheGuestToken(t *testing.T) {
+	t.Parallel()
 	guest := apptest.Start(t).CreateGuest()
 	guest.Post("/auth/upgrade", credentials).RequireStatus(http.StatusOK)
 
@@ -55,6 +57,7 @@ func TestUpgradeGuest_SucceedsOnRetryWithTheGuestToken(t *testing.T) {
 }
 
 func TestUpgradeGuest_CannotReplaceAnAccountsCredentials(t *testing.T) {
+	t.Parallel()
 	owner := apptest.Start(t).CreateAccount(email)
 
 	owner.Post("/auth/upgrade", account.Credentials{Email: "other@example.org", Password: apptest.Password}).
@@ -64,6 +67,7 @@ func TestUpgradeGuest_CannotReplaceAnAccountsCredentials(t *testing.T) {
 }
 
 func TestUpgradeGuest_RejectsATakenEmailInAnyCase(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	server.CreateAccount(email)
 
@@ -72,6 +76,7 @@ func TestUpgradeGuest_RejectsATakenEmailInAnyCase(t *testing.T) {
 }
 
 func TestUpgradeGuest_NamesTheInvalidField(t *testing.T) {
+	t.Parallel()
 	guest := apptest.Start(t).CreateGuest()
 	for invalid, expectedField := range map[account.Credentials]string{
 		{Email: "leader", Password: apptest.Password}:                         "email",
@@ -85,6 +90,7 @@ func TestUpgradeGuest_NamesTheInvalidField(t *testing.T) {
 }
 
 func TestUpgradeGuest_SendsAWelcomeMailInTheRequestLanguage(t *testing.T) {
+	t.Parallel()
 	server, inbox := startWithMail(t)
 
 	server.CreateGuest().WithHeader("Accept-Language", "pt-BR").Post("/auth/upgrade", credentials).RequireStatus(http.StatusOK)
@@ -95,6 +101,7 @@ func TestUpgradeGuest_SendsAWelcomeMailInTheRequestLanguage(t *testing.T) {
 }
 
 func TestMergeGuest_DeliversTheGuestsRecordsAfterTheAccountsCursor(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	owner, guest := server.CreateAccount(email), server.CreateGuest()
 	apptest.Save(owner, apptest.NewSong("Abide with Me", "Abide with me"))
@@ -112,6 +119,7 @@ func TestMergeGuest_DeliversTheGuestsRecordsAfterTheAccountsCursor(t *testing.T)
 }
 
 func TestMergeGuest_RevokesTheGuestAndItsVolunteers(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	owner, guest := server.CreateAccount(email), server.CreateGuest()
 	volunteer := guest.CreateVolunteer(apptest.Save(guest, apptest.NewRoom()).ID)
@@ -123,6 +131,7 @@ func TestMergeGuest_RevokesTheGuestAndItsVolunteers(t *testing.T) {
 }
 
 func TestMergeGuest_SucceedsOnRetry(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	owner, merge := server.CreateAccount(email), account.GuestMerge{GuestToken: server.CreateGuest().Token}
 	owner.Post("/auth/merge-guest", merge).RequireStatus(http.StatusNoContent)
@@ -131,6 +140,7 @@ func TestMergeGuest_SucceedsOnRetry(t *testing.T) {
 }
 
 func TestMergeGuest_RejectsAnotherAccountsToken(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	merge := account.GuestMerge{GuestToken: server.CreateAccount("other@example.org").Token}
 
@@ -138,6 +148,7 @@ func TestMergeGuest_RejectsAnotherAccountsToken(t *testing.T) {
 }
 
 func TestMergeGuest_RejectsTheTokenOfAGuestsVolunteer(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	guest := server.CreateGuest()
 	merge := account.GuestMerge{GuestToken: guest.CreateVolunteer(apptest.Save(guest, apptest.NewRoom()).ID).Token}
@@ -146,6 +157,7 @@ func TestMergeGuest_RejectsTheTokenOfAGuestsVolunteer(t *testing.T) {
 }
 
 func TestMergeGuest_ReportsAnInvalidGuestTokenAsNotFound(t *testing.T) {
+	t.Parallel()
 	owner := apptest.Start(t).CreateAccount(email)
 
 	owner.Post("/auth/merge-guest", account.GuestMerge{GuestToken: "invalid"}).RequireError(http.StatusNotFound, apierror.CodeNotFound)

@@ -15,6 +15,7 @@ import (
 var wrongCredentials = account.Credentials{Email: email, Password: "wrong password"}
 
 func TestLogIn_IgnoresCaseAndSurroundingSpacesInTheEmail(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	owner := server.CreateAccount(email)
 
@@ -22,6 +23,7 @@ func TestLogIn_IgnoresCaseAndSurroundingSpacesInTheEmail(t *testing.T) {
 }
 
 func TestLogIn_AnswersAnUnknownEmailLikeAWrongPassword(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	client := server.NewClient("")
 	unknownEmailError := client.Post("/auth/login", wrongCredentials).RequireError(http.StatusForbidden, apierror.CodeInvalidCredentials)
@@ -33,6 +35,7 @@ func TestLogIn_AnswersAnUnknownEmailLikeAWrongPassword(t *testing.T) {
 }
 
 func TestLogIn_NeverMatchesAGuestsEmptyCredentials(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	server.CreateGuest()
 
@@ -40,6 +43,7 @@ func TestLogIn_NeverMatchesAGuestsEmptyCredentials(t *testing.T) {
 }
 
 func TestLogIn_RejectsAPasswordThatDiffersAfter72Bytes(t *testing.T) {
+	t.Parallel()
 	guest := apptest.Start(t).CreateGuest()
 	password := strings.Repeat("a", 72)
 	guest.Post("/auth/upgrade", account.Credentials{Email: email, Password: password}).RequireStatus(http.StatusOK)
@@ -49,6 +53,7 @@ func TestLogIn_RejectsAPasswordThatDiffersAfter72Bytes(t *testing.T) {
 }
 
 func TestLogIn_RateLimitsOnlyTheAddressThatGuessed(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t, apptest.WithEnv("TRUSTED_PROXIES", "127.0.0.1"))
 	server.CreateAccount(email)
 	guesser := server.NewClient("").WithHeader("X-Forwarded-For", "192.0.2.1")
@@ -61,6 +66,7 @@ func TestLogIn_RateLimitsOnlyTheAddressThatGuessed(t *testing.T) {
 }
 
 func TestLogOut_RevokesOnlyTheCallersSession(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	phone, laptop := server.CreateAccount(email), server.LogIn(email)
 

@@ -43,6 +43,7 @@ func startReset(t *testing.T, options ...apptest.Option) (*apptest.Client, accou
 }
 
 func TestChangePassword_ReplacesThePassword(t *testing.T) {
+	t.Parallel()
 	owner := apptest.Start(t).CreateAccount(email)
 
 	owner.Post("/auth/password", passwordChange).RequireStatus(http.StatusNoContent)
@@ -51,6 +52,7 @@ func TestChangePassword_ReplacesThePassword(t *testing.T) {
 }
 
 func TestChangePassword_RequiresTheCurrentPassword(t *testing.T) {
+	t.Parallel()
 	owner := apptest.Start(t).CreateAccount(email)
 
 	owner.Post("/auth/password", account.PasswordChange{CurrentPassword: "wrong password", NewPassword: newPassword}).
@@ -58,6 +60,7 @@ func TestChangePassword_RequiresTheCurrentPassword(t *testing.T) {
 }
 
 func TestChangePassword_RevokesOnlyTheOwnersOtherDevices(t *testing.T) {
+	t.Parallel()
 	server := apptest.Start(t)
 	phone, laptop := server.CreateAccount(email), server.LogIn(email)
 	volunteer := phone.CreateVolunteer(apptest.Save(phone, apptest.NewRoom()).ID)
@@ -70,6 +73,7 @@ func TestChangePassword_RevokesOnlyTheOwnersOtherDevices(t *testing.T) {
 }
 
 func TestPasswordReset_ReplacesThePasswordThroughTheMailedLink(t *testing.T) {
+	t.Parallel()
 	owner, confirmation := startReset(t)
 
 	owner.Post(confirmPath, confirmation).RequireStatus(http.StatusNoContent)
@@ -78,6 +82,7 @@ func TestPasswordReset_ReplacesThePasswordThroughTheMailedLink(t *testing.T) {
 }
 
 func TestPasswordReset_RevokesAndAnnouncesEverySession(t *testing.T) {
+	t.Parallel()
 	revokedIDs := make(chan string, 2)
 	owner, confirmation := startReset(t, apptest.WithSetup(func(a *app.App) {
 		events.Subscribe(a.Events, events.SessionRevoked, func(sessionID string) { revokedIDs <- sessionID })
@@ -93,6 +98,7 @@ func TestPasswordReset_RevokesAndAnnouncesEverySession(t *testing.T) {
 }
 
 func TestPasswordReset_InvalidatesUnusedInvitations(t *testing.T) {
+	t.Parallel()
 	owner, confirmation := startReset(t)
 	invitation := owner.CreateInvitation(apptest.Save(owner, apptest.NewRoom()).ID)
 
@@ -103,6 +109,7 @@ func TestPasswordReset_InvalidatesUnusedInvitations(t *testing.T) {
 }
 
 func TestPasswordReset_AcceptsATokenOnce(t *testing.T) {
+	t.Parallel()
 	owner, confirmation := startReset(t)
 	owner.Post(confirmPath, confirmation).RequireStatus(http.StatusNoContent)
 
@@ -110,6 +117,7 @@ func TestPasswordReset_AcceptsATokenOnce(t *testing.T) {
 }
 
 func TestPasswordReset_KeepsTheTokenAfterATooShortPassword(t *testing.T) {
+	t.Parallel()
 	owner, confirmation := startReset(t)
 	owner.Post(confirmPath, account.PasswordResetConfirmation{Token: confirmation.Token, Password: "short"}).RequireInvalidField("password")
 
@@ -117,6 +125,7 @@ func TestPasswordReset_KeepsTheTokenAfterATooShortPassword(t *testing.T) {
 }
 
 func TestPasswordReset_RejectsAnExpiredToken(t *testing.T) {
+	t.Parallel()
 	clock := clockwork.NewFakeClock()
 	owner, confirmation := startReset(t, apptest.WithClock(clock))
 
@@ -126,6 +135,7 @@ func TestPasswordReset_RejectsAnExpiredToken(t *testing.T) {
 }
 
 func TestPasswordReset_AnswersAndRateLimitsKnownAndUnknownEmailsAlike(t *testing.T) {
+	t.Parallel()
 	server, _ := startWithMail(t)
 	client := server.CreateAccount(email)
 	for _, request := range []account.PasswordResetRequest{{Email: email}, {Email: "unknown@example.org"}} {
@@ -137,6 +147,7 @@ func TestPasswordReset_AnswersAndRateLimitsKnownAndUnknownEmailsAlike(t *testing
 }
 
 func TestPasswordReset_ReportsThatMailIsNotConfigured(t *testing.T) {
+	t.Parallel()
 	apptest.Start(t).NewClient("").Post(resetPath, account.PasswordResetRequest{Email: email}).
 		RequireError(http.StatusNotImplemented, apierror.CodeNotConfigured)
 }

@@ -11,6 +11,7 @@ import (
 )
 
 func TestPutLicence_ReplacesBothNumbersInTheChangeFeed(t *testing.T) {
+	t.Parallel()
 	guest := apptest.Start(t).CreateGuest()
 	guest.Put("/account/licence", account.LicenceNumbers{CCLILicenceNumber: "1", StreamingLicenceNumber: "2"}).RequireStatus(http.StatusOK)
 

@@ -20,6 +20,12 @@ type Client struct {
 	header http.Header
 }
 
+// RawBody is a request body that is not JSON.
+type RawBody struct {
+	ContentType string
+	Content     []byte
+}
+
 // Response is a completely read HTTP response.
 type Response struct {
 	Status int
@@ -67,10 +73,13 @@ func (c *Client) Put(path string, body any) Response { return c.Send(http.Method
 // Delete sends a DELETE request.
 func (c *Client) Delete(path string) Response { return c.Send(http.MethodDelete, path, nil) }
 
-// Send sends a request. body is nil, an io.Reader that is sent unchanged, or a value to encode as JSON.
+// Send sends a request. body is nil, a RawBody, an io.Reader that is sent unchanged, or a value to encode as JSON.
 func (c *Client) Send(method, path string, body any) Response {
 	t := c.server.t
 	t.Helper()
+	if raw, isRaw := body.(RawBody); isRaw {
+		return c.WithHeader("Content-Type", raw.ContentType).Send(method, path, bytes.NewReader(raw.Content))
+	}
 	reader, isReader := body.(io.Reader)
 	if body != nil && !isReader {
 		encoded, err := json.Marshal(body)

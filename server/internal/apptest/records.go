@@ -2,6 +2,7 @@ package apptest
 
 import (
 	"fmt"
+	"net/http"
 	"sync/atomic"
 
 	"github.com/google/uuid"
@@ -30,10 +31,21 @@ func GetPath(record changefeed.Record) string {
 	return collectionPaths[record.GetCollection()] + "/" + record.GetMeta().ID
 }
 
+// PutRecord sends a record to its path.
+func (c *Client) PutRecord(record changefeed.Record) Response {
+	return c.Put(GetPath(record), record)
+}
+
+// DeleteRecord deletes a record and requires success.
+func (c *Client) DeleteRecord(record changefeed.Record) {
+	c.server.t.Helper()
+	c.Delete(GetPath(record)).RequireStatus(http.StatusNoContent)
+}
+
 // Save puts a record, requires success and returns the stored record.
 func Save[T any, P changefeed.RecordPointer[T]](client *Client, record P) P {
 	client.server.t.Helper()
-	response := client.Put(GetPath(record), record)
+	response := client.PutRecord(record)
 	if record.GetCollection() == changefeed.Songs {
 		return Decode[struct{ Song P }](response).Song
 	}

@@ -44,6 +44,13 @@ func WithEnv(name, value string) Option {
 	return func(s *settings) { s.environment[name] = value }
 }
 
+// WithSMTP configures mail, typically with the URL of a mailtest.Inbox.
+func WithSMTP(smtpURL string) Option {
+	return func(s *settings) {
+		s.environment["SMTP_URL"], s.environment["MAIL_FROM"] = smtpURL, "versicle@example.org"
+	}
+}
+
 // WithClock replaces the real clock, typically with clockwork.NewFakeClock().
 func WithClock(clock clockwork.Clock) Option {
 	return func(s *settings) { s.clock = clock }

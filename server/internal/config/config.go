@@ -4,6 +4,7 @@ package config
 import (
 	"fmt"
 	"log/slog"
+	"net"
 	"net/url"
 	"strings"
 
@@ -60,6 +61,11 @@ func (c Config) validate() error {
 	parsed, err := url.Parse(c.PublicURL)
 	if err != nil || (parsed.Scheme != "http" && parsed.Scheme != "https") || parsed.Host == "" || parsed.Path != "" {
 		return fmt.Errorf("PUBLIC_URL %q is not an origin such as https://lyrics.example.org", c.PublicURL)
+	}
+	for _, proxy := range c.TrustedProxies {
+		if _, _, err := net.ParseCIDR(proxy); err != nil && net.ParseIP(proxy) == nil {
+			return fmt.Errorf("TRUSTED_PROXIES entry %q is not an IP address or a CIDR range", proxy)
+		}
 	}
 	return nil
 }

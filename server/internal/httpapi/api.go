@@ -3,6 +3,7 @@ package httpapi
 
 import (
 	"log/slog"
+	"runtime/debug"
 	"strings"
 	"time"
 
@@ -60,7 +61,7 @@ func New(options Options) *API {
 		ErrorHandler:                 api.sendError,
 	})
 	api.Fiber.Use(
-		recover.New(recover.Config{EnableStackTrace: true}),
+		recover.New(recover.Config{EnableStackTrace: true, StackTraceHandler: api.logPanic}),
 		api.serveMounts,
 		api.logRequest,
 		// Any origin is safe: credentials are bearer tokens, which browsers never attach by themselves.
@@ -96,6 +97,10 @@ func (a *API) logRequest(c fiber.Ctx) error {
 	a.logger.Debug("request", "method", c.Method(), "route", c.Route().Path,
 		"status", c.Response().StatusCode(), "duration", time.Since(startTime))
 	return err
+}
+
+func (a *API) logPanic(c fiber.Ctx, value any) {
+	a.logger.Error("panic", "route", c.Route().Path, "value", value, "stack", string(debug.Stack()))
 }
 
 func setDefaultHeaders(c fiber.Ctx) error {

@@ -33,6 +33,7 @@ func listVolunteers(owner *apptest.Client, roomID string) []team.Volunteer {
 }
 
 func TestAcceptInvitation_GrantsTheRoomWithoutTheOwnersEmail(t *testing.T) {
+	t.Parallel()
 	owner, roomID := createRoom(t)
 
 	grant := apptest.Decode[auth.Grant](acceptInvitation(owner, owner.CreateInvitation(roomID).Code))
@@ -43,6 +44,7 @@ func TestAcceptInvitation_GrantsTheRoomWithoutTheOwnersEmail(t *testing.T) {
 }
 
 func TestAcceptInvitation_IgnoresCaseSpacesAndHyphens(t *testing.T) {
+	t.Parallel()
 	owner, roomID := createRoom(t)
 	code := strings.ToLower(owner.CreateInvitation(roomID).Code)
 
@@ -50,6 +52,7 @@ func TestAcceptInvitation_IgnoresCaseSpacesAndHyphens(t *testing.T) {
 }
 
 func TestAcceptInvitation_AdmitsOneOfSeveralConcurrentCallers(t *testing.T) {
+	t.Parallel()
 	owner, roomID := createRoom(t)
 	code := owner.CreateInvitation(roomID).Code
 
@@ -63,6 +66,7 @@ func TestAcceptInvitation_AdmitsOneOfSeveralConcurrentCallers(t *testing.T) {
 }
 
 func TestAcceptInvitation_RejectsAnExpiredCode(t *testing.T) {
+	t.Parallel()
 	clock := clockwork.NewFakeClock()
 	owner, roomID := createRoom(t, apptest.WithClock(clock))
 	code := owner.CreateInvitation(roomID).Code
@@ -73,6 +77,7 @@ func TestAcceptInvitation_RejectsAnExpiredCode(t *testing.T) {
 }
 
 func TestAcceptInvitation_KeepsTheCodeAfterABlankName(t *testing.T) {
+	t.Parallel()
 	owner, roomID := createRoom(t)
 	code := owner.CreateInvitation(roomID).Code
 	owner.Post("/invitations/accept", team.InvitationAcceptance{Code: code, Name: " "}).RequireInvalidField("name")
@@ -81,6 +86,7 @@ func TestAcceptInvitation_KeepsTheCodeAfterABlankName(t *testing.T) {
 }
 
 func TestAcceptInvitation_RateLimitsWrongCodes(t *testing.T) {
+	t.Parallel()
 	client := apptest.Start(t, apptest.WithClock(clockwork.NewFakeClock())).NewClient("")
 	for index := range ratelimit.MaxWrongCodes {
 		acceptInvitation(client, fmt.Sprint(index)).RequireError(http.StatusNotFound, apierror.CodeUnknown)
@@ -90,6 +96,7 @@ func TestAcceptInvitation_RateLimitsWrongCodes(t *testing.T) {
 }
 
 func TestListVolunteers_ListsOnlyTheGivenRoom(t *testing.T) {
+	t.Parallel()
 	owner, roomID := createRoom(t)
 	volunteer := owner.CreateVolunteer(roomID)
 	owner.CreateVolunteer(apptest.Save(owner, apptest.NewRoom()).ID)
@@ -102,6 +109,7 @@ func TestListVolunteers_ListsOnlyTheGivenRoom(t *testing.T) {
 }
 
 func TestListVolunteers_ReportsTheLatestRequestAsLastSeen(t *testing.T) {
+	t.Parallel()
 	clock := clockwork.NewFakeClock()
 	owner, roomID := createRoom(t, apptest.WithClock(clock))
 	volunteer := owner.CreateVolunteer(roomID)
@@ -113,6 +121,7 @@ func TestListVolunteers_ReportsTheLatestRequestAsLastSeen(t *testing.T) {
 }
 
 func TestRevokeVolunteer_EndsTheSession(t *testing.T) {
+	t.Parallel()
 	owner, roomID := createRoom(t)
 	volunteer := owner.CreateVolunteer(roomID)
 
@@ -122,6 +131,7 @@ func TestRevokeVolunteer_EndsTheSession(t *testing.T) {
 }
 
 func TestDeleteRoom_RevokesItsVolunteers(t *testing.T) {
+	t.Parallel()
 	owner, roomID := createRoom(t)
 	volunteer := owner.CreateVolunteer(roomID)
 

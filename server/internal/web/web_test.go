@@ -33,6 +33,7 @@ func startSite(t *testing.T, options ...apptest.Option) *apptest.Client {
 }
 
 func TestRoutes_ServeTheirFile(t *testing.T) {
+	t.Parallel()
 	client := startSite(t)
 	for path, expectedBody := range map[string]string{
 		"/": "panel", "/app": "panel", "/app/library/1": "panel", "/display": "display", "/display/?a=1": "display",
@@ -43,6 +44,7 @@ func TestRoutes_ServeTheirFile(t *testing.T) {
 }
 
 func TestRoutes_ServeOnlyFilesInsideTheDirectory(t *testing.T) {
+	t.Parallel()
 	client := startSite(t)
 	for _, path := range []string{"/missing", "/assets", "/assets/missing.js", "/../private.txt", "/assets/%2e%2e/%2e%2e/private.txt"} {
 		client.Get(path).RequireError(http.StatusNotFound, apierror.CodeNotFound)
@@ -50,6 +52,7 @@ func TestRoutes_ServeOnlyFilesInsideTheDirectory(t *testing.T) {
 }
 
 func TestAssets_AreCompressed(t *testing.T) {
+	t.Parallel()
 	client := startSite(t)
 	for _, encoding := range []string{"br", "gzip"} {
 		response := client.WithHeader("Accept-Encoding", encoding).Get(scriptPath)
@@ -61,10 +64,12 @@ func TestAssets_AreCompressed(t *testing.T) {
 }
 
 func TestAssets_AreImmutable(t *testing.T) {
+	t.Parallel()
 	assert.Equal(t, "public, max-age=31536000, immutable", startSite(t).Get(scriptPath).Header.Get("Cache-Control"))
 }
 
 func TestPages_AreRevalidated(t *testing.T) {
+	t.Parallel()
 	client := startSite(t)
 	header := client.Get("/display").Header
 
@@ -73,6 +78,7 @@ func TestPages_AreRevalidated(t *testing.T) {
 }
 
 func TestPages_HaveSecurityHeaders(t *testing.T) {
+	t.Parallel()
 	client := startSite(t, apptest.WithEnv("PUBLIC_URL", "https://lyrics.example.org"))
 	for _, path := range []string{"/", "/index.html", "/display", "/f/ABC234"} {
 		header := client.Get(path).Header
@@ -86,9 +92,11 @@ func TestPages_HaveSecurityHeaders(t *testing.T) {
 }
 
 func TestPanel_CannotBeFramed(t *testing.T) {
+	t.Parallel()
 	assert.Contains(t, startSite(t).Get("/").Header.Get("Content-Security-Policy"), "frame-ancestors 'none'")
 }
 
 func TestFollowerPage_IsNotIndexed(t *testing.T) {
+	t.Parallel()
 	assert.Contains(t, startSite(t).Get("/f/ABC234").Header.Get("X-Robots-Tag"), "noindex")
 }
