@@ -2,6 +2,7 @@ package app_test
 
 import (
 	"bytes"
+	"encoding/json"
 	"mime/multipart"
 	"net/http"
 	"slices"
@@ -111,17 +112,19 @@ func (f *accessFixture) buildRequest(t *testing.T, operation *huma.Operation) ac
 }
 
 // listHiddenTexts returns the ids that no response to caller may contain, unless the request named them.
-func (f *accessFixture) listHiddenTexts(caller string, request accessRequest) []string {
+func (f *accessFixture) listHiddenTexts(t *testing.T, caller string, request accessRequest) []string {
 	if caller == volunteer {
 		return nil
 	}
+	encodedBody, err := json.Marshal(request.body)
+	require.NoError(t, err)
 	var texts []string
 	if caller != otherRoomsVolunteer {
 		texts = append(texts, f.ownerID)
 	}
 	for resource, id := range f.ids {
 		isSharedLibrary := caller == otherRoomsVolunteer && !slices.Contains(roomResources, resource)
-		if !isSharedLibrary && !strings.Contains(request.path, id) {
+		if !isSharedLibrary && !strings.Contains(request.path+string(encodedBody), id) {
 			texts = append(texts, id)
 		}
 	}

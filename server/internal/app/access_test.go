@@ -90,7 +90,7 @@ func TestOperations_AdmitOnlyTheirCallersAndLeakNothing(t *testing.T) {
 				} else {
 					assert.Equal(t, expected, response.Status, "%s", response.Body)
 				}
-				for _, hiddenText := range fixture.listHiddenTexts(caller, request) {
+				for _, hiddenText := range fixture.listHiddenTexts(t, caller, request) {
 					assert.NotContains(t, string(response.Body), hiddenText)
 				}
 			})
