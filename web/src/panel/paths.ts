@@ -13,7 +13,3 @@ export const paths = {
   team: '/app/team',
   settings: '/app/settings',
 } as const;
-
-export function getSongEditorPath(songId: string): string {
-  return `${paths.library}/songs/${songId}`;
-}

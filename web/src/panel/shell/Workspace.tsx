@@ -3,6 +3,7 @@ import { useAppSelector } from '@versicle/core/store';
 import type { ReactElement } from 'react';
 import { Outlet } from 'react-router';
 import { Onboarding } from '../features/account/Onboarding';
+import { DropToImport } from '../features/import/DropToImport';
 import { TopBar } from './TopBar';
 import styles from './Workspace.module.css';
 
@@ -17,6 +18,7 @@ export function Workspace(): ReactElement {
       <main className={styles.content}>
         <Outlet />
       </main>
+      <DropToImport />
     </div>
   );
 }
