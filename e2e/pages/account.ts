@@ -1,5 +1,6 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { Credentials } from '../../dev/harness';
+import { waitUntilConnected } from './live';
 
 export async function fillCredentials(page: Page, { email, password }: Credentials) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
@@ -17,8 +18,4 @@ export async function submitSignIn(page: Page, credentials: Credentials) {
 export async function signIn(page: Page, credentials: Credentials) {
   await submitSignIn(page, credentials);
   await waitUntilConnected(page);
-}
-
-export async function waitUntilConnected(page: Page) {
-  await expect(page.getByRole('banner').getByText(/^Connected/)).toBeVisible({ timeout: 20_000 });
 }

@@ -10,7 +10,7 @@ import { localTablesSlice } from '../store/localTablesSlice';
 import { writesQueued } from '../sync/outboxSlice';
 import { loadOwner } from './loadOwner';
 
-export interface DeviceGuest extends GuestSession {
+export interface DeviceGuest extends Pick<GuestSession, 'ownerId' | 'auth'> {
   data: OwnerData;
 }
 
@@ -20,7 +20,7 @@ export function loadDeviceGuest(): AppThunk<Promise<DeviceGuest | null>> {
     const state = getState();
     const { ownerId, auth, previousGuest } = state.session;
     if (ownerId !== null && selectIsGuest(state)) {
-      return { ownerId, auth, isRevoked: false, data: state };
+      return { ownerId, auth, data: state };
     }
     return (
       previousGuest && {
@@ -34,10 +34,6 @@ export function loadDeviceGuest(): AppThunk<Promise<DeviceGuest | null>> {
 /** Moves the guest's records on the server. Resolves to the writes that the account must send. */
 function mergeGuest(guest: DeviceGuest, accountAuth: AuthSession): AppThunk<Promise<Write[]>> {
   return async (_dispatch, _getState, { http }) => {
-    const adoptRecords = (): Write[] => createAdoptionWrites(getVisibleRecords(guest.data));
-    if (guest.isRevoked) {
-      return adoptRecords();
-    }
     try {
       if (guest.auth !== null) {
         await http.post(
@@ -49,7 +45,8 @@ function mergeGuest(guest: DeviceGuest, accountAuth: AuthSession): AppThunk<Prom
       return [...guest.data.outbox.failedWrites, ...guest.data.outbox.writes];
     } catch (error) {
       if (toRequestError(error).code === 'not_found') {
-        return adoptRecords();
+        // The guest's session was revoked, so only this device's copies can be transferred.
+        return createAdoptionWrites(getVisibleRecords(guest.data));
       }
       throw error;
     }

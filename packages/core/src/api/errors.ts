@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import { HttpStatusCode, isAxiosError } from 'axios';
 
 /** The server's ApiError, or a client-side failure in the same shape. */
 export interface RequestError {
@@ -30,10 +30,12 @@ export function toRequestError(error: unknown): RequestError {
   }
   const { status } = error.response;
   const body: unknown = error.response.data;
-  // Any other body comes from a proxy or a captive portal, not from the API.
-  return isRequestError(body)
-    ? { ...body, status }
-    : { code: 'unavailable', message: error.message, status };
+  if (isRequestError(body)) {
+    return { ...body, status };
+  }
+  // Any other body comes from a proxy. Only its size limit is a permanent refusal.
+  const code = status === HttpStatusCode.PayloadTooLarge ? 'limit_exceeded' : 'unavailable';
+  return { code, message: error.message, status };
 }
 
 const RETRYABLE_CODES = ['network', 'unavailable', 'rate_limited', 'unauthorized', 'internal'];

@@ -1,4 +1,5 @@
-import axios, { isAxiosError, type AxiosInstance } from 'axios';
+import axios, { AxiosError, isAxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
+import { toRequestError } from './errors';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -14,6 +15,14 @@ export interface HttpClientOptions {
 
 export function createAuthorizationHeader(token: string): { Authorization: string } {
   return { Authorization: `Bearer ${token}` };
+}
+
+/** A captive portal answers any request with its page, which must not acknowledge a write. */
+function rejectWebPage(response: AxiosResponse): AxiosResponse {
+  if (String(response.headers['content-type']).startsWith('text/html')) {
+    throw new AxiosError(`${response.config.url} returned text/html`, AxiosError.ERR_NETWORK);
+  }
+  return response;
 }
 
 export function createHttpClient({
@@ -41,8 +50,8 @@ export function createHttpClient({
     { synchronous: true },
   );
 
-  http.interceptors.response.use(null, (error: unknown) => {
-    if (isAxiosError(error) && error.response?.status === 401) {
+  http.interceptors.response.use(rejectWebPage, (error: unknown) => {
+    if (isAxiosError(error) && toRequestError(error).code === 'unauthorized') {
       const authorization = getAuthorization();
       if (authorization !== null && error.config?.headers.get('Authorization') === authorization) {
         onUnauthorized();

@@ -8,20 +8,13 @@ function serializeContent({ version, updatedAt, ownerId, ...content }: Song): st
 }
 
 function recoverSongEdit(localSong: Song, serverSong: Song): Song | null {
-  if (
-    localSong.updatedAt === serverSong.updatedAt ||
-    serializeContent(localSong) === serializeContent(serverSong)
-  ) {
-    return null;
+  // The server accepts a version above its own, or stores it as a conflict copy.
+  if (localSong.version > serverSong.version) {
+    return localSong;
   }
-  // Both times come from the server's clock.
-  if (Date.parse(localSong.updatedAt) > Date.parse(serverSong.updatedAt)) {
-    return { ...localSong, version: serverSong.version };
-  }
-  // A later edit without a higher version was made after the restore, so the histories diverged.
-  return localSong.version >= serverSong.version
-    ? { ...localSong, id: createId(), version: 0 }
-    : null;
+  // An edit made after the restore has reused this version number.
+  const hasDiverged = localSong.version === serverSong.version && serializeContent(localSong) !== serializeContent(serverSong);
+  return hasDiverged ? { ...localSong, id: createId(), version: 0 } : null;
 }
 
 /** Returns the uploads that give a server, restored from a backup, what only this device has. */

@@ -2,6 +2,7 @@ import { AxiosError, type AxiosAdapter } from 'axios';
 import type { ReactElement, ReactNode } from 'react';
 import type { AuthSession, DisplayPresence, LiveCommand, LiveUpdate, Room } from '../api';
 import { liveUpdateReceived, presenceReceived } from '../live/liveSlice';
+import { selectIsConnected } from '../live/selectors';
 import { createEmptyOwnerData } from '../persistence/ownerData';
 import { collections, type Collection, type RecordTypes } from '../records';
 import {
@@ -44,6 +45,8 @@ export interface TestOperatorOptions {
   presence?: Partial<DisplayPresence>;
   /** Answers HTTP requests. Returning undefined simulates a network error. */
   respond?: (request: TestRequest) => TestResponse | undefined | Promise<TestResponse | undefined>;
+  /** Opens a real socket to this server, instead of acknowledging commands locally. */
+  socketServerUrl?: string;
   platform?: FakePlatform;
 }
 
@@ -134,7 +137,7 @@ function createHttpAdapter(
   };
 }
 
-/** Creates a loaded operator that opens no connection. Its writes stay in the outbox. */
+/** Creates a loaded operator that does not sync, so its writes stay in the outbox. */
 export function createTestOperator(options: TestOperatorOptions = {}): TestOperator {
   const { role = 'account', platform = createFakePlatform() } = options;
   const operator = createOperator(platform);
@@ -157,10 +160,15 @@ export function createTestOperator(options: TestOperatorOptions = {}): TestOpera
   services.http.defaults.adapter = createHttpAdapter(options.respond, sentRequests);
   services.sync.waitForRecords = async () => {};
   services.sync.waitForSync = async () => {};
-  services.socket.sendCommand = async command => {
-    sentCommands.push(command);
-    return { rev: receiveLiveUpdate(getNavigationChanges(command)).rev };
-  };
+  if (options.socketServerUrl === undefined) {
+    services.socket.sendCommand = async command => {
+      if (!selectIsConnected(store.getState())) {
+        throw { code: 'network', message: 'test operator is not connected' };
+      }
+      sentCommands.push(command);
+      return { rev: receiveLiveUpdate(getNavigationChanges(command)).rev };
+    };
+  }
 
   store.dispatch(storageLoaded({}));
   if (role !== 'signedOut') {
@@ -175,6 +183,9 @@ export function createTestOperator(options: TestOperatorOptions = {}): TestOpera
     }
     store.dispatch(ownerOpened({ ownerId: 'owner-1', auth: buildAuthSession(role), data }));
   }
+  if (options.socketServerUrl !== undefined) {
+ services.socket.setTarget({ serverUrl: options.socketServerUrl, roomId: testRoom.id, token: 'token' });
+}
   if (options.liveUpdate) {
     receiveLiveUpdate(options.liveUpdate);
   }

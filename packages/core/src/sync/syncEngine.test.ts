@@ -1,0 +1,123 @@
+import { expect } from 'vitest';
+import { test } from '../../../../dev/harness/deviceFixtures';
+import { deleteRecord, saveRecord, saveRecords } from '../records';
+import { selectCurrentRoomId } from '../session';
+import { buildSetlistItem, buildSong } from '../testing';
+import { selectFailedWrites, selectPendingWrites } from '.';
+
+function listTitles(device) {
+  return device.listRecords('songs').map(song => song.title).sort();
+}
+
+/** Saves a song on the first device and returns it as all `devices` then have it. */
+async function shareSong(devices) {
+  devices[0].dispatch(saveRecord('songs', buildSong({ title: 'Original' })));
+  for (const device of devices) {
+    await device.synchronize();
+  }
+  return devices[0].listRecords('songs')[0];
+}
+
+test('delivers a change to another device without being asked', async ({ startAccount }) => {
+  const [phone, laptop] = await startAccount(2);
+
+  phone.dispatch(saveRecord('songs', buildSong({ title: 'New' })));
+
+  await expect.poll(() => listTitles(laptop)).toEqual(['New']);
+});
+
+test('applies a write once when its response is lost', async ({ startAccount }) => {
+  const [phone] = await startAccount(1);
+  const song = await shareSong([phone]);
+  phone.nextFaults = ['dropResponse'];
+  phone.dispatch(saveRecord('songs', { ...song, title: 'Edited' }));
+
+  await expect.poll(() => phone.select(selectPendingWrites)).toEqual([]);
+
+  expect(phone.listRecords('songs')).toMatchObject([{ title: 'Edited', version: song.version + 1 }]);
+});
+
+test('rebases queued edits of one song on each other', async ({ startAccount }) => {
+  const [phone] = await startAccount(1);
+  const song = await shareSong([phone]);
+  phone.isOffline = true;
+  ['First', 'Second', 'Third'].forEach(title => phone.dispatch(saveRecord('songs', { ...song, title })));
+
+  await phone.goOnline();
+
+  expect(listTitles(phone)).toEqual(['Third']);
+});
+
+test('makes no conflict copy when an open editor saves twice', async ({ startAccount }) => {
+  const [phone] = await startAccount(1);
+  const song = await shareSong([phone]);
+
+  for (const title of ['First', 'Second']) {
+    phone.dispatch(saveRecord('songs', { ...song, title }));
+    await phone.synchronize();
+  }
+
+  expect(listTitles(phone)).toEqual(['Second']);
+});
+
+async function editOnBothDevices(phone, laptop) {
+  const song = await shareSong([phone, laptop]);
+  phone.isOffline = true;
+  ['Phone draft', 'Phone'].forEach(title => phone.dispatch(saveRecord('songs', { ...song, title })));
+  laptop.dispatch(saveRecord('songs', { ...song, title: 'Laptop' }));
+  await laptop.synchronize();
+  await phone.goOnline();
+}
+
+test('saves conflicting edits as one copy', async ({ startAccount }) => {
+  const [phone, laptop] = await startAccount(2);
+
+  await editOnBothDevices(phone, laptop);
+
+  expect(listTitles(phone)).toEqual(['Laptop', 'Phone']);
+});
+
+test('tells the user about a conflict copy', async ({ startAccount }) => {
+  const [phone, laptop] = await startAccount(2);
+
+  await editOnBothDevices(phone, laptop);
+
+  expect(phone.operator.services.feedback.getState().toast.message).toMatch(/saved as a copy/);
+});
+
+test('keeps a refused write and sends the writes behind it', async ({ startAccount }) => {
+  const [phone] = await startAccount(1);
+  const invalidSong = buildSong({ title: '' });
+
+  phone.dispatch(saveRecords('songs', [invalidSong, buildSong({ title: 'Valid' })]));
+  await phone.synchronize();
+
+  expect(phone.select(selectFailedWrites)).toMatchObject([{ record: invalidSong, error: { code: 'validation_failed' } }]);
+  expect(listTitles(phone)).toEqual(['Valid']);
+});
+
+test('drops a setlist item whose song was deleted meanwhile', async ({ startAccount }) => {
+  const [phone, laptop] = await startAccount(2);
+  const song = await shareSong([phone, laptop]);
+  phone.isOffline = true;
+  phone.dispatch(saveRecord('setlistItems', buildSetlistItem({ roomId: phone.select(selectCurrentRoomId), refId: song.id })));
+  laptop.dispatch(deleteRecord('songs', song.id));
+  await laptop.synchronize();
+
+  await phone.goOnline();
+
+  expect(phone.listRecords('setlistItems')).toEqual([]);
+  expect(phone.select(selectFailedWrites)).toEqual([]);
+});
+
+test('sends an awaited record ahead of a large import', async ({ startAccount }) => {
+  const [phone] = await startAccount(1);
+  const awaitedSong = buildSong();
+  phone.dispatch(saveRecords('songs', [...Array.from({ length: 50 }, () => buildSong()), awaitedSong]));
+
+  await phone.operator.services.sync.waitForRecords([awaitedSong.id]);
+
+  const pendingIds = phone.select(selectPendingWrites).map(write => write.recordId);
+  expect(pendingIds).not.toContain(awaitedSong.id);
+  expect(pendingIds.length).toBeGreaterThanOrEqual(49);
+});
