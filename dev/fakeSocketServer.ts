@@ -20,7 +20,9 @@ export interface FakeSocketServer {
 }
 
 /** Starts an in-memory Socket.IO server for one room. It echoes commands as rev-ordered updates. */
-export async function startFakeSocketServer(options: Partial<ServerOptions> = {}): Promise<FakeSocketServer> {
+export async function startFakeSocketServer(
+  options: Partial<ServerOptions> = {},
+): Promise<FakeSocketServer> {
   const httpServer = createServer().listen(0, '127.0.0.1');
   const io = new Server(httpServer, options);
   const connections: Socket[] = [];

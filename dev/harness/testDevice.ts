@@ -1,8 +1,19 @@
 import { signIn, signUp } from '@versicle/core/account';
-import { collections, recordSelectors, type Collection, type RecordTypes } from '@versicle/core/records';
+import {
+  collections,
+  recordSelectors,
+  type Collection,
+  type RecordTypes,
+} from '@versicle/core/records';
 import { createRoom } from '@versicle/core/rooms';
 import { selectAppPhase, startGuestSession } from '@versicle/core/session';
-import { createOperator, startOperator, type AppDispatch, type Operator, type RootState } from '@versicle/core/store';
+import {
+  createOperator,
+  startOperator,
+  type AppDispatch,
+  type Operator,
+  type RootState,
+} from '@versicle/core/store';
 import { createFakePlatform, createMemoryStorage, type FakePlatform } from '@versicle/core/testing';
 import { AxiosError, getAdapter } from 'axios';
 import { randomUUID } from 'node:crypto';
@@ -39,7 +50,9 @@ export class TestDevice {
   }
 
   getAllEntities(): object[] {
-    return collections.map(collection => this.select<object>(recordSelectors[collection].selectEntities));
+    return collections.map(collection =>
+      this.select<object>(recordSelectors[collection].selectEntities),
+    );
   }
 
   async start(): Promise<void> {

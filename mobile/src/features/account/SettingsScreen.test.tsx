@@ -44,14 +44,23 @@ test('queues the licence numbers, so that they can be set offline', async () => 
   await user.paste(screen.getByLabelText('Church licence number'), '1234567');
   await user.press(screen.getByRole('button', { name: 'Save' }));
 
-  expect(selectPendingWrites(store.getState())).toMatchObject([{ body: { ccliLicenceNumber: '1234567' } }]);
+  expect(selectPendingWrites(store.getState())).toMatchObject([
+    { body: { ccliLicenceNumber: '1234567' } },
+  ]);
 });
 
 test.each([
-  ['switches to a server that answers', { body: { version: '1.0.0' } }, 'https://lyrics.example.org'],
+  [
+    'switches to a server that answers',
+    { body: { version: '1.0.0' } },
+    'https://lyrics.example.org',
+  ],
   ['keeps the address when no server answers', undefined, 'http://127.0.0.1:0'],
 ])('%s', async (_title, response, expectedUrl) => {
-  const { user, store } = await renderScreen(ServerAddressScreen, { role: 'signedOut', respond: () => response });
+  const { user, store } = await renderScreen(ServerAddressScreen, {
+    role: 'signedOut',
+    respond: () => response,
+  });
 
   await user.paste(screen.getByLabelText('Server address'), 'lyrics.example.org');
   await user.press(screen.getByRole('button', { name: 'Save' }));

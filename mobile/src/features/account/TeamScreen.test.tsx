@@ -4,7 +4,9 @@ import { TeamScreen } from './TeamScreen';
 
 const time = '2026-01-04T12:00:00Z';
 const bodiesByMethod = {
-  GET: { volunteers: [{ id: 'volunteer-1', name: 'Sound desk', createdAt: time, lastSeenAt: time }] },
+  GET: {
+    volunteers: [{ id: 'volunteer-1', name: 'Sound desk', createdAt: time, lastSeenAt: time }],
+  },
   POST: { code: 'H4TR9WKD', url: 'https://example.org/app/join#H4TR9WKD', expiresAt: time },
 };
 const options = { respond: ({ method }) => ({ body: bodiesByMethod[method] }) };

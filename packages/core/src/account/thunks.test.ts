@@ -1,7 +1,13 @@
 import { expect, vi } from 'vitest';
 import { test } from '../../../../dev/harness/deviceFixtures';
 import { saveRecord } from '../records';
-import { selectAppPhase, selectIsVolunteer, selectOwnerId, selectSession, startGuestSession } from '../session';
+import {
+  selectAppPhase,
+  selectIsVolunteer,
+  selectOwnerId,
+  selectSession,
+  startGuestSession,
+} from '../session';
 import { selectSetlistEntries } from '../setlist';
 import { selectFailedWrites } from '../sync';
 import { joinRoom } from '../team';
@@ -21,7 +27,9 @@ async function startGuestWithSong(startDevice, { isOffline = false } = {}) {
 }
 
 async function revokeSession(server, device) {
-  await server.runSql('DELETE FROM sessions WHERE id = $1', [device.select(selectSession).sessionId]);
+  await server.runSql('DELETE FROM sessions WHERE id = $1', [
+    device.select(selectSession).sessionId,
+  ]);
   device.platform.appLifecycle.emit(true);
   await expect.poll(() => device.select(selectAppPhase)).toBe('welcome');
 }
@@ -36,21 +44,30 @@ test('registers a guest who started offline on first contact', async ({ startDev
 
   await device.goOnline();
 
-  expect(device.listRecords('songs')).toMatchObject([{ id: song.id, ownerId: device.select(selectSession).user.id }]);
+  expect(device.listRecords('songs')).toMatchObject([
+    { id: song.id, ownerId: device.select(selectSession).user.id },
+  ]);
 });
 
-test('a new guest adopts a revoked guest’s records under fresh ids', async ({ server, startDevice }) => {
+test('a new guest adopts a revoked guest’s records under fresh ids', async ({
+  server,
+  startDevice,
+}) => {
   const { device, song } = await startGuestWithSong(startDevice);
   await revokeSession(server, device);
 
   await device.dispatch(startGuestSession());
   await device.synchronize();
 
-  expect(device.select(selectSetlistEntries)).toMatchObject([{ song: { title: song.title, version: 1 } }]);
+  expect(device.select(selectSetlistEntries)).toMatchObject([
+    { song: { title: song.title, version: 1 } },
+  ]);
   expect(device.listRecords('songs')[0].id).not.toBe(song.id);
 });
 
-test('a guest whose idle room was removed keeps the songs and names a new room', async ({ startDevice }) => {
+test('a guest whose idle room was removed keeps the songs and names a new room', async ({
+  startDevice,
+}) => {
   const { device, roomId } = await startGuestWithSong(startDevice);
 
   await device.operator.services.http.delete(`/rooms/${roomId}`);
@@ -59,7 +76,9 @@ test('a guest whose idle room was removed keeps the songs and names a new room',
   expect(device.listRecords('songs')).toHaveLength(1);
 });
 
-test('sends the unsent writes of a signed-out account at its next sign-in', async ({ startDevice }) => {
+test('sends the unsent writes of a signed-out account at its next sign-in', async ({
+  startDevice,
+}) => {
   const { device, song } = await startGuestWithSong(startDevice);
   const credentials = await device.signUp();
   device.isOffline = true;
@@ -73,7 +92,9 @@ test('sends the unsent writes of a signed-out account at its next sign-in', asyn
   expect(device.listRecords('songs')).toMatchObject([{ title: 'Unsent', version: 2 }]);
 });
 
-test('an account neither sees nor uploads another account’s data on the device', async ({ startDevice }) => {
+test('an account neither sees nor uploads another account’s data on the device', async ({
+  startDevice,
+}) => {
   const { device: otherDevice, song: otherSong } = await startGuestWithSong(startDevice);
   const { device } = await startGuestWithSong(startDevice);
   await device.signUp();
@@ -87,22 +108,29 @@ test('an account neither sees nor uploads another account’s data on the device
   expect(device.listRecords('songs')).toMatchObject([{ id: otherSong.id }]);
 });
 
-test.for(['registered', 'unregistered', 'revoked'])('brings the records of a guest who is %s into an existing account', async (guestStatus, { server, startDevice }) => {
-  const { device: laptop } = await startGuestWithSong(startDevice);
-  const credentials = await laptop.signUp();
-  const { device: phone } = await startGuestWithSong(startDevice, { isOffline: guestStatus === 'unregistered' });
-  if (guestStatus === 'revoked') {
-    await revokeSession(server, phone);
-  }
-  answerConfirmations(phone, true);
-  phone.isOffline = false;
+test.for(['registered', 'unregistered', 'revoked'])(
+  'brings the records of a guest who is %s into an existing account',
+  async (guestStatus, { server, startDevice }) => {
+    const { device: laptop } = await startGuestWithSong(startDevice);
+    const credentials = await laptop.signUp();
+    const { device: phone } = await startGuestWithSong(startDevice, {
+      isOffline: guestStatus === 'unregistered',
+    });
+    if (guestStatus === 'revoked') {
+      await revokeSession(server, phone);
+    }
+    answerConfirmations(phone, true);
+    phone.isOffline = false;
 
-  await phone.signIn(credentials);
-  await laptop.synchronize();
+    await phone.signIn(credentials);
+    await laptop.synchronize();
 
-  expect(['rooms', 'songs', 'setlistItems'].map(collection => laptop.listRecords(collection).length)).toEqual([2, 2, 2]);
-  expect(phone.select(selectFailedWrites)).toEqual([]);
-});
+    expect(
+      ['rooms', 'songs', 'setlistItems'].map(collection => laptop.listRecords(collection).length),
+    ).toEqual([2, 2, 2]);
+    expect(phone.select(selectFailedWrites)).toEqual([]);
+  },
+);
 
 test('resumes a guest who declined the transfer', async ({ startDevice }) => {
   const { device: laptop } = await startGuestWithSong(startDevice);
@@ -129,11 +157,15 @@ test('deleting the account removes its data from the device', async ({ startDevi
 test('an invitation opens its room as a volunteer', async ({ startDevice }) => {
   const { device: laptop, roomId, song } = await startGuestWithSong(startDevice);
   await laptop.signUp();
-  const { data: invitation } = await laptop.operator.services.http.post(`/rooms/${roomId}/invitations`);
+  const { data: invitation } = await laptop.operator.services.http.post(
+    `/rooms/${roomId}/invitations`,
+  );
   const phone = await startDevice();
 
   await phone.dispatch(joinRoom({ code: invitation.code, name: 'Volunteer' }));
 
-  await expect.poll(() => phone.select(selectSetlistEntries)).toMatchObject([{ song: { id: song.id } }]);
+  await expect
+    .poll(() => phone.select(selectSetlistEntries))
+    .toMatchObject([{ song: { id: song.id } }]);
   expect(phone.select(selectIsVolunteer)).toBe(true);
 });

@@ -9,7 +9,11 @@ async function createClient(handleRequest) {
   onTestFinished(() => server.close().closeAllConnections());
   const session = { token: 'first-token' };
   const onUnauthorized = vi.fn();
-  const http = createHttpClient({ getServerUrl: () => `http://127.0.0.1:${server.address().port}`, getToken: () => session.token, onUnauthorized });
+  const http = createHttpClient({
+    getServerUrl: () => `http://127.0.0.1:${server.address().port}`,
+    getToken: () => session.token,
+    onUnauthorized,
+  });
   return { http, session, onUnauthorized };
 }
 
@@ -21,7 +25,9 @@ test.each([
   ['adds the session token to a request', {}, 'Bearer first-token'],
   ['keeps the token out of an anonymous request', ANONYMOUS_HEADERS, ''],
 ])('%s', async (_title, headers, expectedAuthorization) => {
-  const { http } = await createClient((request, response) => response.end(request.headers.authorization));
+  const { http } = await createClient((request, response) =>
+    response.end(request.headers.authorization),
+  );
 
   expect((await http.get('/', { headers })).data).toBe(expectedAuthorization);
 });
@@ -45,7 +51,10 @@ test('ignores a late 401 for a previous session', async () => {
 });
 
 test.each([
-  ['a captive portal', (_request, response) => response.writeHead(200, { 'Content-Type': 'text/html' }).end('Log in')],
+  [
+    'a captive portal',
+    (_request, response) => response.writeHead(200, { 'Content-Type': 'text/html' }).end('Log in'),
+  ],
   ['a proxy error', (_request, response) => response.writeHead(404).end('No such site')],
   ['a timeout', () => {}],
 ])('treats %s as a retryable failure', async (_title, handleRequest) => {

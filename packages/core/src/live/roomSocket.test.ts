@@ -1,7 +1,24 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startFakeSocketServer } from '../../../../dev/fakeSocketServer';
-import { buildOperatorUpdate, buildSetlistItem, buildSong, createTestOperator, testRoom } from '../testing';
-import { selectConnectionStatus, selectLivePosition, selectLiveUpdate, selectPendingCount, selectPresence, sendLiveCommand, showSlide, songShownOffline, stepSlide, toggleBlank } from '.';
+import {
+  buildOperatorUpdate,
+  buildSetlistItem,
+  buildSong,
+  createTestOperator,
+  testRoom,
+} from '../testing';
+import {
+  selectConnectionStatus,
+  selectLivePosition,
+  selectLiveUpdate,
+  selectPendingCount,
+  selectPresence,
+  sendLiveCommand,
+  showSlide,
+  songShownOffline,
+  stepSlide,
+  toggleBlank,
+} from '.';
 
 const song = buildSong();
 const item = buildSetlistItem({ roomId: testRoom.id, refId: song.id });
@@ -19,7 +36,13 @@ async function connectOperator(serverOptions = {}) {
   const pollState = selector => expect.poll(() => selector(operator.store.getState()));
   const setToken = token => socket.setTarget({ serverUrl: server.url, roomId: testRoom.id, token });
   await pollState(selectConnectionStatus).toBe('connected');
-  return { ...operator, server, pollState, disconnect: () => setToken(null), reconnect: () => setToken('token') };
+  return {
+    ...operator,
+    server,
+    pollState,
+    disconnect: () => setToken(null),
+    reconnect: () => setToken('token'),
+  };
 }
 
 test('ignores an update with a lower rev', async () => {
@@ -57,12 +80,16 @@ test.each([
 test('replays offline taps as one final position and blank state', async () => {
   const { server, store, disconnect, reconnect, pollState } = await connectOperator();
   disconnect();
-  [stepSlide(1), stepSlide(1), toggleBlank('black'), stepSlide(1)].forEach(action => store.dispatch(action));
+  [stepSlide(1), stepSlide(1), toggleBlank('black'), stepSlide(1)].forEach(action =>
+    store.dispatch(action),
+  );
 
   reconnect();
 
   await pollState(selectPendingCount).toBe(0);
-  expect(server.receivedCommands).toMatchObject([{ move: { slideIndex: 2 }, blank: 'black', offlineSinceRev: 5 }]);
+  expect(server.receivedCommands).toMatchObject([
+    { move: { slideIndex: 2 }, blank: 'black', offlineSinceRev: 5 },
+  ]);
 });
 
 test('counts each offline tap as a waiting change', () => {

@@ -46,7 +46,9 @@ test('restores the order of the outbox, whatever the order of the keys', async (
 
   store.dispatch(saveRecords('songs', [buildSong(), buildSong(), buildSong()]));
 
-  expect(selectPendingWrites(await loadStoredState())).toEqual(selectPendingWrites(store.getState()));
+  expect(selectPendingWrites(await loadStoredState())).toEqual(
+    selectPendingWrites(store.getState()),
+  );
 });
 
 test('writes one key for one change', async () => {
@@ -87,7 +89,11 @@ test('resumes at the slide that was tapped offline', async () => {
 
   store.dispatch(showSlide(item.id, 2));
 
-  expect(selectLivePosition(await loadStoredState())).toEqual({ itemId: item.id, slideIndex: 2, status: 'notSent' });
+  expect(selectLivePosition(await loadStoredState())).toEqual({
+    itemId: item.id,
+    slideIndex: 2,
+    status: 'notSent',
+  });
 });
 
 test('repeats a failed storage write with the next flush', async () => {

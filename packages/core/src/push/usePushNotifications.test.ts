@@ -12,7 +12,10 @@ test.each([
   ['shows nothing while signed out', 'signedOut', null],
 ])('%s', (_title, role, expectedToast) => {
   const pushGateway = createFakePushGateway();
-  const { Wrapper, feedback } = createTestOperator({ role, platform: createFakePlatform({ pushGateway }) });
+  const { Wrapper, feedback } = createTestOperator({
+    role,
+    platform: createFakePlatform({ pushGateway }),
+  });
   renderHook(usePushNotifications, { wrapper: Wrapper });
 
   pushGateway.sendMessage(message);

@@ -1,5 +1,12 @@
 import { expect, test } from 'vitest';
-import { buildPlaylist, buildSetlistItem, buildSong, buildTimer, createTestOperator, testRoom } from '../testing';
+import {
+  buildPlaylist,
+  buildSetlistItem,
+  buildSong,
+  buildTimer,
+  createTestOperator,
+  testRoom,
+} from '../testing';
 import { deleteRecord, recordSelectors, saveRecord } from '.';
 
 const song = buildSong();

@@ -10,6 +10,9 @@ test.each([
   expect(parseServerUrl(text)).toBe(expectedUrl);
 });
 
-test.each(['', 'my church', 'ftp://example.org', 'https://user@example.org'])('rejects %j', text => {
-  expect(parseServerUrl(text)).toBeNull();
-});
+test.each(['', 'my church', 'ftp://example.org', 'https://user@example.org'])(
+  'rejects %j',
+  text => {
+    expect(parseServerUrl(text)).toBeNull();
+  },
+);

@@ -7,7 +7,10 @@ import { buildSetlistItem, buildSong } from '../testing';
 
 /** Dumps the database and returns the function that restores the dump. */
 async function createBackup(server) {
-  const { stdout: input } = await execa('pg_dump', ['--format=custom', server.databaseUrl], { encoding: 'buffer', stripFinalNewline: false });
+  const { stdout: input } = await execa('pg_dump', ['--format=custom', server.databaseUrl], {
+    encoding: 'buffer',
+    stripFinalNewline: false,
+  });
   return async () => {
     await server.process.kill();
     await execa('pg_restore', ['--clean', '--dbname', server.databaseUrl], { input });
@@ -21,12 +24,18 @@ async function saveSong(device, changes) {
   await device.goOnline();
 }
 
-test('uploads the records that a restored server lacks, ahead of the outbox', async ({ server, startAccount }) => {
+test('uploads the records that a restored server lacks, ahead of the outbox', async ({
+  server,
+  startAccount,
+}) => {
   const [phone, laptop] = await startAccount(2);
   const restoreBackup = await createBackup(server);
   laptop.isOffline = true;
   await saveSong(phone, { title: 'After the backup' });
-  const item = buildSetlistItem({ roomId: phone.select(selectCurrentRoomId), refId: phone.listRecords('songs')[0].id });
+  const item = buildSetlistItem({
+    roomId: phone.select(selectCurrentRoomId),
+    refId: phone.listRecords('songs')[0].id,
+  });
   phone.isOffline = true;
   phone.dispatch(saveRecord('setlistItems', item));
   await restoreBackup();
@@ -52,7 +61,10 @@ test('uploads a song edit that the backup lacks', async ({ server, startAccount 
   expect(laptop.listRecords('songs')).toMatchObject([{ title: 'After the backup' }]);
 });
 
-test('keeps both edits when a song is edited before and after the restore', async ({ server, startAccount }) => {
+test('keeps both edits when a song is edited before and after the restore', async ({
+  server,
+  startAccount,
+}) => {
   const [phone, laptop] = await startAccount(2);
   await saveSong(laptop, { title: 'Before the backup' });
   laptop.isOffline = true;
@@ -65,5 +77,10 @@ test('keeps both edits when a song is edited before and after the restore', asyn
 
   await phone.goOnline();
 
-  expect(phone.listRecords('songs').map(song => song.title).sort()).toEqual(['After the backup', 'After the restore']);
+  expect(
+    phone
+      .listRecords('songs')
+      .map(song => song.title)
+      .sort(),
+  ).toEqual(['After the backup', 'After the restore']);
 });

@@ -13,7 +13,9 @@ function recoverSongEdit(localSong: Song, serverSong: Song): Song | null {
     return localSong;
   }
   // An edit made after the restore has reused this version number.
-  const hasDiverged = localSong.version === serverSong.version && serializeContent(localSong) !== serializeContent(serverSong);
+  const hasDiverged =
+    localSong.version === serverSong.version &&
+    serializeContent(localSong) !== serializeContent(serverSong);
   return hasDiverged ? { ...localSong, id: createId(), version: 0 } : null;
 }
 

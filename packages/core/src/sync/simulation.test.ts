@@ -17,7 +17,12 @@ function pickRecord(records, { choice }) {
 /** Appends the step's unique line to `song`, and records the line if the song is audited. */
 function appendLine(device, song, step) {
   const [section, ...otherSections] = song.sections;
-  device.dispatch(saveRecord('songs', { ...song, sections: [{ ...section, text: `${section.text}\n${step.line}` }, ...otherSections] }));
+  device.dispatch(
+    saveRecord('songs', {
+      ...song,
+      sections: [{ ...section, text: `${section.text}\n${step.line}` }, ...otherSections],
+    }),
+  );
   if (song.author === AUDITED_AUTHOR) {
     step.auditedLines.push(step.line);
   }
@@ -30,7 +35,8 @@ async function synchronizeWithFaults(device, faults) {
 }
 
 function failRequest(fault) {
-  return (device, { choice }) => synchronizeWithFaults(device, [...Array(choice % 5).fill('none'), fault]);
+  return (device, { choice }) =>
+    synchronizeWithFaults(device, [...Array(choice % 5).fill('none'), fault]);
 }
 
 function synchronize(device) {
@@ -46,22 +52,43 @@ function withRecord(collection, applyOperation) {
 }
 
 const operations = {
-  createAuditedSong: (device, step) => appendLine(device, buildSong({ author: AUDITED_AUTHOR }), step),
+  createAuditedSong: (device, step) =>
+    appendLine(device, buildSong({ author: AUDITED_AUTHOR }), step),
   createDeletableSong: (device, step) => appendLine(device, buildSong(), step),
   editSong: withRecord('songs', appendLine),
   editFirstSong: (device, step) => operations.editSong(device, { ...step, choice: 0 }),
-  deleteSong: withRecord('songs', (device, song) => song.author !== AUDITED_AUTHOR && device.dispatch(deleteRecord('songs', song.id))),
+  deleteSong: withRecord(
+    'songs',
+    (device, song) =>
+      song.author !== AUDITED_AUTHOR && device.dispatch(deleteRecord('songs', song.id)),
+  ),
   addItem: withRecord('songs', (device, song, { choice }) =>
-    device.dispatch(saveRecord('setlistItems', buildSetlistItem({ roomId: device.select(selectCurrentRoomId), refId: song.id, position: choice })))),
-  moveItem: withRecord('setlistItems', (device, item, { choice }) => device.dispatch(saveRecord('setlistItems', { ...item, position: choice }))),
-  removeItem: withRecord('setlistItems', (device, item) => device.dispatch(deleteRecord('setlistItems', item.id))),
+    device.dispatch(
+      saveRecord(
+        'setlistItems',
+        buildSetlistItem({
+          roomId: device.select(selectCurrentRoomId),
+          refId: song.id,
+          position: choice,
+        }),
+      ),
+    ),
+  ),
+  moveItem: withRecord('setlistItems', (device, item, { choice }) =>
+    device.dispatch(saveRecord('setlistItems', { ...item, position: choice })),
+  ),
+  removeItem: withRecord('setlistItems', (device, item) =>
+    device.dispatch(deleteRecord('setlistItems', item.id)),
+  ),
   synchronize,
   dropRequest: failRequest('dropRequest'),
   dropResponse: failRequest('dropResponse'),
   restartApp: device => device.restart(),
   async crashBeforeStoringResponses(device) {
     await device.operator.services.persistor.flush();
-    const spies = ['setMany', 'removeMany'].map(method => vi.spyOn(device.platform.storage, method).mockResolvedValue());
+    const spies = ['setMany', 'removeMany'].map(method =>
+      vi.spyOn(device.platform.storage, method).mockResolvedValue(),
+    );
     await synchronize(device);
     await device.restart();
     spies.forEach(spy => spy.mockRestore());
@@ -80,7 +107,10 @@ test.for([1, 2, 3, 4, 5])(
   async (seed, { server, startAccount }) => {
     const [observer, ...devices] = await startAccount(4);
     const auditedLines = [];
-    appendLine(observer, buildSong({ author: AUDITED_AUTHOR }), { line: 'Shared song', auditedLines });
+    appendLine(observer, buildSong({ author: AUDITED_AUTHOR }), {
+      line: 'Shared song',
+      auditedLines,
+    });
     for (const device of [observer, ...devices]) {
       await device.synchronize();
       device.isOffline = true;
@@ -88,7 +118,11 @@ test.for([1, 2, 3, 4, 5])(
 
     const steps = fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true });
     for (const [stepIndex, { deviceIndex, operationName, choice }] of steps.entries()) {
-      await operations[operationName](devices[deviceIndex], { choice, line: `Step ${stepIndex}`, auditedLines });
+      await operations[operationName](devices[deviceIndex], {
+        choice,
+        line: `Step ${stepIndex}`,
+        auditedLines,
+      });
       if (stepIndex === STEP_COUNT / 2) {
         await server.restart();
       }
@@ -101,8 +135,12 @@ test.for([1, 2, 3, 4, 5])(
       expect(device.getAllEntities()).toEqual(observer.getAllEntities());
       expect(device.select(selectFailedWrites)).toEqual([]);
     }
-    const auditedSongs = observer.listRecords('songs').filter(song => song.author === AUDITED_AUTHOR);
-    expect(auditedSongs.flatMap(song => song.sections[0].text.split('\n'))).toEqual(expect.arrayContaining(auditedLines));
+    const auditedSongs = observer
+      .listRecords('songs')
+      .filter(song => song.author === AUDITED_AUTHOR);
+    expect(auditedSongs.flatMap(song => song.sections[0].text.split('\n'))).toEqual(
+      expect.arrayContaining(auditedLines),
+    );
     // Each applied write either raises a song's version by one or creates a song with version 1.
     expect(auditedSongs.reduce((sum, song) => sum + song.version, 0)).toBe(auditedLines.length);
   },

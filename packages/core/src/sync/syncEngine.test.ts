@@ -6,7 +6,10 @@ import { buildSetlistItem, buildSong } from '../testing';
 import { selectFailedWrites, selectPendingWrites } from '.';
 
 function listTitles(device) {
-  return device.listRecords('songs').map(song => song.title).sort();
+  return device
+    .listRecords('songs')
+    .map(song => song.title)
+    .sort();
 }
 
 /** Saves a song on the first device and returns it as all `devices` then have it. */
@@ -34,14 +37,18 @@ test('applies a write once when its response is lost', async ({ startAccount }) 
 
   await expect.poll(() => phone.select(selectPendingWrites)).toEqual([]);
 
-  expect(phone.listRecords('songs')).toMatchObject([{ title: 'Edited', version: song.version + 1 }]);
+  expect(phone.listRecords('songs')).toMatchObject([
+    { title: 'Edited', version: song.version + 1 },
+  ]);
 });
 
 test('rebases queued edits of one song on each other', async ({ startAccount }) => {
   const [phone] = await startAccount(1);
   const song = await shareSong([phone]);
   phone.isOffline = true;
-  ['First', 'Second', 'Third'].forEach(title => phone.dispatch(saveRecord('songs', { ...song, title })));
+  ['First', 'Second', 'Third'].forEach(title =>
+    phone.dispatch(saveRecord('songs', { ...song, title })),
+  );
 
   await phone.goOnline();
 
@@ -63,7 +70,9 @@ test('makes no conflict copy when an open editor saves twice', async ({ startAcc
 async function editOnBothDevices(phone, laptop) {
   const song = await shareSong([phone, laptop]);
   phone.isOffline = true;
-  ['Phone draft', 'Phone'].forEach(title => phone.dispatch(saveRecord('songs', { ...song, title })));
+  ['Phone draft', 'Phone'].forEach(title =>
+    phone.dispatch(saveRecord('songs', { ...song, title })),
+  );
   laptop.dispatch(saveRecord('songs', { ...song, title: 'Laptop' }));
   await laptop.synchronize();
   await phone.goOnline();
@@ -92,7 +101,9 @@ test('keeps a refused write and sends the writes behind it', async ({ startAccou
   phone.dispatch(saveRecords('songs', [invalidSong, buildSong({ title: 'Valid' })]));
   await phone.synchronize();
 
-  expect(phone.select(selectFailedWrites)).toMatchObject([{ record: invalidSong, error: { code: 'validation_failed' } }]);
+  expect(phone.select(selectFailedWrites)).toMatchObject([
+    { record: invalidSong, error: { code: 'validation_failed' } },
+  ]);
   expect(listTitles(phone)).toEqual(['Valid']);
 });
 
@@ -100,7 +111,12 @@ test('drops a setlist item whose song was deleted meanwhile', async ({ startAcco
   const [phone, laptop] = await startAccount(2);
   const song = await shareSong([phone, laptop]);
   phone.isOffline = true;
-  phone.dispatch(saveRecord('setlistItems', buildSetlistItem({ roomId: phone.select(selectCurrentRoomId), refId: song.id })));
+  phone.dispatch(
+    saveRecord(
+      'setlistItems',
+      buildSetlistItem({ roomId: phone.select(selectCurrentRoomId), refId: song.id }),
+    ),
+  );
   laptop.dispatch(deleteRecord('songs', song.id));
   await laptop.synchronize();
 
@@ -113,7 +129,9 @@ test('drops a setlist item whose song was deleted meanwhile', async ({ startAcco
 test('sends an awaited record ahead of a large import', async ({ startAccount }) => {
   const [phone] = await startAccount(1);
   const awaitedSong = buildSong();
-  phone.dispatch(saveRecords('songs', [...Array.from({ length: 50 }, () => buildSong()), awaitedSong]));
+  phone.dispatch(
+    saveRecords('songs', [...Array.from({ length: 50 }, () => buildSong()), awaitedSong]),
+  );
 
   await phone.operator.services.sync.waitForRecords([awaitedSong.id]);
 

@@ -184,8 +184,12 @@ export function createTestOperator(options: TestOperatorOptions = {}): TestOpera
     store.dispatch(ownerOpened({ ownerId: 'owner-1', auth: buildAuthSession(role), data }));
   }
   if (options.socketServerUrl !== undefined) {
- services.socket.setTarget({ serverUrl: options.socketServerUrl, roomId: testRoom.id, token: 'token' });
-}
+    services.socket.setTarget({
+      serverUrl: options.socketServerUrl,
+      roomId: testRoom.id,
+      token: 'token',
+    });
+  }
   if (options.liveUpdate) {
     receiveLiveUpdate(options.liveUpdate);
   }
