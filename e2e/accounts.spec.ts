@@ -177,7 +177,6 @@ test('deleting the account removes its songs from the server', async ({ server, 
 });
 
 const testWithMail = test.extend({
-   
   mailbox: async ({}, use) => {
     const texts = [];
     const sink = await startSmtpSink(mail => texts.push(mail.text));

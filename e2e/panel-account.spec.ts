@@ -6,7 +6,7 @@ import {
   submitVolunteerName,
 } from './pages/account';
 import { readQrCode } from './pages/displays';
-import { submitRoomName, waitUntilConnected } from './pages/live';
+import { submitRoomName } from './pages/live';
 import { openPanel } from './pages/panel';
 import { getButton, getTextbox } from './pages/planning';
 import { demoAccount, expect, findAccessibilityViolations, seedRoom, test } from './support';
@@ -67,7 +67,7 @@ test.describe('with an account', () => {
 
     const secondTab = await firstTab.context().newPage();
     await secondTab.goto('/app/rooms');
-    await secondTab.getByRole('button', { name: /here|this tab/ }).click();
+    await getButton(secondTab, 'Use this tab').click();
 
     await expect
       .poll(() => server.runSql('SELECT name FROM rooms ORDER BY name'))

@@ -14,6 +14,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, Button, Header, Notice, Screen, SectionLabel } from '../../ui';
+import { ExportLibraryRow } from '../import/ExportLibraryRow';
 import { Footnote } from './Footnote';
 import { NavigationRow } from './NavigationRow';
 import { RoomNameSheet } from './RoomNameSheet';
@@ -88,6 +89,7 @@ export function SettingsScreen(): ReactElement {
             subtitle={settings.licenceSummary}
             onPress={() => navigation.navigate('Licence')}
           />
+          <ExportLibraryRow />
         </>
       )}
       <SectionLabel>{t('device')}</SectionLabel>

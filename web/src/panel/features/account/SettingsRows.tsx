@@ -23,6 +23,7 @@ import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { paths } from '../../paths';
 import { ActionMenu, Button, IconTile, ListRow } from '../../ui';
+import { ExportLibraryRow } from '../import/ExportLibraryRow';
 import { accountPaths } from './accountPaths';
 import { RoomNameDialog } from './RoomNameDialog';
 import {
@@ -131,6 +132,7 @@ export function ChurchRows(): ReactElement {
         subtitle={licenceSummary}
         renderDialog={onClose => <LicenceDialog onClose={onClose} />}
       />
+      <ExportLibraryRow />
     </>
   );
 }
