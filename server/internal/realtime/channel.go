@@ -24,10 +24,10 @@ type channel struct {
 	// polledSequence is the owner's change feed position at the last poll. Only polling uses it.
 	polledSequence int64
 
-	// mutex guards the fields below and orders broadcasts. The atomic fields can be read without it.
-	mutex    sync.Mutex
-	snapshot atomic.Pointer[live.Snapshot]
-	// presence is nil while only followers have connected.
+	// mutex guards the fields below and orders broadcasts. The atomic fields can be read without it,
+	// and are nil until they are first loaded.
+	mutex         sync.Mutex
+	snapshot      atomic.Pointer[live.Snapshot]
 	presence      atomic.Pointer[display.Presence]
 	members       map[*client]*member
 	audienceSizes map[audience]int

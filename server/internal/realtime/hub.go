@@ -4,6 +4,7 @@ package realtime
 
 import (
 	"context"
+	"errors"
 	"log/slog"
 	"maps"
 	"slices"
@@ -122,7 +123,8 @@ func (h *Hub) runTask(task func(ctx context.Context) error) *apierror.Error {
 	ctx, cancel := context.WithTimeout(context.Background(), taskTimeout)
 	defer cancel()
 	if err := task(ctx); err != nil {
-		return apierror.Convert(h.Logger, err)
+		// A transaction that timed out reports only that it has ended; ctx.Err marks it as retryable.
+		return apierror.Convert(h.Logger, errors.Join(err, ctx.Err()))
 	}
 	return nil
 }
