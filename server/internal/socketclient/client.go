@@ -7,6 +7,7 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"net"
 	"strings"
 	"sync"
 
@@ -101,8 +102,11 @@ func (c *Client) Emit(ackID int, event string, payload any) error {
 	return c.WriteFrame(fmt.Sprintf("%s%d%s", EventPrefix, ackID, encoded))
 }
 
-// Close closes the TCP connection without a closing handshake.
+// Close resets the TCP connection, which frees its port at once instead of after TIME_WAIT.
 func (c *Client) Close() {
+	if connection, ok := c.connection.NetConn().(*net.TCPConn); ok {
+		_ = connection.SetLinger(0)
+	}
 	_ = c.connection.Close()
 }
 
