@@ -2,21 +2,28 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { checkReleaseBundle } from './nativeChecks/bundle';
-import { checkAutolinking, checkCodegen, checkLinkedFonts } from './nativeChecks/project';
+import {
+  checkAutolinking,
+  checkCodegen,
+  checkLinkedFonts,
+  type NativeApp,
+} from './nativeChecks/project';
 import { nativePlatforms } from './nativeChecks/reactNativeCli';
 
-interface NativeApp {
-  appDirectory: string;
-  /** Libraries that the app does not use on one platform, each as "platform:package". */
-  expectedUnlinked: string[];
-}
-
-const apps: NativeApp[] = [{ appDirectory: 'mobile', expectedUnlinked: [] }];
+const apps: NativeApp[] = [
+  { appDirectory: 'mobile', expectedUnlinked: [] },
+  {
+    appDirectory: 'tv',
+    expectedUnlinked: ['ios:@react-native-async-storage/async-storage'],
+    forbiddenLibraries: /camera|audio|image-picker|permissions/,
+  },
+];
 
 const outputDirectory = await mkdtemp(join(tmpdir(), 'versicle-native-'));
 try {
-  for (const { appDirectory, expectedUnlinked } of apps) {
-    await checkAutolinking(appDirectory, expectedUnlinked);
+  for (const app of apps) {
+    const { appDirectory } = app;
+    await checkAutolinking(app);
     await checkLinkedFonts(appDirectory);
     await checkCodegen(appDirectory, outputDirectory);
     console.log(`${appDirectory}: autolinking, fonts and codegen passed`);

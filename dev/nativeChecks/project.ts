@@ -4,20 +4,34 @@ import { basename, join } from 'node:path';
 import { resolveProjectPath } from '../harness/environment';
 import { nativePlatforms, runReactNativeCli, type NativePlatform } from './reactNativeCli';
 
+export interface NativeApp {
+  appDirectory: string;
+  /** Libraries that the app does not use on one platform, each as "platform:package". */
+  expectedUnlinked: string[];
+  /** Matches the names of libraries that the app must not link. */
+  forbiddenLibraries?: RegExp;
+}
+
 interface CliConfig {
   project: Record<NativePlatform, object | null>;
   dependencies: Record<string, { platforms: Record<NativePlatform, object | null> }>;
 }
 
 /** Autolinking silently skips a library that has no project for a platform. */
-export async function checkAutolinking(
-  appDirectory: string,
-  expectedUnlinked: string[],
-): Promise<void> {
+export async function checkAutolinking({
+  appDirectory,
+  expectedUnlinked,
+  forbiddenLibraries,
+}: NativeApp): Promise<void> {
   const config: CliConfig = JSON.parse(await runReactNativeCli(appDirectory, ['config']));
   for (const platform of nativePlatforms) {
     assert(config.project[platform], `${appDirectory} has no ${platform} project`);
   }
+  const forbiddenNames = Object.keys(config.dependencies).filter(name =>
+    forbiddenLibraries?.test(name),
+  );
+  assert.deepEqual(forbiddenNames, [], `${appDirectory} must not link ${forbiddenNames}`);
+
   const unlinked = Object.entries(config.dependencies).flatMap(([name, { platforms }]) =>
     nativePlatforms.filter(platform => !platforms[platform]).map(platform => `${platform}:${name}`),
   );

@@ -1,1 +1,37 @@
-export default {};
+export default {
+  openMenu: 'Open the menu',
+  menuHint: 'Press Select on the remote for settings',
+  notPaired: 'Not paired yet',
+  roles: {
+    main: 'Main screen',
+    stage: 'Stage monitor',
+    stream: 'Stream overlay',
+  },
+  connected: 'Connected',
+  offline: 'Offline',
+  refreshCode: 'Refresh code',
+  close: 'Close',
+  cancel: 'Cancel',
+  server: {
+    title: 'Server address',
+    hint: 'For a server in your building, start with http://',
+    connect: 'Connect',
+    checking: 'Checking…',
+    useDefault: 'Use the default address',
+    invalid: 'That doesn’t look like a web address.',
+    notFound: 'No Versicle server answered at that address.',
+  },
+  unpair: {
+    action: 'Unpair',
+    title: 'Unpair this TV?',
+    message: 'It stops showing {{roomName}} until you pair it again.',
+    failed: 'Can’t reach the server. Try again, or unpair from the phone.',
+  },
+  exit: {
+    title: 'Leave Versicle?',
+    message: 'A slide is live. It will disappear from this screen.',
+    stay: 'Stay',
+    leave: 'Leave',
+    pressBackAgain: 'Press Back again to leave.',
+  },
+};
