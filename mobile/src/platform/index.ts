@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Platform } from '@versicle/core/platform';
+import { VideoView } from '@versicle/native-ui/video';
 import { trigger } from 'react-native-haptic-feedback';
 import { version } from '../../package.json';
 import { audioOutput } from './audioOutput';
@@ -10,7 +11,6 @@ import { microphone } from './microphone';
 import { permissions } from './permissions';
 import { QrScanner } from './QrScanner';
 import { shareSheet } from './shareSheet';
-import { VideoView } from './VideoView';
 import { acquireWakeLock } from './wakeLock';
 
 /** Creates the adapters of a real phone or iPad. There is no push vendor, so no `pushGateway`. */
