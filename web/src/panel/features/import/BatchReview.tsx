@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { paths } from '../../paths';
 import { Button, Notice, Row, Text } from '../../ui';
-import { RowList } from '../library/RowList';
+import { VirtualRows } from '../library/RowList';
 import { SongEntryRow } from './SongEntryRow';
 
 export function BatchReview({ onPreview }: { onPreview: (entryId: string) => void }): ReactElement {
@@ -35,9 +35,7 @@ export function BatchReview({ onPreview }: { onPreview: (entryId: string) => voi
           )}
         </Row>
       </Row>
-      <RowList
-        query=""
-        emptyState={<></>}
+      <VirtualRows
         rows={review.entries}
         getKey={entry => entry.id}
         renderRow={entry =>
