@@ -1,3 +1,30 @@
 import type english from '../en/translation';
 
-export default {} satisfies typeof english;
+export default {
+  title: 'Tradução',
+  switchDescription: 'Cada pessoa lê no seu idioma',
+  ownWordingOnly: 'Só suas traduções: a automática não está configurada',
+  enableTitle: 'Ativar a tradução?',
+  licenceReminder: 'Confira se a sua licença permite traduzir estas músicas.',
+  enable: 'Ativar',
+  secondLanguage: 'Segundo idioma',
+  noLanguage: 'Nenhum',
+  noLanguagesYet: 'Adicione uma tradução a uma música para mostrá-la aqui.',
+  translationIsOff: 'Ele não aparece com a tradução desativada.',
+  translations: 'Traduções',
+  translationsDescription: 'Seu próprio texto sempre tem prioridade sobre a tradução automática.',
+  addLanguage: 'Adicionar idioma',
+  lineLabel: 'Tradução de “{{source}}”',
+  progress_one: '{{translatedCount}} de {{count}} linha',
+  progress_other: '{{translatedCount}} de {{count}} linhas',
+  draft: 'Preencher automaticamente',
+  draftWarning: 'A tradução automática pode mudar o sentido: confira cada linha.',
+  draftOffline: 'A tradução automática precisa de conexão. Você pode digitar a sua.',
+  draftNotSetUp: 'A tradução automática não está configurada neste servidor. Você pode digitar a sua.',
+  draftUnsupported: 'Não há tradução automática para este idioma. Você pode digitar a sua.',
+  draftFailed: 'Não foi possível traduzir. Tente de novo.',
+  remove: 'Remover {{language}}',
+  removeTitle: 'Remover {{language}}?',
+  removeMessage_one: 'Isso remove {{count}} linha traduzida.',
+  removeMessage_other: 'Isso remove {{count}} linhas traduzidas.',
+} satisfies typeof english;

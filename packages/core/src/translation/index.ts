@@ -1,0 +1,4 @@
+export * from './useSecondLanguage';
+export * from './useSongTranslations';
+export * from './useTranslationEditor';
+export * from './useTranslationSwitch';
