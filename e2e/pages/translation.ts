@@ -1,0 +1,34 @@
+import type { Page } from '@playwright/test';
+import { isApertiumInstalled, startApertium, type TranslationEngine } from '../../dev/engines/apertium';
+import { test as liveRoomTest } from '../support/liveRoom';
+import { getButton, getTextbox } from './planning';
+
+export const SOURCE_LINE = 'This is my story, this is my song';
+export const APERTIUM_LINE = /es mi historia.*es mi canción/;
+
+/** A live room whose server translates with a real Apertium. */
+export const test = liveRoomTest.extend<{ apertium: TranslationEngine }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter
+  apertium: async ({}, use, testInfo) => {
+    testInfo.skip(!isApertiumInstalled && !process.env.CI, 'requires the packages apertium-apy and apertium-eng-spa');
+    const engine = await startApertium();
+    await use(engine);
+    await engine.stop();
+  },
+  serverEnvironment: ({ apertium }, use) => use(apertium.serverEnvironment),
+});
+
+export function getLanguagePicker(follower: Page) {
+  return follower.getByRole('combobox', { name: 'Language' });
+}
+
+export function getTranslationInput(page: Page) {
+  return getTextbox(page, `Translation of “${SOURCE_LINE}”`);
+}
+
+/** Opens Blessed Assurance from the Library, on the phone or in the panel, and adds `language`. */
+export async function addSongTranslation(page: Page, language: string) {
+  await page.getByRole('button', { name: /^Blessed Assurance/ }).click();
+  await getButton(page, 'Add language').click();
+  await page.getByRole('menuitem', { name: language }).or(getButton(page, language)).click();
+}
