@@ -3,7 +3,14 @@ import { getCurrentSlide } from './pages/displays';
 import { openTab } from './pages/live';
 import { openPanel } from './pages/panel';
 import { getButton, getLyricsInput, saveEditor } from './pages/planning';
-import { addSongTranslation, APERTIUM_LINE, getLanguagePicker, getTranslationInput, SOURCE_LINE, test } from './pages/translation';
+import {
+  addSongTranslation,
+  APERTIUM_LINE,
+  getLanguagePicker,
+  getTranslationInput,
+  SOURCE_LINE,
+  test,
+} from './pages/translation';
 import { demoAccount, expect, findAccessibilityViolations } from './support';
 import { CHORUS_SLIDE_INDEX } from './support/liveRoom';
 
@@ -12,16 +19,27 @@ test.beforeEach(async ({ liveRoom }) => {
   await liveRoom.showSlide(0, CHORUS_SLIDE_INDEX);
 });
 
-test('a follower reads labelled Apertium Spanish above the original', async ({ liveRoom, openPage }) => {
+test('a follower reads labelled Apertium Spanish above the original', async ({
+  liveRoom,
+  openPage,
+}) => {
   const follower = await openPage(liveRoom.followUrl);
 
   await getLanguagePicker(follower).selectOption({ label: 'Español' });
 
-  await expect(getCurrentSlide(follower).getByRole('paragraph')).toContainText([APERTIUM_LINE, SOURCE_LINE]);
+  await expect(getCurrentSlide(follower).getByRole('paragraph')).toContainText([
+    APERTIUM_LINE,
+    SOURCE_LINE,
+  ]);
   await expect(follower.getByText('Automatic translation')).toBeVisible();
 });
 
-test('a follower reads the original while the engine is stopped', async ({ apertium, liveRoom, openPage, server }) => {
+test('a follower reads the original while the engine is stopped', async ({
+  apertium,
+  liveRoom,
+  openPage,
+  server,
+}) => {
   const follower = await openPage(liveRoom.followUrl);
   await getLanguagePicker(follower).waitFor();
   await apertium.stop();
@@ -32,7 +50,10 @@ test('a follower reads the original while the engine is stopped', async ({ apert
   await expect(getCurrentSlide(follower).getByRole('paragraph').first()).toHaveText(SOURCE_LINE);
 });
 
-test('the browser’s language is suggested, and remembered once chosen', async ({ liveRoom, openPage }) => {
+test('the browser’s language is suggested, and remembered once chosen', async ({
+  liveRoom,
+  openPage,
+}) => {
   const follower = await openPage(liveRoom.followUrl, { locale: 'es-MX' });
   await getButton(follower, 'Leer en Español').click();
 
@@ -41,7 +62,11 @@ test('the browser’s language is suggested, and remembered once chosen', async 
   await expect(getCurrentSlide(follower)).toContainText(APERTIUM_LINE);
 });
 
-test('a correction made on the phone replaces the machine’s line', async ({ liveRoom, openPage, phone }) => {
+test('a correction made on the phone replaces the machine’s line', async ({
+  liveRoom,
+  openPage,
+  phone,
+}) => {
   const follower = await openPage(liveRoom.followUrl);
   await getLanguagePicker(follower).selectOption('es');
   await signIn(phone, demoAccount);
@@ -56,7 +81,10 @@ test('a correction made on the phone replaces the machine’s line', async ({ li
   await expect(getCurrentSlide(follower)).toContainText('Esta es mi historia y mi cantar');
 });
 
-test('a church’s right-to-left wording survives a typo fix in its source line', async ({ liveRoom, openPage }) => {
+test('a church’s right-to-left wording survives a typo fix in its source line', async ({
+  liveRoom,
+  openPage,
+}) => {
   const panel = await openPanel(openPage, demoAccount, '/app/library');
   await addSongTranslation(panel, 'العربية');
   await getTranslationInput(panel).fill('هذه قصتي');
@@ -79,7 +107,10 @@ test('Share counts the readers of each language', async ({ liveRoom, openPage })
   await expect(panel.getByText('Español 1')).toBeVisible();
 });
 
-test('switching translation off returns a follower to the original', async ({ liveRoom, openPage }) => {
+test('switching translation off returns a follower to the original', async ({
+  liveRoom,
+  openPage,
+}) => {
   const follower = await openPage(liveRoom.followUrl);
   await getLanguagePicker(follower).selectOption('es');
   await expect(getCurrentSlide(follower)).toContainText(APERTIUM_LINE);
@@ -101,7 +132,10 @@ test('the main display shows its style’s second language', async ({ openDispla
   await expect(getCurrentSlide(display)).toContainText(APERTIUM_LINE);
 });
 
-test('the picker and the translation editor have no accessibility violation', async ({ liveRoom, openPage }) => {
+test('the picker and the translation editor have no accessibility violation', async ({
+  liveRoom,
+  openPage,
+}) => {
   const follower = await openPage(liveRoom.followUrl, { locale: 'es-MX' });
   await getButton(follower, 'Leer en Español').waitFor();
   const panel = await openPanel(openPage, demoAccount, '/app/library');

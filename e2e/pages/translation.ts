@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
-import { isApertiumInstalled, startApertium, type TranslationEngine } from '../../dev/engines/apertium';
+import {
+  isApertiumInstalled,
+  startApertium,
+  type TranslationEngine,
+} from '../../dev/engines/apertium';
 import { test as liveRoomTest } from '../support/liveRoom';
 import { getButton, getTextbox } from './planning';
 
@@ -8,9 +12,12 @@ export const APERTIUM_LINE = /es mi historia.*es mi canción/;
 
 /** A live room whose server translates with a real Apertium. */
 export const test = liveRoomTest.extend<{ apertium: TranslationEngine }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter
+   
   apertium: async ({}, use, testInfo) => {
-    testInfo.skip(!isApertiumInstalled && !process.env.CI, 'requires the packages apertium-apy and apertium-eng-spa');
+    testInfo.skip(
+      !isApertiumInstalled && !process.env.CI,
+      'requires the packages apertium-apy and apertium-eng-spa',
+    );
     const engine = await startApertium();
     await use(engine);
     await engine.stop();

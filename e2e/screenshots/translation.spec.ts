@@ -10,7 +10,9 @@ import { CHORUS_SLIDE_INDEX } from '../support/liveRoom';
 async function captureEditor(page: Page, name: string) {
   await addSongTranslation(page, 'Español');
   await getTranslationInput(page).fill('Esta es mi historia y mi cantar');
-  await page.getByRole('heading', { name: 'Translations' }).evaluate(heading => heading.scrollIntoView());
+  await page
+    .getByRole('heading', { name: 'Translations' })
+    .evaluate(heading => heading.scrollIntoView());
   await saveScreenshot(page, name);
 }
 
@@ -27,7 +29,10 @@ test('translation on the phone and the follower page', async ({ liveRoom, openPa
   await saveScreenshot(phone, 'phone/translation-licence');
   await getButton(phone, 'Turn on').last().click();
 
-  const follower = await openPage(liveRoom.followUrl, { locale: 'es-MX', viewport: viewports.phone });
+  const follower = await openPage(liveRoom.followUrl, {
+    locale: 'es-MX',
+    viewport: viewports.phone,
+  });
   await getButton(follower, 'Leer en Español').waitFor();
   await saveScreenshot(follower, 'follower/translation-suggestion');
   await getButton(follower, 'Leer en Español').click();

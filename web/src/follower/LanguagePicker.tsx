@@ -15,7 +15,11 @@ function formatNativeName(language: string): string {
 }
 
 /** A transparent native select covers the pill, so that each phone shows its own picker. */
-export function LanguagePicker({ languages, language, selectLanguage }: FollowerLanguage): ReactElement | null {
+export function LanguagePicker({
+  languages,
+  language,
+  selectLanguage,
+}: FollowerLanguage): ReactElement | null {
   const { t } = useTranslation('output');
   if (languages.length === 0) return null;
   return (
@@ -24,7 +28,11 @@ export function LanguagePicker({ languages, language, selectLanguage }: Follower
       <span aria-hidden className={styles.name}>
         {language ? formatNativeName(language) : t('follower.originalLanguage')}
       </span>
-      <select aria-label={t('follower.language')} value={language} onChange={event => selectLanguage(event.target.value)}>
+      <select
+        aria-label={t('follower.language')}
+        value={language}
+        onChange={event => selectLanguage(event.target.value)}
+      >
         <option value="">{t('follower.originalLanguage')}</option>
         {languages.map(option => (
           <option key={option} value={option} lang={option}>
@@ -36,7 +44,10 @@ export function LanguagePicker({ languages, language, selectLanguage }: Follower
   );
 }
 
-export function LanguageSuggestion({ suggestedLanguage, selectLanguage }: FollowerLanguage): ReactElement | null {
+export function LanguageSuggestion({
+  suggestedLanguage,
+  selectLanguage,
+}: FollowerLanguage): ReactElement | null {
   const { t } = useTranslation('output');
   if (suggestedLanguage === undefined) return null;
   return (

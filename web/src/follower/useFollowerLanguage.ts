@@ -23,7 +23,9 @@ function useOfferedLanguages(followCode: string, isEnabled: boolean): string[] {
     if (!isEnabled) return undefined;
     async function loadLanguages(): Promise<void> {
       try {
-        const response = await fetch(`/translation/languages?${new URLSearchParams({ followCode })}`);
+        const response = await fetch(
+          `/translation/languages?${new URLSearchParams({ followCode })}`,
+        );
         if (response.ok) setLanguages(((await response.json()) as LanguageList).languages);
       } catch (error) {
         console.warn('failed to load the language list', error);
@@ -37,7 +39,10 @@ function useOfferedLanguages(followCode: string, isEnabled: boolean): string[] {
 }
 
 /** Remembers the follower's language, and requests it whenever the room offers it. */
-export function useFollowerLanguage(followCode: string, { update, isOffline, setLanguage }: FollowerFeed): FollowerLanguage {
+export function useFollowerLanguage(
+  followCode: string,
+  { update, isOffline, setLanguage }: FollowerFeed,
+): FollowerLanguage {
   const [storedLanguage, selectLanguage] = usePreference('language');
   const isTranslationOn = update?.translationOn ?? false;
   const offeredLanguages = useOfferedLanguages(followCode, isTranslationOn && !isOffline);

@@ -12,7 +12,12 @@ export function SecondLanguageField({ editor }: { editor: StyleEditor }): ReactE
     <>
       <SelectField label={label} value={value} onPress={sheet.open} />
       {notice && <Notice {...notice} />}
-      <ActionSheet title={label} actions={options} isVisible={sheet.isVisible} onClose={sheet.close} />
+      <ActionSheet
+        title={label}
+        actions={options}
+        isVisible={sheet.isVisible}
+        onClose={sheet.close}
+      />
     </>
   );
 }

@@ -19,7 +19,13 @@ export function TranslationLines({ editor, language }: TranslationLinesProps): R
     <>
       <Notice title={translation.progress} message={translation.hint} />
       {translation.canDraft && (
-        <Button label={t('draft')} variant="secondary" icon={Languages} isLoading={translation.isDrafting} onPress={translation.draftLines} />
+        <Button
+          label={t('draft')}
+          variant="secondary"
+          icon={Languages}
+          isLoading={translation.isDrafting}
+          onPress={translation.draftLines}
+        />
       )}
       {translation.lines.map(({ source, text }) => (
         <View key={source} style={styles.line}>
@@ -34,7 +40,11 @@ export function TranslationLines({ editor, language }: TranslationLinesProps): R
           />
         </View>
       ))}
-      <Button label={translation.removeLabel} variant="muted" onPress={translation.removeLanguage} />
+      <Button
+        label={translation.removeLabel}
+        variant="muted"
+        onPress={translation.removeLanguage}
+      />
     </>
   );
 }

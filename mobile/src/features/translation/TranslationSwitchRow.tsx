@@ -6,6 +6,13 @@ import { SwitchRow } from '../../ui';
 export function TranslationSwitchRow(): ReactElement {
   const { label, description, isOn, isDisabled, setIsOn } = useTranslationSwitch();
   return (
-    <SwitchRow icon={Languages} title={label} subtitle={description} value={isOn} isDisabled={isDisabled} onChange={setIsOn} />
+    <SwitchRow
+      icon={Languages}
+      title={label}
+      subtitle={description}
+      value={isOn}
+      isDisabled={isDisabled}
+      onChange={setIsOn}
+    />
   );
 }

@@ -6,16 +6,23 @@ import { fillUntranslatedLines, pruneTranslations } from './translationEdits';
 const storyLine = { source: 'This is my stroy', text: 'Esta es mi historia' };
 
 function buildTranslatedSong(text, lines) {
-  return createSong({ sections: [createSection({ text })], translations: [{ language: 'es', lines }] });
+  return createSong({
+    sections: [createSection({ text })],
+    translations: [{ language: 'es', lines }],
+  });
 }
 
 test('a translation follows a typo fix in its source line', () => {
   const song = buildTranslatedSong('This is my song\nThis is my story', [storyLine]);
-  expect(pruneTranslations(song).translations[0].lines).toEqual([{ ...storyLine, source: 'This is my story' }]);
+  expect(pruneTranslations(song).translations[0].lines).toEqual([
+    { ...storyLine, source: 'This is my story' },
+  ]);
 });
 
 test('a rewritten line loses its translation', () => {
-  expect(pruneTranslations(buildTranslatedSong('Praising my Saviour', [storyLine])).translations).toEqual([]);
+  expect(
+    pruneTranslations(buildTranslatedSong('Praising my Saviour', [storyLine])).translations,
+  ).toEqual([]);
 });
 
 test('a deleted line does not replace the translation of a similar line', () => {
@@ -27,6 +34,9 @@ test('a deleted line does not replace the translation of a similar line', () => 
 test('suggestions fill empty lines and keep typed ones', () => {
   const typedLine = { source: 'Holy', text: 'Santo' };
   const suggestedLine = { source: 'Mighty', text: 'Poderoso' };
-  const song = fillUntranslatedLines(buildTranslatedSong('Holy\nMighty', [typedLine]), 'es', [{ source: 'Holy', text: 'Sagrado' }, suggestedLine]);
+  const song = fillUntranslatedLines(buildTranslatedSong('Holy\nMighty', [typedLine]), 'es', [
+    { source: 'Holy', text: 'Sagrado' },
+    suggestedLine,
+  ]);
   expect(song.translations[0].lines).toEqual([typedLine, suggestedLine]);
 });

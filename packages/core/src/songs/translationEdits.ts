@@ -10,7 +10,9 @@ export function listSourceLines(song: Pick<Song, 'sections'>): string[] {
 
 function listBigrams(line: string): Set<string> {
   const padded = ` ${line.toLowerCase()} `;
-  return new Set(Array.from({ length: line.length + 1 }, (_, index) => padded.slice(index, index + 2)));
+  return new Set(
+    Array.from({ length: line.length + 1 }, (_, index) => padded.slice(index, index + 2)),
+  );
 }
 
 /** Returns the Dice coefficient of two lines, from 0 to 1. */
@@ -72,18 +74,32 @@ export function getTranslatedTexts(song: Song, language: string): Map<string, st
   return new Map(translation?.lines.map(line => [line.source, line.text]));
 }
 
-export function setTranslatedLines(song: Song, language: string, changes: SongTranslationLine[]): Song {
+export function setTranslatedLines(
+  song: Song,
+  language: string,
+  changes: SongTranslationLine[],
+): Song {
   const texts = getTranslatedTexts(song, language);
   for (const { source, text } of changes) texts.set(source, text);
   const lines = Array.from(texts, ([source, text]) => ({ source, text }));
   return {
     ...song,
-    translations: song.translations.map(each => (each.language === language ? { language, lines } : each)),
+    translations: song.translations.map(each =>
+      each.language === language ? { language, lines } : each,
+    ),
   };
 }
 
 /** Applies `suggestions` only to lines that have no translation, so typed text is never replaced. */
-export function fillUntranslatedLines(song: Song, language: string, suggestions: SongTranslationLine[]): Song {
+export function fillUntranslatedLines(
+  song: Song,
+  language: string,
+  suggestions: SongTranslationLine[],
+): Song {
   const texts = getTranslatedTexts(song, language);
-  return setTranslatedLines(song, language, suggestions.filter(line => !texts.get(line.source)?.trim()));
+  return setTranslatedLines(
+    song,
+    language,
+    suggestions.filter(line => !texts.get(line.source)?.trim()),
+  );
 }

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import type { MenuAction } from '../feedback';
 import type { SongFormState } from '../songEditor';
-import { songLanguageNames } from '../songs';
-import { addTranslation } from '../songs/translationEdits';
+import { addTranslation, songLanguageNames } from '../songs';
 import { getLanguageName } from './languageNames';
 import { useGetTranslationEngineQuery } from './translationApi';
 
@@ -17,9 +16,9 @@ export function useSongTranslations({ song, editSong }: SongFormState): SongTran
   const [selectedLanguage, setSelectedLanguage] = useState<string>();
   const engineLanguages = useGetTranslationEngineQuery().data?.pairs.map(pair => pair.target) ?? [];
   const languages = song.translations.map(translation => translation.language);
-  const addableLanguages = [...new Set([...Object.keys(songLanguageNames), ...engineLanguages])].filter(
-    language => language !== song.language && !languages.includes(language),
-  );
+  const addableLanguages = [
+    ...new Set([...Object.keys(songLanguageNames), ...engineLanguages]),
+  ].filter(language => language !== song.language && !languages.includes(language));
 
   return {
     languageOptions: languages.map(language => ({

@@ -9,7 +9,7 @@ import {
   listSourceLines,
   removeTranslation,
   setTranslatedLines,
-} from '../songs/translationEdits';
+} from '../songs';
 import { getLanguageName } from './languageNames';
 import { useDraftTranslationMutation, useGetTranslationEngineQuery } from './translationApi';
 
@@ -29,7 +29,10 @@ export interface TranslationEditor {
 }
 
 /** Edits one translation of the song in `editor`, line by line. */
-export function useTranslationEditor({ song, editSong }: SongFormState, language: string): TranslationEditor {
+export function useTranslationEditor(
+  { song, editSong }: SongFormState,
+  language: string,
+): TranslationEditor {
   const { t } = useTranslation(['translation', 'common']);
   const { confirm, showToast } = useFeedback();
   const engine = useGetTranslationEngineQuery().data;
@@ -40,7 +43,8 @@ export function useTranslationEditor({ song, editSong }: SongFormState, language
   const untranslatedSources = lines.filter(line => !line.text.trim()).map(line => line.source);
   const translatedCount = lines.length - untranslatedSources.length;
   const pair = { source: getPrimarySubtag(song.language), target: language };
-  const isSupported = engine?.pairs.some(each => each.source === pair.source && each.target === pair.target) ?? false;
+  const isSupported =
+    engine?.pairs.some(each => each.source === pair.source && each.target === pair.target) ?? false;
   const languageName = getLanguageName(language);
 
   function getHint(): string {
@@ -56,7 +60,10 @@ export function useTranslationEditor({ song, editSong }: SongFormState, language
       showToast({ message: t('draftFailed'), tone: 'error' });
       return;
     }
-    const suggestions = sources.map((source, index) => ({ source, text: draft.lines[index] ?? '' }));
+    const suggestions = sources.map((source, index) => ({
+      source,
+      text: draft.lines[index] ?? '',
+    }));
     editSong(current => fillUntranslatedLines(current, language, suggestions));
   }
 

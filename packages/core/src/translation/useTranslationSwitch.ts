@@ -33,14 +33,19 @@ export function useTranslationSwitch(): TranslationSwitch {
   async function setIsOn(translationOn: boolean): Promise<void> {
     const isConfirmed =
       !translationOn ||
-      (await confirm({ title: t('enableTitle'), message: t('licenceReminder'), confirmLabel: t('enable') }));
+      (await confirm({
+        title: t('enableTitle'),
+        message: t('licenceReminder'),
+        confirmLabel: t('enable'),
+      }));
     if (isConfirmed) await dispatch(sendLiveCommand({ translationOn }));
   }
 
   return {
     label: t('title'),
     description:
-      (isOn && formatReaderCounts(followerLanguages)) || t(hasNoEngine ? 'ownWordingOnly' : 'switchDescription'),
+      (isOn && formatReaderCounts(followerLanguages)) ||
+      t(hasNoEngine ? 'ownWordingOnly' : 'switchDescription'),
     isOn,
     isDisabled: !useAppSelector(selectIsConnected),
     setIsOn,

@@ -4,5 +4,13 @@ import { SwitchRow } from '../../ui';
 
 export function TranslationSwitchRow(): ReactElement {
   const { label, description, isOn, isDisabled, setIsOn } = useTranslationSwitch();
-  return <SwitchRow label={label} description={description} value={isOn} disabled={isDisabled} onChange={setIsOn} />;
+  return (
+    <SwitchRow
+      label={label}
+      description={description}
+      value={isOn}
+      disabled={isDisabled}
+      onChange={setIsOn}
+    />
+  );
 }

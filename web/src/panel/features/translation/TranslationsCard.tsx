@@ -25,7 +25,9 @@ export function TranslationsCard({ editor }: { editor: SongFormState }): ReactEl
           <Button icon={Plus}>{t('addLanguage')}</Button>
         </ActionMenu>
       </Row>
-      {expandedLanguage && <TranslationLines key={expandedLanguage} editor={editor} language={expandedLanguage} />}
+      {expandedLanguage && (
+        <TranslationLines key={expandedLanguage} editor={editor} language={expandedLanguage} />
+      )}
     </Card>
   );
 }

@@ -19,7 +19,8 @@ export default {
   draftWarning: 'Automatic translation can change the meaning, so check every line.',
   draftOffline: 'Automatic translation needs a connection. You can still type your own.',
   draftNotSetUp: 'Automatic translation isn’t set up on this server. You can still type your own.',
-  draftUnsupported: 'Automatic translation isn’t available for this language. You can still type your own.',
+  draftUnsupported:
+    'Automatic translation isn’t available for this language. You can still type your own.',
   draftFailed: 'Couldn’t translate just now. Try again.',
   remove: 'Remove {{language}}',
   removeTitle: 'Remove {{language}}?',

@@ -12,7 +12,8 @@ export default {
   noLanguagesYet: 'Añade una traducción a una canción y podrás mostrarla aquí.',
   translationIsOff: 'No se verá con la traducción desactivada.',
   translations: 'Traducciones',
-  translationsDescription: 'Tu propio texto siempre tiene prioridad sobre la traducción automática.',
+  translationsDescription:
+    'Tu propio texto siempre tiene prioridad sobre la traducción automática.',
   addLanguage: 'Añadir idioma',
   lineLabel: 'Traducción de «{{source}}»',
   progress_one: '{{translatedCount}} de {{count}} línea',
@@ -20,7 +21,8 @@ export default {
   draft: 'Rellenar automáticamente',
   draftWarning: 'La traducción automática puede cambiar el sentido: revisa cada línea.',
   draftOffline: 'La traducción automática necesita conexión. Puedes escribir la tuya.',
-  draftNotSetUp: 'La traducción automática no está configurada en este servidor. Puedes escribir la tuya.',
+  draftNotSetUp:
+    'La traducción automática no está configurada en este servidor. Puedes escribir la tuya.',
   draftUnsupported: 'No hay traducción automática para este idioma. Puedes escribir la tuya.',
   draftFailed: 'No se pudo traducir. Inténtalo de nuevo.',
   remove: 'Quitar {{language}}',

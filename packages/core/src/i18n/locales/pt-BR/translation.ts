@@ -20,7 +20,8 @@ export default {
   draft: 'Preencher automaticamente',
   draftWarning: 'A tradução automática pode mudar o sentido: confira cada linha.',
   draftOffline: 'A tradução automática precisa de conexão. Você pode digitar a sua.',
-  draftNotSetUp: 'A tradução automática não está configurada neste servidor. Você pode digitar a sua.',
+  draftNotSetUp:
+    'A tradução automática não está configurada neste servidor. Você pode digitar a sua.',
   draftUnsupported: 'Não há tradução automática para este idioma. Você pode digitar a sua.',
   draftFailed: 'Não foi possível traduzir. Tente de novo.',
   remove: 'Remover {{language}}',
