@@ -433,6 +433,31 @@ components:
         - code
         - name
       type: object
+    LanguageList:
+      additionalProperties: false
+      properties:
+        languages:
+          items:
+            type: string
+          type: array
+      required:
+        - languages
+      type: object
+    LanguagePair:
+      additionalProperties: false
+      properties:
+        source:
+          maxLength: 35
+          minLength: 1
+          type: string
+        target:
+          maxLength: 35
+          minLength: 1
+          type: string
+      required:
+        - source
+        - target
+      type: object
     LicenceNumbers:
       additionalProperties: false
       properties:
@@ -1565,6 +1590,45 @@ components:
       required:
         - text
         - origin
+      type: object
+    TranslationDraft:
+      additionalProperties: false
+      properties:
+        lines:
+          description: One per requested line. A line that could not be translated is empty.
+          items:
+            type: string
+          type: array
+      required:
+        - lines
+      type: object
+    TranslationDraftRequest:
+      additionalProperties: false
+      properties:
+        lines:
+          items:
+            type: string
+          maxItems: 200
+          minItems: 1
+          type: array
+        pair:
+          $ref: "#/components/schemas/LanguagePair"
+      required:
+        - pair
+        - lines
+      type: object
+    TranslationEngineStatus:
+      additionalProperties: false
+      properties:
+        isConfigured:
+          type: boolean
+        pairs:
+          items:
+            $ref: "#/components/schemas/LanguagePair"
+          type: array
+      required:
+        - isConfigured
+        - pairs
       type: object
     User:
       additionalProperties: false
@@ -3721,6 +3785,78 @@ paths:
         - session: []
       summary: Create or replace a Timer
       x-access: volunteer
+  /translation/drafts:
+    post:
+      operationId: draftTranslation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TranslationDraftRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TranslationDraft"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Translate lines by machine
+      x-access: volunteer
+  /translation/engine:
+    get:
+      operationId: getTranslationEngine
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TranslationEngineStatus"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Get the engine's language pairs
+      x-access: volunteer
+  /translation/languages:
+    get:
+      operationId: listFollowerLanguages
+      parameters:
+        - explode: false
+          in: query
+          name: followCode
+          required: true
+          schema:
+            maxLength: 20
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LanguageList"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      summary: List the languages in which a room's setlist can be read
+      x-access: public
   /volunteers/{id}:
     delete:
       operationId: revokeVolunteer

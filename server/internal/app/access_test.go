@@ -17,7 +17,7 @@ import (
 var (
 	publicOperations = []string{
 		"acceptInvitation", "checkLiveness", "checkReadiness", "confirmPasswordReset", "createGuest", "createPairingCode",
-		"getServerInfo", "logIn", "redeemDisplayCode", "requestPasswordReset",
+		"getServerInfo", "listFollowerLanguages", "logIn", "redeemDisplayCode", "requestPasswordReset",
 	}
 	volunteerOperations = []string{
 		"listChanges", "logOut", "getLiveState", "listDisplays",
@@ -25,7 +25,7 @@ var (
 		"listSongs", "getSong", "putSong", "listTextSlides", "getTextSlide", "putTextSlide",
 		"listTimers", "getTimer", "putTimer", "listMediaSlides", "getMediaSlide", "putMediaSlide",
 		"listSetlistItems", "getSetlistItem", "putSetlistItem", "deleteSetlistItem",
-		"uploadMedia", "downloadMedia", "getMediaLink", "importPdf",
+		"uploadMedia", "downloadMedia", "getMediaLink", "importPdf", "getTranslationEngine", "draftTranslation",
 	}
 	displayOperations = []string{"unpairOwnDisplay"}
 	roomResources     = []string{"rooms", "setlist-items", "styles", "displays"}

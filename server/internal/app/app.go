@@ -45,6 +45,8 @@ type App struct {
 	media mediaFeature
 	live  liveFeature
 
+	translation translationFeature
+
 	startHooks      []func(ctx context.Context) error
 	backgroundTasks []func(ctx context.Context)
 	shutdownHooks   []func()

@@ -5,9 +5,11 @@ import { CaptionBar } from './CaptionBar';
 import { CodeEntryPage, type CodePrompt } from './CodeEntryPage';
 import { FollowerContent } from './FollowerContent';
 import { FollowerHeader } from './FollowerHeader';
+import { LanguagePicker, LanguageSuggestion } from './LanguagePicker';
 import { TextSizeControl } from './TextSizeControl';
 import { parseTextSize, textSizesRem } from './textSizes';
 import { useFollowerFeed } from './useFollowerFeed';
+import { useFollowerLanguage } from './useFollowerLanguage';
 import { usePreference } from './usePreference';
 
 const promptsByEndReason: Partial<Record<FeedEndReason, CodePrompt>> = {
@@ -17,6 +19,7 @@ const promptsByEndReason: Partial<Record<FeedEndReason, CodePrompt>> = {
 
 export function FollowerPage({ followCode }: { followCode: string }): ReactElement {
   const feed = useFollowerFeed(followCode);
+  const language = useFollowerLanguage(followCode, feed);
   const [storedTextSize, setTextSize] = usePreference('textSize');
   const textSize = parseTextSize(storedTextSize);
   useEffect(acquireWakeLock, []);
@@ -30,8 +33,10 @@ export function FollowerPage({ followCode }: { followCode: string }): ReactEleme
   return (
     <>
       <FollowerHeader roomName={feed.update?.roomName} isOffline={feed.isOffline}>
+        <LanguagePicker {...language} />
         <TextSizeControl value={textSize} onChange={setTextSize} />
       </FollowerHeader>
+      <LanguageSuggestion {...language} />
       <FollowerContent feed={feed} fontSizeRem={textSizesRem[textSize]} />
       {feed.update?.captionsOn && <CaptionBar caption={feed.caption} />}
     </>

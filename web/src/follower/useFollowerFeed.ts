@@ -1,14 +1,20 @@
 import { initialFeedState, openLiveFeed } from '@versicle/core/displayClient';
-import type { FeedEndReason, FeedState } from '@versicle/core/displayClient';
-import { useEffect, useState } from 'react';
+import type { FeedEndReason, FeedState, LiveFeed } from '@versicle/core/displayClient';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 export interface FollowerFeed extends FeedState {
   endReason: FeedEndReason | null;
+  setLanguage: LiveFeed['setLanguage'];
 }
 
 export function useFollowerFeed(followCode: string): FollowerFeed {
   const [state, setState] = useState(initialFeedState);
   const [endReason, setEndReason] = useState<FeedEndReason | null>(null);
+  const feedRef = useRef<LiveFeed>(null);
+  const setLanguage = useCallback(
+    (language: string | null) => feedRef.current?.setLanguage(language),
+    [],
+  );
 
   useEffect(() => {
     if (endReason !== null) {
@@ -20,6 +26,7 @@ export function useFollowerFeed(followCode: string): FollowerFeed {
       onChange: setState,
       onEnd: setEndReason,
     });
+    feedRef.current = feed;
     function reconnectIfVisible(): void {
       if (document.visibilityState === 'visible') {
         feed.reconnect();
@@ -34,5 +41,5 @@ export function useFollowerFeed(followCode: string): FollowerFeed {
     };
   }, [followCode, endReason]);
 
-  return { ...state, endReason };
+  return { ...state, endReason, setLanguage };
 }

@@ -21,6 +21,7 @@ import {
   Screen,
   Text,
 } from '../../ui';
+import { TranslationSwitchRow } from '../translation/TranslationSwitchRow';
 
 export function ShareScreen(): ReactElement {
   const { t } = useTranslation('share');
@@ -76,6 +77,7 @@ export function ShareScreen(): ReactElement {
           <Chip label={t('followerCount', { followerCount })} icon={Users} isSelected />
         )}
       </QrCard>
+      <TranslationSwitchRow />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '../../ui';
+import { TranslationsCard } from '../translation/TranslationsCard';
 import { ArrangementCard } from './ArrangementCard';
 import { SectionCard } from './SectionCard';
 import { SectionChipSheet } from './SectionChipSheet';
@@ -30,6 +31,7 @@ export function SongForm({ editor }: { editor: SongFormState }): ReactElement {
       {sectionsError !== undefined && <Notice tone="error" message={sectionsError} />}
       <Button label={t('addSection')} variant="link" icon={Plus} onPress={addSheet.open} />
       <SongCopyrightCard editor={editor} />
+      <TranslationsCard editor={editor} />
       <ArrangementCard editor={editor} />
       <SectionChipSheet sheet={addSheet} title={t('addSection')} actions={addActions} />
     </>

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import type { Song } from '../api';
 import { useFeedback } from '../feedback';
-import { fillEmptyLabels, repairArrangements, songSchema } from '../songs';
+import { fillEmptyLabels, pruneTranslations, repairArrangements, songSchema } from '../songs';
 import { hasSameContent } from './songContent';
 import { useSectionTypeNames } from './useSectionEditor';
 import { useValidation } from './useValidation';
@@ -73,7 +73,10 @@ export function useSongForm(initialSong: Song, draftSong?: Song): SongFormState 
     submit: onValid =>
       handleSubmit(
         validSong =>
-          onValid({ ...validSong, sections: fillEmptyLabels(validSong.sections, typeNames) }),
+          onValid({
+            ...pruneTranslations(validSong),
+            sections: fillEmptyLabels(validSong.sections, typeNames),
+          }),
         announceStructureError,
       )(),
   };

@@ -8,3 +8,4 @@ export * from './moveElement';
 export * from './sectionEdits';
 export * from './sections';
 export * from './songSchema';
+export * from './translationEdits';

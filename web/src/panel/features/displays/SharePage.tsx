@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { paths } from '../../paths';
 import { Button, Card, EmptyState, IconTile, Notice, Page, Row, Stack, Text } from '../../ui';
+import { TranslationSwitchRow } from '../translation/TranslationSwitchRow';
 import { Poster } from './Poster';
 import styles from './SharePage.module.css';
 
@@ -81,6 +82,9 @@ export function SharePage(): ReactElement {
             </Row>
           </Stack>
         </Row>
+      </Card>
+      <Card>
+        <TranslationSwitchRow />
       </Card>
       <Poster link={link} roomName={roomName} />
     </Page>

@@ -4,6 +4,7 @@ import { Plus } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu, Button, Notice } from '../../ui';
+import { TranslationsCard } from '../translation/TranslationsCard';
 import { ArrangementCard } from './ArrangementCard';
 import { EditorColumns } from './EditorPage';
 import { SectionCard } from './SectionCard';
@@ -46,6 +47,7 @@ export function SongForm({ editor }: { editor: SongFormState }): ReactElement {
           {t('addSection')}
         </Button>
       </ActionMenu>
+      <TranslationsCard editor={editor} />
     </EditorColumns>
   );
 }
