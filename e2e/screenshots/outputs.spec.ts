@@ -9,6 +9,8 @@ for (const [sizeName, viewport] of Object.entries(screenSizes)) {
     test(`${role} output at ${sizeName}`, async ({ liveRoom, openDisplay }) => {
       await liveRoom.showSlide(0, CHORUS_SLIDE_INDEX);
       const display = await openDisplay(role, { viewport, reducedMotion: 'reduce' });
+      // Grey stands for the camera picture behind a transparent output.
+      await display.evaluate(() => document.body.style.setProperty('background', 'grey'));
       await saveScreenshot(display, `outputs/${role}-${sizeName}`);
 
       await liveRoom.sendCommand({ stageMessage: 'Repeat chorus' });

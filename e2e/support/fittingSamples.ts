@@ -8,7 +8,7 @@ export const screenSizes = {
   portrait: { width: 1080, height: 1920 },
 };
 
-const hymn = createHymn('Amazing Grace');
+const hymn = createHymn('Blessed Assurance');
 const hymnLines = hymn.sections.flatMap(section => section.text.split(/\n+/));
 
 /** Slides that are hard to fit. The scripture is Psalm 23 in public-domain translations. */

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { insetFrame } from './frames';
 import type { Canvas, Frame, TextMeasurer } from './types';
 
-const REFERENCE_HEIGHT_PX = 1080;
+export const REFERENCE_HEIGHT_PX = 1080;
 /** Televisions may crop up to 5% of each edge. */
 const OVERSCAN_RATIO = 0.05;
 

@@ -6,11 +6,13 @@ import { getSlideLines } from '../slideLines';
 import { layoutText, monoTypeface, splitTextLines } from '../text/layoutText';
 import type { TextBlock, TextLine } from '../text/layoutText';
 import { readTimer } from '../timers';
-import type { SceneContext } from './context';
+import { REFERENCE_HEIGHT_PX, type SceneContext } from './context';
 import { centerFrame, splitTop } from './frames';
 import type { Frame, SceneLayer, SceneNode } from './types';
 
 const PIXELS_PER_POINT = 4 / 3;
+/** On a portrait canvas, text stops growing with the height at this ratio to the width. */
+const MAX_HEIGHT_TO_WIDTH_RATIO = 4 / 3;
 const SECOND_LANGUAGE_SCALE = 0.66;
 const SECOND_LANGUAGE_ALPHA = 0.82;
 const TIMER_HEIGHT = 500;
@@ -36,6 +38,11 @@ function getStyledBlock({
     verticalAlignment,
     effect: style.textEffect,
   };
+}
+
+function getMaxFontSize({ bounds }: SceneContext, { sizePt }: StyleSettings): number {
+  const height = Math.min(bounds.height, bounds.width * MAX_HEIGHT_TO_WIDTH_RATIO);
+  return (sizePt * PIXELS_PER_POINT * height) / REFERENCE_HEIGHT_PX;
 }
 
 function getLyricLines(slide: LiveSlide, translation?: SlideTranslation): TextLine[] {
@@ -72,7 +79,7 @@ function buildLyricNodes(
     ...getStyledBlock(layout),
     lines: getLyricLines(slide, isBilingual ? update.translation : undefined),
     siblingBlocks: update.itemSlideTexts?.map(text => getSiblingLines(text, isBilingual)),
-    maxFontSize: layout.style.sizePt * PIXELS_PER_POINT * context.unit,
+    maxFontSize: getMaxFontSize(context, layout.style),
   });
 }
 

@@ -40,6 +40,13 @@ test('balances wrapped rows', () => {
   expect(wrapLineBalanced('one two six ten', 6, measureText)).toEqual(['one two', 'six ten']);
 });
 
+test('prefers to wrap at punctuation', () => {
+  expect(wrapLineBalanced('It is well, it is well with my soul', 12, measureText)).toEqual([
+    'It is well,',
+    'it is well with my soul',
+  ]);
+});
+
 test('does not start a Chinese row with punctuation', () => {
   expect(wrapLine('我的牧者，我必', 2, measureText)).toEqual(['我的牧', '者，我必']);
 });

@@ -15,6 +15,9 @@ const CHARACTER_PATTERN = new RegExp(
   `(?:[\\ud800-\\udbff][\\udc00-\\udfff]|[\\s\\S])[${COMBINING_MARK}]*`,
   'g',
 );
+const CLAUSE_PATTERN = /.+?(?:[、。，！？；：]+|[,.!?;:] |$)/g;
+/** A break at punctuation must leave every row at least this fraction of the available width. */
+const MIN_CLAUSE_ROW_RATIO = 0.4;
 const BALANCE_STEP_RATIO = 0.05;
 
 interface Segment {
@@ -30,12 +33,16 @@ export function splitWords(line: string): string[] {
   return line.match(WORD_PATTERN) ?? [];
 }
 
+function measureSegment(text: string, measureWidth: WidthMeasurer): Segment {
+  return { text, advance: measureWidth(text), width: measureWidth(text.trim()) };
+}
+
 function splitSegments(line: string, maxWidth: number, measureWidth: WidthMeasurer): Segment[] {
   return splitWords(line)
     .flatMap(word =>
       measureWidth(word.trim()) > maxWidth ? (word.match(CHARACTER_PATTERN) ?? []) : [word],
     )
-    .map(text => ({ text, advance: measureWidth(text), width: measureWidth(text.trim()) }));
+    .map(text => measureSegment(text, measureWidth));
 }
 
 function fillRows(segments: Segment[], maxWidth: number): string[] {
@@ -62,7 +69,7 @@ export function wrapLine(line: string, maxWidth: number, measureWidth: WidthMeas
   return fillRows(splitSegments(line, maxWidth, measureWidth), maxWidth);
 }
 
-/** Like wrapLine, with rows of similar width, so that the last row is not a single word. */
+/** Like wrapLine, but it breaks at punctuation if it can, or else into rows of similar width. */
 export function wrapLineBalanced(
   line: string,
   maxWidth: number,
@@ -71,6 +78,17 @@ export function wrapLineBalanced(
   const rows = wrapLine(line, maxWidth, measureWidth);
   if (rows.length === 1) {
     return rows;
+  }
+  const clauses = (line.match(CLAUSE_PATTERN) ?? []).map(text =>
+    measureSegment(text, measureWidth),
+  );
+  const clauseRows = fillRows(clauses, maxWidth);
+  const rowRatios = clauseRows.map(row => measureWidth(row) / maxWidth);
+  if (
+    clauseRows.length === rows.length &&
+    rowRatios.every(ratio => ratio >= MIN_CLAUSE_ROW_RATIO && ratio <= 1)
+  ) {
+    return clauseRows;
   }
   const segments = splitSegments(line, maxWidth, measureWidth);
   const step = maxWidth * BALANCE_STEP_RATIO;

@@ -4,7 +4,7 @@ import {
   useRenameDisplayForm,
   type DisplayEntry,
 } from '@versicle/core/displays';
-import { Cast, ChevronDown, Laptop, Projector, Tv } from 'lucide-react';
+import { Cast, ChevronDown, Laptop, Monitor, Tv } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -21,7 +21,7 @@ import { Form } from '../account/Form';
 import { FormTextField } from '../account/FormFields';
 import { LinkDetailsDialog } from './LinkDetailsDialog';
 
-const roleIcons = { main: Projector, stage: Laptop, stream: Cast };
+const roleIcons = { main: Monitor, stage: Laptop, stream: Cast };
 const dotTones = { online: 'online', offline: 'muted', soundBlocked: 'error' } as const;
 
 function RenameDialog({
