@@ -176,6 +176,14 @@ test('deleting the account removes its songs from the server', async ({ server, 
   expect(await server.runSql('SELECT id FROM songs')).toEqual([]);
 });
 
+test('a push message shows as an in-app notification', async ({ owner }) => {
+  await owner.evaluate(() =>
+    globalThis.fakePush.sendMessage({ title: 'Sunday AM', body: 'The setlist is ready' }),
+  );
+
+  await expect(owner.getByText('The setlist is ready')).toBeVisible();
+});
+
 const testWithMail = test.extend({
   mailbox: async ({}, use) => {
     const texts = [];

@@ -1,5 +1,10 @@
 import { App } from '../../mobile/src/App';
+import { createFakePushGateway } from '../fakePush';
 import { renderPreview } from '../preview/renderPreview';
 import { createPreviewPlatform } from '../standIns';
 
-renderPreview(serverUrl => <App platform={createPreviewPlatform(serverUrl)} />);
+const pushGateway = createFakePushGateway();
+// In the browser's console: fakePush.sendMessage({ title: 'Hello', body: 'From the console' })
+Object.assign(globalThis, { fakePush: pushGateway });
+
+renderPreview(serverUrl => <App platform={{ ...createPreviewPlatform(serverUrl), pushGateway }} />);

@@ -1,6 +1,7 @@
 import type { ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMediaPlayback } from '@versicle/core/media';
+import { usePushNotifications } from '@versicle/core/push';
 import { selectAppPhase } from '@versicle/core/session';
 import { useAppSelector } from '@versicle/core/store';
 import type { ComponentType, ReactElement } from 'react';
@@ -38,6 +39,7 @@ const screensByPhase = {
 };
 
 export function RootNavigator(): ReactElement {
+  usePushNotifications();
   const phase = useAppSelector(selectAppPhase);
   useMediaPlayback();
   if (phase === 'loading') {
