@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { selectClockOffsetMs, selectIsConnected, selectLiveUpdate, sendLiveCommand } from '../live';
-import { useServerTime } from '../output';
+import { formatDuration, useServerTime } from '../output';
 import { useAppDispatch, useAppSelector } from '../store';
 
 export interface AutoAdvance {
   isOn: boolean;
-  /** "Auto off", "Auto on", or the seconds until the server advances. */
+  /** "Auto off", "Auto on", or the time until the server advances. */
   label: string;
   toggleAutoAdvance: () => void;
 }
@@ -25,7 +25,7 @@ export function useAutoAdvance(): AutoAdvance {
       return t(isOn ? 'autoAdvance.on' : 'autoAdvance.off');
     }
     const seconds = Math.max(0, Math.ceil((Date.parse(deadline) - serverTimeMs) / 1000));
-    return t('autoAdvance.countdown', { seconds });
+    return t('autoAdvance.countdown', { time: formatDuration(seconds) });
   }
 
   return {

@@ -20,7 +20,7 @@ import {
   type TimerType,
 } from './timerForm';
 
-const PRESET_MINUTES = [1, 5, 10, 30];
+const PRESET_MINUTES = [5, 10, 30];
 
 export interface TimerEditor extends RecordEditor {
   control: Control<TimerFormValues>;

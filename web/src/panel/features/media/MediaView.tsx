@@ -10,7 +10,7 @@ interface MediaViewProps extends Pick<MediaSlide, 'kind' | 'fit'> {
   isPlaying?: boolean;
 }
 
-/** Fills its positioned parent with an image or a muted video, or an icon while `uri` cannot be shown. */
+/** Fills its positioned parent with an image or a muted video, or an icon until `uri` is shown. */
 export function MediaView({ kind, fit, uri, isPlaying = false }: MediaViewProps): ReactElement {
   const { VideoView } = usePlatform();
   const [failedUri, setFailedUri] = useState<string | null>(null);
@@ -38,6 +38,7 @@ export function MediaView({ kind, fit, uri, isPlaying = false }: MediaViewProps)
   }
   return (
     <span aria-hidden className={styles.view}>
+      <Film size={20} />
       <VideoView
         uri={uri}
         fit={fit}

@@ -61,6 +61,6 @@ export default {
   autoAdvance: {
     off: 'Auto off',
     on: 'Auto on',
-    countdown: 'Auto · {{seconds}} s',
+    countdown: 'Auto {{time}}',
   },
 };

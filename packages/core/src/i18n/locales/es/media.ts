@@ -66,6 +66,6 @@ export default {
   autoAdvance: {
     off: 'Auto no',
     on: 'Auto sí',
-    countdown: 'Auto · {{seconds}} s',
+    countdown: 'Auto {{time}}',
   },
 } satisfies typeof english;

@@ -65,6 +65,6 @@ export default {
   autoAdvance: {
     off: 'Auto não',
     on: 'Auto sim',
-    countdown: 'Auto · {{seconds}} s',
+    countdown: 'Auto {{time}}',
   },
 } satisfies typeof english;
