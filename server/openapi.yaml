@@ -65,6 +65,24 @@ components:
         - user
         - volunteerRoomId
       type: object
+    CaptionAudio:
+      additionalProperties: false
+      properties:
+        pcm:
+          contentEncoding: base64
+          description: At most 0.5 s of mono s16le audio at 16 kHz.
+          type: string
+      required:
+        - pcm
+      type: object
+    CaptionEngine:
+      additionalProperties: false
+      properties:
+        isConfigured:
+          type: boolean
+      required:
+        - isConfigured
+      type: object
     CaptionLine:
       additionalProperties: false
       properties:
@@ -82,6 +100,33 @@ components:
         - text
         - final
         - at
+      type: object
+    CaptionStart:
+      additionalProperties: false
+      properties:
+        isResuming:
+          description: "If true, another microphone is not replaced: the result is superseded."
+          type: boolean
+        microphoneId:
+          description: Stays the same across reconnections.
+          pattern: ^[A-Za-z0-9-]{1,80}$
+          type: string
+      required:
+        - microphoneId
+        - isResuming
+      type: object
+    CaptionStatus:
+      additionalProperties: false
+      properties:
+        state:
+          enum:
+            - connecting
+            - listening
+            - reconnecting
+            - stopped
+          type: string
+      required:
+        - state
       type: object
     ChangePage:
       additionalProperties: false
@@ -1970,6 +2015,26 @@ paths:
         - session: []
       summary: Turn the guest into an account, keeping its records and its session
       x-access: owner
+  /caption-engine:
+    get:
+      operationId: getCaptionEngine
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CaptionEngine"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Report whether this server has a speech recogniser
+      x-access: volunteer
   /changes:
     get:
       operationId: listChanges
@@ -3881,8 +3946,14 @@ paths:
       summary: Revoke a volunteer's session
       x-access: owner
 x-socket-events:
+  caption:audio:
+    $ref: "#/components/schemas/CaptionAudio"
   caption:line:
     $ref: "#/components/schemas/CaptionLine"
+  caption:start:
+    $ref: "#/components/schemas/CaptionStart"
+  caption:status:
+    $ref: "#/components/schemas/CaptionStatus"
   connect:
     $ref: "#/components/schemas/SocketAuth"
   display:presence:

@@ -26,6 +26,7 @@ var (
 		"listTimers", "getTimer", "putTimer", "listMediaSlides", "getMediaSlide", "putMediaSlide",
 		"listSetlistItems", "getSetlistItem", "putSetlistItem", "deleteSetlistItem",
 		"uploadMedia", "downloadMedia", "getMediaLink", "importPdf", "getTranslationEngine", "draftTranslation",
+		"getCaptionEngine",
 	}
 	displayOperations = []string{"unpairOwnDisplay"}
 	roomResources     = []string{"rooms", "setlist-items", "styles", "displays"}
