@@ -1,5 +1,6 @@
 import type { ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useCaptionStreaming } from '@versicle/core/captions';
 import { useMediaPlayback } from '@versicle/core/media';
 import { usePushNotifications } from '@versicle/core/push';
 import { selectAppPhase } from '@versicle/core/session';
@@ -9,7 +10,7 @@ import { FirstSyncScreen } from '../features/account/FirstSyncScreen';
 import { accountScreens } from '../features/account/screens';
 import { displaysScreens } from '../features/displays/screens';
 import { importScreens } from '../features/import/screens';
-import { languageScreens } from '../features/language/screens';
+import { captionsScreens } from '../features/captions/screens';
 import { libraryScreens } from '../features/library/screens';
 import { mediaScreens } from '../features/media/screens';
 import { reportScreens } from '../features/report/screens';
@@ -30,7 +31,7 @@ const screensByPhase = {
     Tabs: TabNavigator,
     ...displaysScreens,
     ...importScreens,
-    ...languageScreens,
+    ...captionsScreens,
     ...libraryScreens,
     ...mediaScreens,
     ...reportScreens,
@@ -42,6 +43,7 @@ export function RootNavigator(): ReactElement {
   usePushNotifications();
   const phase = useAppSelector(selectAppPhase);
   useMediaPlayback();
+  useCaptionStreaming();
   if (phase === 'loading') {
     return <LaunchScreen />;
   }

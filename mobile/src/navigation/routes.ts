@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { AccountParamList } from '../features/account/screens';
 import type { DisplaysParamList } from '../features/displays/screens';
 import type { ImportParamList } from '../features/import/screens';
-import type { LanguageParamList } from '../features/language/screens';
+import type { CaptionsParamList } from '../features/captions/screens';
 import type { LibraryParamList } from '../features/library/screens';
 import type { MediaParamList } from '../features/media/screens';
 import type { ReportParamList } from '../features/report/screens';
@@ -24,7 +24,7 @@ export type RootStackParamList = {
 } & AccountParamList &
   DisplaysParamList &
   ImportParamList &
-  LanguageParamList &
+  CaptionsParamList &
   LibraryParamList &
   MediaParamList &
   ReportParamList &

@@ -20,6 +20,7 @@ import {
   Screen,
   SCREEN_GAP,
 } from '../../ui';
+import { CaptionsRow } from '../captions/CaptionsRow';
 import { DisplayRow } from './DisplayRow';
 
 export function DisplaysScreen(): ReactElement {
@@ -68,6 +69,7 @@ export function DisplaysScreen(): ReactElement {
           onPress={() => navigation.navigate('Styles')}
         />
       )}
+      <CaptionsRow />
     </Screen>
   );
 }

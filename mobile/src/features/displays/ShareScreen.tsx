@@ -21,6 +21,7 @@ import {
   Screen,
   Text,
 } from '../../ui';
+import { CaptionsSwitch } from '../captions/CaptionsSwitch';
 import { TranslationSwitchRow } from '../translation/TranslationSwitchRow';
 
 export function ShareScreen(): ReactElement {
@@ -78,6 +79,7 @@ export function ShareScreen(): ReactElement {
         )}
       </QrCard>
       <TranslationSwitchRow />
+      <CaptionsSwitch />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Chip, Notice, Slider } from '../../ui';
+import { StyleCaptionsSwitch } from '../captions/StyleCaptionsSwitch';
 import { SecondLanguageField } from '../translation/SecondLanguageField';
 import { ColorControls } from './ColorControls';
 import { OptionGroup } from './OptionGroup';
@@ -46,6 +47,7 @@ export function StyleControls({ editor }: { editor: StyleEditor }): ReactElement
         </OptionGroup>
       ))}
       <SecondLanguageField editor={editor} />
+      <StyleCaptionsSwitch editor={editor} />
     </Card>
   );
 }

@@ -11,6 +11,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { Header, IconButton } from '../../ui';
+import { MicrophoneButton } from '../captions/MicrophoneButton';
 import { FindSongButton } from '../setlist/FindSongButton';
 import { useOpenEditor } from '../setlist/useOpenEditor';
 
@@ -36,6 +37,7 @@ export function LiveHeader({ viewedEntry }: { viewedEntry?: SetlistEntry }): Rea
 
   return (
     <Header title={title} subtitle={subtitle} {...headerPropsByStatus[status]}>
+      <MicrophoneButton />
       {hasSongs && <FindSongButton />}
       {viewedEntry ? (
         <IconButton

@@ -2,7 +2,7 @@ import { createBrowserRouter } from 'react-router';
 import { accountRoutes, publicRoutes } from '../features/account/routes';
 import { displaysRoutes } from '../features/displays/routes';
 import { importRoutes } from '../features/import/routes';
-import { languageRoutes } from '../features/language/routes';
+import { captionsRoutes } from '../features/captions/routes';
 import { libraryRoutes } from '../features/library/routes';
 import { LivePage } from '../features/live/LivePage';
 import { mediaRoutes } from '../features/media/routes';
@@ -26,7 +26,7 @@ export const router = createBrowserRouter([
           ...mediaRoutes,
           ...importRoutes,
           ...displaysRoutes,
-          ...languageRoutes,
+          ...captionsRoutes,
           ...reportRoutes,
           { path: '*', Component: NotFoundPage },
         ],

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Outlet, useNavigate } from 'react-router';
 import { paths } from '../../paths';
 import { Button, Card, EmptyState, IconTile, ListRow, Notice, Page, Stack } from '../../ui';
+import { CaptionsRow } from '../captions/CaptionsRow';
 import { BrowserLinkDialog, type LinkTarget } from './BrowserLinkDialog';
 import { DisplayRow } from './DisplayRow';
 import { PAIR_PATH } from './PairDialog';
@@ -57,6 +58,7 @@ export function DisplaysPage(): ReactElement {
           trailing={<ChevronRight size={20} />}
           onClick={() => navigate(paths.share)}
         />
+        <CaptionsRow />
       </Stack>
       {linkTarget && <BrowserLinkDialog target={linkTarget} onClose={() => setLinkTarget(null)} />}
       {canManage && <Outlet />}

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { paths } from '../../paths';
 import { Button, Card, EmptyState, IconTile, Notice, Page, Row, Stack, Text } from '../../ui';
+import { CaptionsSwitch } from '../captions/CaptionsSwitch';
 import { TranslationSwitchRow } from '../translation/TranslationSwitchRow';
 import { Poster } from './Poster';
 import styles from './SharePage.module.css';
@@ -85,6 +86,7 @@ export function SharePage(): ReactElement {
       </Card>
       <Card>
         <TranslationSwitchRow />
+        <CaptionsSwitch />
       </Card>
       <Poster link={link} roomName={roomName} />
     </Page>

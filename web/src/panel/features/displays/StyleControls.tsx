@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fontFamilies } from '../../../output';
 import { Button, Card, Slider } from '../../ui';
+import { StyleCaptionsSwitch } from '../captions/StyleCaptionsSwitch';
 import { SecondLanguageField } from '../translation/SecondLanguageField';
 import { ColorControls } from './ColorControls';
 import { OptionGroup } from './OptionGroup';
@@ -37,6 +38,7 @@ export function StyleControls({ editor }: { editor: StyleEditor }): ReactElement
         </OptionGroup>
       ))}
       <SecondLanguageField editor={editor} />
+      <StyleCaptionsSwitch editor={editor} />
     </Card>
   );
 }

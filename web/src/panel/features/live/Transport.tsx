@@ -5,6 +5,7 @@ import { Eraser, EyeOff, Keyboard, type LucideIcon } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Row, Text } from '../../ui';
+import { CaptionsButton } from '../captions/CaptionsButton';
 import { AutoAdvanceButton } from '../media/AutoAdvanceButton';
 import { PadButton } from '../media/PadButton';
 import { StepButtons } from './StepButtons';
@@ -45,6 +46,7 @@ export function Transport({ onOpenHelp }: { onOpenHelp: () => void }): ReactElem
         <BlankButton mode="black" icon={EyeOff} />
         <AutoAdvanceButton />
         <PadButton />
+        <CaptionsButton />
         <IconButton icon={Keyboard} label={t('shortcuts.title')} onClick={onOpenHelp} />
       </Row>
     </div>
