@@ -18,6 +18,7 @@ Versicle is running. Press Ctrl-C to stop.
   Phone preview   ${urls.phonePreview}
   Control panel   ${urls.web}
   Display         ${urls.web}/display
+  TV preview      ${urls.tvPreview}
   Server          ${urls.server}
   Metro           ${urls.metro}
 `);

@@ -1,4 +1,6 @@
 import type { ConcurrentlyCommandInput } from 'concurrently';
+import { isApertiumInstalled, startApertium } from '../engines/apertium';
+import { isPocketSphinxInstalled, startPocketSphinx } from '../engines/pocketSphinx';
 import { databaseUrl, redisUrl, resolveProjectPath, serverBinaryPath } from '../harness';
 import { ports, urls } from './urls';
 
@@ -6,6 +8,7 @@ function formatViteCommand(directory: string, port: number): string {
   return `vite ${directory} --host 127.0.0.1 --port ${port} --strictPort --logLevel warn`;
 }
 
+/** Starts the engines that are installed, and returns the commands of the other processes. */
 export async function createCommands(): Promise<ConcurrentlyCommandInput[]> {
   const serverEnvironment = {
     LISTEN_ADDRESS: `127.0.0.1:${ports.server}`,
@@ -16,6 +19,8 @@ export async function createCommands(): Promise<ConcurrentlyCommandInput[]> {
     MEDIA_DIRECTORY: resolveProjectPath('dev/.data/media'),
     SMTP_URL: urls.smtp,
     MAIL_FROM: 'versicle@example.com',
+    ...(isApertiumInstalled && (await startApertium()).serverEnvironment),
+    ...(isPocketSphinxInstalled && (await startPocketSphinx()).serverEnvironment),
     ...process.env,
   };
   return [
@@ -24,6 +29,11 @@ export async function createCommands(): Promise<ConcurrentlyCommandInput[]> {
     {
       name: 'phone',
       command: formatViteCommand('dev/phone', ports.phonePreview),
+      env: { VITE_SERVER_URL: urls.server },
+    },
+    {
+      name: 'tv',
+      command: formatViteCommand('dev/tv', ports.tvPreview),
       env: { VITE_SERVER_URL: urls.server },
     },
     {
