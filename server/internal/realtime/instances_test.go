@@ -90,7 +90,7 @@ func TestTwoInstances_ShareUnpairing(t *testing.T) {
 func TestTwoInstances_DisconnectARevokedVolunteer(t *testing.T) {
 	t.Parallel()
 	runOnTwoInstances(t, func(t *testing.T, c cluster) {
-		volunteer := c.first.InviteVolunteer()
+		volunteer := c.first.Owner.CreateVolunteer(c.first.ID)
 		local, remote := c.first.ConnectOperator(volunteer), c.second.ConnectOperator(volunteer)
 
 		c.first.Owner.Delete("/volunteers/" + volunteer.SessionID).RequireStatus(http.StatusNoContent)
