@@ -129,6 +129,7 @@ test('phone, unsent changes', async ({ phone }) => {
   await phone.route('**/songs/*', route => route.abort());
   await createSong(phone, { title: 'Old Hundredth', ...lyrics });
   await openFromMore(phone, 'Unsent changes');
+  await phone.getByText('A change couldn’t be saved').waitFor({ state: 'hidden' });
   await captureScreen('unsent-changes', 'Waiting to send');
 });
 

@@ -108,7 +108,7 @@ export function useTeam(): Team {
         time: new Date(invitation.expiresAt).toLocaleString(locale, {
           day: 'numeric',
           month: 'short',
-          hour: 'numeric',
+          hour: '2-digit',
           minute: '2-digit',
         }),
       }),

@@ -30,7 +30,7 @@ export default {
   haveAccount: 'I already have an account',
   signUp: 'Create account',
   accountCreated: 'Account created. Everything you made is in it.',
-  transferTitle: 'Bring your songs along?',
+  transferTitle: 'Bring your songs and rooms?',
   transferMessage:
     'As a guest on this device you have {{songs}} and {{rooms}}. They can move into your account.',
   transferConfirm: 'Bring them',

@@ -33,7 +33,7 @@ export default {
   haveAccount: 'Ya tengo una cuenta',
   signUp: 'Crear cuenta',
   accountCreated: 'Cuenta creada. Todo lo que hiciste está en ella.',
-  transferTitle: '¿Llevar tus canciones?',
+  transferTitle: '¿Llevar tus canciones y salas?',
   transferMessage:
     'Como invitado tienes {{songs}} y {{rooms}} en este dispositivo. Pueden pasar a tu cuenta.',
   transferConfirm: 'Llevarlas',

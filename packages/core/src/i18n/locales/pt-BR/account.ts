@@ -33,7 +33,7 @@ export default {
   haveAccount: 'Já tenho uma conta',
   signUp: 'Criar conta',
   accountCreated: 'Conta criada. Tudo o que você fez está nela.',
-  transferTitle: 'Levar suas músicas?',
+  transferTitle: 'Levar suas músicas e salas?',
   transferMessage:
     'Como convidado, você tem {{songs}} e {{rooms}} neste dispositivo. Tudo pode ir para a sua conta.',
   transferConfirm: 'Levar',
