@@ -19,7 +19,7 @@ func (t *transition) applyCommand(command Command, sessionID string) error {
 	if since := command.OfflineSinceRev; since != nil && history.hasOtherSessionMoved(sessionID, *since) {
 		return apierror.New(http.StatusConflict, apierror.CodeSuperseded, "another session moved after offlineSinceRev %d", *since)
 	}
-	t.isChanged = true
+	t.isChanged, t.isOfflineReplay = true, command.OfflineSinceRev != nil
 	history.recordCommand(command.ID)
 	if command.Move != nil || command.Blank != "" {
 		history.recordMove(sessionID, t.Rev+1)

@@ -20,7 +20,8 @@ type Broadcaster interface {
 }
 
 // SongObserver runs inside the transaction of every move to a slide of a song, which is
-// snapshot.Scene.Item. An error rolls the move back.
+// snapshot.Scene.Item. An error rolls the move back. Offline replays are excluded, because the device
+// reports those itself with the time of the tap.
 type SongObserver func(db *gorm.DB, snapshot *Snapshot, shownAt time.Time) error
 
 // Engine changes live states. Every change locks the room's row, raises rev and commits before
@@ -82,7 +83,7 @@ func (e *Engine) newTransition(db *gorm.DB, snapshot *Snapshot) *transition {
 }
 
 func (e *Engine) notifySongObservers(t *transition) error {
-	if !t.hasMoved || t.Scene.Item.Song == nil {
+	if !t.hasMoved || t.isOfflineReplay || t.Scene.Item.Song == nil {
 		return nil
 	}
 	for _, observe := range e.songObservers {

@@ -18,6 +18,7 @@ type transition struct {
 	isChanged       bool
 	isSceneReloaded bool
 	hasMoved        bool
+	isOfflineReplay bool
 }
 
 // moveTo makes a slide live and cancels any pending auto-advance.

@@ -22,8 +22,8 @@ func withHub(setup func(*realtime.Hub)) apptest.Option {
 	return apptest.WithSetup(func(server *app.App) { setup(server.GetHub()) })
 }
 
-func TestSongObserver_SeesMovesToSongsOnly(t *testing.T) {
-	t.Parallel()
+// startObservedRoom returns a room and the titles that its song observer receives.
+func startObservedRoom(t *testing.T) (*livetest.Room, chan string) {
 	titles := make(chan string, 10)
 	room := livetest.StartRoom(t, withHub(func(hub *realtime.Hub) {
 		hub.Engine.ObserveSongs(func(_ *gorm.DB, snapshot *live.Snapshot, _ time.Time) error {
@@ -31,6 +31,23 @@ func TestSongObserver_SeesMovesToSongsOnly(t *testing.T) {
 			return nil
 		})
 	}))
+	return room, titles
+}
+
+func TestSongObserver_IgnoresAnOfflineReplay(t *testing.T) {
+	t.Parallel()
+	room, titles := startObservedRoom(t)
+	replay := livetest.NewMove(room.AddLyrics("A"), 0)
+	replay.OfflineSinceRev = new(int64(0))
+
+	room.Operator.ApplyCommand(replay)
+
+	assert.Empty(t, titles)
+}
+
+func TestSongObserver_SeesMovesToSongsOnly(t *testing.T) {
+	t.Parallel()
+	room, titles := startObservedRoom(t)
 
 	room.ShowSlide(room.AddNotice("Welcome", 5), 0)
 	room.ShowSlide(room.AddLyrics("A"), 0)
