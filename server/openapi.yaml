@@ -1110,6 +1110,18 @@ components:
       required:
         - isRedisAvailable
       type: object
+    Rehearsal:
+      additionalProperties: false
+      properties:
+        until:
+          description: Null switches rehearsal mode off. A time over three hours ahead is reduced to that.
+          format: date-time
+          type:
+            - string
+            - "null"
+      required:
+        - until
+      type: object
     Room:
       additionalProperties: false
       properties:
@@ -1135,7 +1147,7 @@ components:
           description: Set by the server.
           type: string
         rehearsalUntil:
-          description: Songs shown before this time are not logged as uses.
+          description: Set by putRehearsal. Songs shown before this time are not logged as uses.
           format: date-time
           type: string
         timeZone:
@@ -1400,6 +1412,38 @@ components:
       required:
         - source
         - text
+      type: object
+    SongUse:
+      additionalProperties: false
+      properties:
+        author:
+          maxLength: 500
+          type: string
+        ccliNumber:
+          maxLength: 20
+          type:
+            - string
+            - "null"
+        copyright:
+          maxLength: 1000
+          type: string
+        songId:
+          pattern: ^[A-Za-z0-9_-]{1,80}$
+          type: string
+        title:
+          maxLength: 200
+          minLength: 1
+          type: string
+        usedAt:
+          format: date-time
+          type: string
+      required:
+        - songId
+        - usedAt
+        - title
+        - author
+        - copyright
+        - ccliNumber
       type: object
     SongWriteResult:
       additionalProperties: false
@@ -1674,6 +1718,107 @@ components:
       required:
         - isConfigured
         - pairs
+      type: object
+    UsageLog:
+      additionalProperties: false
+      properties:
+        author:
+          maxLength: 500
+          type: string
+        ccliNumber:
+          maxLength: 20
+          type:
+            - string
+            - "null"
+        copyright:
+          maxLength: 1000
+          type: string
+        id:
+          type: string
+        roomId:
+          type: string
+        roomName:
+          type: string
+        songId:
+          type: string
+        title:
+          maxLength: 200
+          minLength: 1
+          type: string
+        usedAt:
+          description: When the song first went live on that day.
+          format: date-time
+          type: string
+        usedOn:
+          description: The date of usedAt in the room's time zone.
+          format: date
+          type: string
+      required:
+        - id
+        - roomId
+        - roomName
+        - songId
+        - usedAt
+        - usedOn
+        - title
+        - author
+        - copyright
+        - ccliNumber
+      type: object
+    UsageLogList:
+      additionalProperties: false
+      properties:
+        logs:
+          items:
+            $ref: "#/components/schemas/UsageLog"
+          type: array
+      required:
+        - logs
+      type: object
+    UsageReport:
+      additionalProperties: false
+      properties:
+        rows:
+          description: Most used first.
+          items:
+            $ref: "#/components/schemas/UsageReportRow"
+          type: array
+      required:
+        - rows
+      type: object
+    UsageReportRow:
+      additionalProperties: false
+      properties:
+        author:
+          maxLength: 500
+          type: string
+        ccliNumber:
+          maxLength: 20
+          type:
+            - string
+            - "null"
+        copyright:
+          maxLength: 1000
+          type: string
+        songIds:
+          description: Most used first. The first song supplies the details.
+          items:
+            type: string
+          type: array
+        title:
+          maxLength: 200
+          minLength: 1
+          type: string
+        useCount:
+          format: int64
+          type: integer
+      required:
+        - songIds
+        - useCount
+        - title
+        - author
+        - copyright
+        - ccliNumber
       type: object
     User:
       additionalProperties: false
@@ -3055,6 +3200,83 @@ paths:
         - session: []
       summary: Get a room's live state, as operators receive it
       x-access: volunteer
+  /rooms/{id}/rehearsal:
+    put:
+      operationId: putRehearsal
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            pattern: ^[A-Za-z0-9_-]{1,80}$
+            type: string
+        - description: A retry with the same key gets the first result.
+          in: header
+          name: Idempotency-Key
+          schema:
+            description: A retry with the same key gets the first result.
+            maxLength: 200
+            type: string
+        - description: The live setlist item that this write may remove.
+          explode: false
+          in: query
+          name: confirmedLiveItemId
+          schema:
+            description: The live setlist item that this write may remove.
+            maxLength: 80
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/Rehearsal"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Room"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Switch rehearsal mode, which keeps songs out of the usage log
+      x-access: volunteer
+  /rooms/{id}/usage-logs:
+    post:
+      operationId: logOfflineUse
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            pattern: ^[A-Za-z0-9_-]{1,80}$
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SongUse"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Log a song that was shown offline, once per room and day
+      x-access: volunteer
   /rooms/{id}/volunteers:
     get:
       operationId: listVolunteers
@@ -3922,6 +4144,136 @@ paths:
           description: Error
       summary: List the languages in which a room's setlist can be read
       x-access: public
+  /usage-logs:
+    get:
+      operationId: listUsageLogs
+      parameters:
+        - description: The first date, inclusive.
+          explode: false
+          in: query
+          name: from
+          required: true
+          schema:
+            description: The first date, inclusive.
+            format: date
+            pattern: ^[1-9]
+            type: string
+        - description: The last date, inclusive.
+          explode: false
+          in: query
+          name: to
+          required: true
+          schema:
+            description: The last date, inclusive.
+            format: date
+            type: string
+        - description: Omit it for every room, including deleted ones.
+          explode: false
+          in: query
+          name: roomId
+          schema:
+            description: Omit it for every room, including deleted ones.
+            pattern: ^[A-Za-z0-9_-]{1,80}$
+            type: string
+        - description: The songIds of a report row.
+          explode: false
+          in: query
+          name: songIds
+          required: true
+          schema:
+            description: The songIds of a report row.
+            items:
+              type: string
+            maxItems: 100
+            type: array
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UsageLogList"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: List the uses of songs
+      x-access: owner
+  /usage-logs/{id}:
+    delete:
+      operationId: deleteUsageLog
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            pattern: ^[A-Za-z0-9_-]{1,80}$
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Remove a mistaken use
+      x-access: owner
+  /usage-report:
+    get:
+      operationId: getUsageReport
+      parameters:
+        - description: The first date, inclusive.
+          explode: false
+          in: query
+          name: from
+          required: true
+          schema:
+            description: The first date, inclusive.
+            format: date
+            pattern: ^[1-9]
+            type: string
+        - description: The last date, inclusive.
+          explode: false
+          in: query
+          name: to
+          required: true
+          schema:
+            description: The last date, inclusive.
+            format: date
+            type: string
+        - description: Omit it for every room, including deleted ones.
+          explode: false
+          in: query
+          name: roomId
+          schema:
+            description: Omit it for every room, including deleted ones.
+            pattern: ^[A-Za-z0-9_-]{1,80}$
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UsageReport"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      security:
+        - session: []
+      summary: Count song uses by CCLI number
+      x-access: owner
   /volunteers/{id}:
     delete:
       operationId: revokeVolunteer

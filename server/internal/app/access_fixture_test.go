@@ -18,6 +18,7 @@ import (
 	"versicle/server/internal/livetest"
 	"versicle/server/internal/mediaslide"
 	"versicle/server/internal/setlist"
+	"versicle/server/internal/usage"
 )
 
 // accessFixture is an owner with one of everything, and a client for each kind of caller.
@@ -44,6 +45,7 @@ func newAccessFixture(t *testing.T, server *apptest.Server) *accessFixture {
 	displayFields := map[string]string{"role": "main", "name": "Projector"}
 	link := apptest.Decode[display.Link](owner.Post("/rooms/"+room.ID+"/displays", displayFields))
 	pairing := apptest.Decode[struct{ Code string }](owner.Post("/pairing-codes", map[string]string{"kind": "tv"}))
+	use := usage.SongUse{SongID: song.ID, SongDetails: usage.SongDetails{Title: song.Title}, UsedAt: server.Clock.Now()}
 
 	f := &accessFixture{ownerID: owner.User.ID, clients: map[string]*apptest.Client{
 		anonymous:           server.NewClient(""),
@@ -55,11 +57,14 @@ func newAccessFixture(t *testing.T, server *apptest.Server) *accessFixture {
 	}}
 	f.ids = map[string]string{
 		"displays": link.Display.ID, "volunteers": f.clients[volunteer].SessionID, "media": uploadImage(t, owner, slide.ID),
+		"usage-logs": logUse(owner, room.ID, use),
 	}
 	f.bodies = map[string]any{
 		"POST /rooms/{id}/displays":       displayFields,
 		"PATCH /displays/{id}":            displayFields,
 		"POST /rooms/{id}/displays/claim": map[string]string{"code": pairing.Code},
+		"POST /rooms/{id}/usage-logs":     use,
+		"PUT /rooms/{id}/rehearsal":       map[string]any{"until": nil},
 	}
 	for _, record := range []changefeed.Record{
 		room, song, slide,
@@ -95,6 +100,11 @@ func encodeImageForm(t *testing.T) apptest.RawBody {
 
 func uploadImage(t *testing.T, owner *apptest.Client, slideID string) string {
 	return apptest.Decode[mediaslide.MediaSlide](owner.Post("/media?mediaSlideId="+slideID, encodeImageForm(t))).StoragePath
+}
+
+func logUse(owner *apptest.Client, roomID string, use usage.SongUse) string {
+	owner.Post("/rooms/"+roomID+"/usage-logs", use).RequireStatus(http.StatusNoContent)
+	return apptest.Decode[usage.LogList](owner.Get("/usage-logs?from=2000-01-01&to=2999-12-31&songIds=" + use.SongID)).Logs[0].ID
 }
 
 func (f *accessFixture) buildRequest(t *testing.T, operation *huma.Operation) accessRequest {

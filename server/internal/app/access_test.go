@@ -20,7 +20,7 @@ var (
 		"getServerInfo", "listFollowerLanguages", "logIn", "redeemDisplayCode", "requestPasswordReset",
 	}
 	volunteerOperations = []string{
-		"listChanges", "logOut", "getLiveState", "listDisplays",
+		"listChanges", "logOut", "getLiveState", "listDisplays", "putRehearsal", "logOfflineUse",
 		"listRooms", "getRoom", "listPlaylists", "getPlaylist", "listStyles", "getStyle",
 		"listSongs", "getSong", "putSong", "listTextSlides", "getTextSlide", "putTextSlide",
 		"listTimers", "getTimer", "putTimer", "listMediaSlides", "getMediaSlide", "putMediaSlide",

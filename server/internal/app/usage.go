@@ -1,5 +1,10 @@
 package app
 
+import "versicle/server/internal/usage"
+
 func (a *App) wireUsage() error {
+	usage.Register(a.API, a.DB, a.Clock)
+	a.live.hub.Engine.ObserveSongs(usage.LogLiveSong)
+	a.Writer.Observe(usage.ObserveWrite)
 	return nil
 }

@@ -22,7 +22,7 @@ type Room struct {
 	FollowCode     string     `json:"followCode,omitempty" doc:"Set by the server."`
 	TimeZone       string     `json:"timeZone" minLength:"1" maxLength:"64" doc:"IANA name, such as Europe/London."`
 	LastUsedAt     time.Time  `json:"lastUsedAt,omitzero" doc:"Set by the server."`
-	RehearsalUntil *time.Time `json:"rehearsalUntil,omitempty" doc:"Songs shown before this time are not logged as uses."`
+	RehearsalUntil *time.Time `json:"rehearsalUntil,omitempty" doc:"Set by putRehearsal. Songs shown before this time are not logged as uses."`
 	CreatedAt      time.Time  `json:"createdAt,omitzero" doc:"Set by the server."`
 }
 
@@ -41,6 +41,7 @@ func GetVisible(ctx context.Context, db *gorm.DB, roomID string) (*Room, error) 
 func Register(dependencies collection.Dependencies) {
 	collection.Register(dependencies, collection.Definition[Room, *Room]{Name: "Room", Path: "/rooms", Put: putRoom})
 	registerFollowCode(dependencies)
+	registerRehearsal(dependencies)
 }
 
 func putRoom(tx *changefeed.Tx, room, stored *Room) (*Room, error) {
@@ -52,12 +53,12 @@ func putRoom(tx *changefeed.Tx, room, stored *Room) (*Room, error) {
 	}
 	room.LastUsedAt = tx.Now
 	if stored != nil {
-		room.FollowCode, room.CreatedAt = stored.FollowCode, stored.CreatedAt
+		room.FollowCode, room.CreatedAt, room.RehearsalUntil = stored.FollowCode, stored.CreatedAt, stored.RehearsalUntil
 		return room, tx.Save(room)
 	}
 	if err := tx.RequireNotDeleted(changefeed.Rooms, room.ID); err != nil {
 		return nil, err
 	}
-	room.CreatedAt = tx.Now
+	room.CreatedAt, room.RehearsalUntil = tx.Now, nil
 	return room, saveWithNewFollowCode(tx, room)
 }
