@@ -62,6 +62,18 @@ test('offers a new arrangement on the Live page', async ({ server, openPage }) =
   await expect(panel.getByText('One verse · 2 slides')).toBeVisible();
 });
 
+test('sets this week’s key from the item’s options', async ({ server, openPage }) => {
+  await seedLibrary(server.url, ['Amazing Grace']);
+  const panel = await openPanel(openPage, demoAccount);
+
+  await getButton(panel, 'Options for Amazing Grace').click();
+  await getButton(panel, /^Key this week/).click();
+  await panel.getByRole('menuitemradio', { name: 'Bb', exact: true }).click();
+  await getButton(panel, 'Close').click();
+
+  await expect(panel.getByRole('region', { name: 'Setlist' })).toContainText('Bb');
+});
+
 test('shows an unplanned line from the keyboard', async ({ server, openPage }) => {
   const { createDisplayUrl } = await seedLibrary(server.url, ['Psalm 23', 'It Is Well']);
   const display = await openPage(await createDisplayUrl('main'));

@@ -120,7 +120,7 @@ test('keeps the live slide while the live item is dragged', async ({ server, pho
   await dragOnto(getDragHandle(phone, 'Amazing Grace'), getDragHandle(phone, 'Psalm 23'));
 
   await expect(stage.getByText('shepherd')).toBeHidden();
-  await expect(getCurrentSlide(stage)).toContainText('I once was lost');
+  await expect(getCurrentSlide(stage)).toContainText('grace will lead me home');
 });
 
 test('shows a song in the order of its dragged arrangement', async ({ server, phone }) => {

@@ -1,5 +1,5 @@
 .heading {
-  flex: 1;
+  flex: 1 0 auto;
 }
 
 .chip {

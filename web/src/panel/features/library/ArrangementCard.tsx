@@ -34,13 +34,6 @@ export function ArrangementCard({ editor }: { editor: SongFormState }): ReactEle
             {arrangement.name}
           </Button>
         </ActionMenu>
-        <ActionMenu actions={addActions}>
-          <IconButton
-            icon={Plus}
-            label={t('addToArrangement')}
-            disabled={addActions.length === 0}
-          />
-        </ActionMenu>
       </Row>
       <SortableList
         ids={references.map(reference => reference.id)}
@@ -50,6 +43,15 @@ export function ArrangementCard({ editor }: { editor: SongFormState }): ReactEle
           {references.map(reference => (
             <ReferenceChip key={reference.id} reference={reference} />
           ))}
+          <li>
+            <ActionMenu actions={addActions}>
+              <IconButton
+                icon={Plus}
+                label={t('addToArrangement')}
+                disabled={addActions.length === 0}
+              />
+            </ActionMenu>
+          </li>
         </Row>
       </SortableList>
       {error && <Notice tone="error">{error}</Notice>}

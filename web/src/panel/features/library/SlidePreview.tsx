@@ -21,7 +21,7 @@ interface SlidePreviewProps {
 /** Draws one unsaved slide as the room's main display would. */
 export function SlidePreview({ kind, title, slides, slideIndex }: SlidePreviewProps): ReactElement {
   const { t } = useTranslation(['songEditor', 'setlist']);
-  const { text = '', label = '' } = slides[slideIndex] ?? {};
+  const { text = '', label = '', sectionId, sectionSlideIndex = 0 } = slides[slideIndex] ?? {};
   const slideCount = slides.length;
   const liveSlide: LiveSlide = {
     itemId: 'preview',
@@ -36,7 +36,10 @@ export function SlidePreview({ kind, title, slides, slideIndex }: SlidePreviewPr
     liveSlide,
     slides.map(slide => slide.text),
   );
-  const position = t('setlist:slidePosition', { number: slideIndex + 1, total: slideCount });
+  const position = t('setlist:slidePosition', {
+    number: sectionSlideIndex + 1,
+    total: slides.filter(slide => slide.sectionId === sectionId).length,
+  });
 
   return (
     <Card as="section" aria-label={t('preview')}>

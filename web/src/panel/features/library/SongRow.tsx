@@ -4,15 +4,17 @@ import type { SongMatch } from '@versicle/core/search';
 import { Check, Plus } from 'lucide-react';
 import type { ComponentProps, ReactElement } from 'react';
 import { IconButton, ListRow, SongTile } from '../../ui';
+import styles from './SongRow.module.css';
 
 export type RowProps = Omit<ComponentProps<typeof ListRow>, 'title'>;
 
 export function SongRow({ match, ...rowProps }: RowProps & { match: SongMatch }): ReactElement {
   const { title, sections } = match.song;
+  const description = useMatchDescription(match);
   return (
     <ListRow
       title={title}
-      subtitle={useMatchDescription(match)}
+      subtitle={description && <span className={styles.description}>{description}</span>}
       leading={<SongTile sections={sections} />}
       {...rowProps}
     />
