@@ -27,6 +27,13 @@ async function openSongEditor(phone: Page, title: string) {
   await getButton(phone, new RegExp(`^${title}.*CCLI`)).click();
 }
 
+/** Waits until `text` is in the device's storage, which is written asynchronously. */
+async function waitUntilStored(phone: Page, text: string) {
+  const readStorage = async () =>
+    JSON.stringify(await phone.context().storageState({ indexedDB: true }));
+  await expect.poll(readStorage).toContain(text);
+}
+
 async function expectForwardSequence(phone: Page, display: Page, texts: string[]) {
   for (const text of texts) {
     await pressForward(phone);
@@ -165,6 +172,7 @@ test('restores a draft after the app is killed', async ({ server, phone }) => {
   await openSongEditor(phone, 'Amazing Grace');
   await getLyricsInput(phone, 'Verse 2').fill('The Lord has promised good to me');
 
+  await waitUntilStored(phone, 'promised good');
   await phone.reload();
   await openSongEditor(phone, 'Amazing Grace');
 
