@@ -54,7 +54,7 @@ export function SongDetailsCard({ editor }: { editor: SongFormState }): ReactEle
           name="ccliNumber"
           label={t('ccliNumber')}
           inputMode="numeric"
-          style={styles.narrowField}
+          style={[styles.narrowField, styles.ccliNumberField]}
         />
       </View>
       <BottomSheet title={t('key')} isVisible={keySheet.isVisible} onClose={keySheet.close}>
@@ -94,4 +94,5 @@ const styles = StyleSheet.create({
   wideField: { flex: 3 },
   keyButton: { minWidth: 58 },
   narrowField: { flex: 2 },
+  ccliNumberField: { minWidth: 118 },
 });

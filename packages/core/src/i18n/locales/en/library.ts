@@ -13,7 +13,7 @@ export default {
   resultCount_other: '{{count, number}} results',
   resultCount_zero: 'No results',
   search: 'Search',
-  searchSongs: 'Title, author, lyrics or CCLI number',
+  searchSongs: 'Title, author, lyrics or CCLI song no.',
   searchNames: 'Search by name',
   searchingLyrics: 'Still searching the lyrics…',
   noMatchesTitle: 'Nothing found',

@@ -11,7 +11,7 @@ export default {
   noKeyShort: '–',
   major: 'Major',
   minor: 'Minor',
-  ccliNumber: 'CCLI no.',
+  ccliNumber: 'CCLI song no.',
   copyright: 'Copyright',
   language: 'Language',
   sectionTypes: {

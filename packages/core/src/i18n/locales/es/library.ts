@@ -15,7 +15,7 @@ export default {
   resultCount_other: '{{count, number}} resultados',
   resultCount_zero: 'Sin resultados',
   search: 'Buscar',
-  searchSongs: 'Título, autor, letra o número CCLI',
+  searchSongs: 'Título, autor, letra o CCLI de canción',
   searchNames: 'Buscar por nombre',
   searchingLyrics: 'Aún buscando en las letras…',
   noMatchesTitle: 'No se encontró nada',

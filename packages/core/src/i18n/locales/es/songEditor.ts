@@ -13,7 +13,7 @@ export default {
   noKeyShort: '–',
   major: 'Mayor',
   minor: 'Menor',
-  ccliNumber: 'N.º CCLI',
+  ccliNumber: 'CCLI de canción',
   copyright: 'Copyright',
   language: 'Idioma',
   sectionTypes: {

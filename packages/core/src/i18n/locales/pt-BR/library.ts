@@ -15,7 +15,7 @@ export default {
   resultCount_other: '{{count, number}} resultados',
   resultCount_zero: 'Nenhum resultado',
   search: 'Buscar',
-  searchSongs: 'Título, autor, letra ou número CCLI',
+  searchSongs: 'Título, autor, letra ou CCLI da música',
   searchNames: 'Buscar por nome',
   searchingLyrics: 'Ainda buscando nas letras…',
   noMatchesTitle: 'Nada encontrado',

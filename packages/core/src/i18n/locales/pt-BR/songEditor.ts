@@ -13,7 +13,7 @@ export default {
   noKeyShort: '–',
   major: 'Maior',
   minor: 'Menor',
-  ccliNumber: 'N.º CCLI',
+  ccliNumber: 'CCLI da música',
   copyright: 'Copyright',
   language: 'Idioma',
   sectionTypes: {
