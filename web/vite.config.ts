@@ -5,6 +5,11 @@ import { injectThemeVariables, loadAsClassicScript, rewritePageUrls } from './vi
 const serverUrl = process.env.SERVER_URL ?? 'http://127.0.0.1:8080';
 /** Matches every URL except Vite's own modules, the pages and the files in public/. */
 const SERVER_URL_PATTERN = '^/(?!@|src/|node_modules/|[\\w-]+\\.(?:html|svg|png)(?:\\?|$)|\\?|$)';
+const POLYFILLS_FILE_NAME = 'polyfills.js';
+
+const additionalBuild = { emptyOutDir: false, copyPublicDir: false, modulePreload: false };
+// Smart TVs from 2018 run Chromium 53, which has no ES modules.
+const legacyBuild = { ...additionalBuild, target: 'chrome53', cssCodeSplit: false };
 
 export default defineConfig({
   appType: 'mpa',
@@ -12,7 +17,7 @@ export default defineConfig({
     react(),
     injectThemeVariables(),
     rewritePageUrls(),
-    loadAsClassicScript('/display.html'),
+    loadAsClassicScript('/display.html', `/${POLYFILLS_FILE_NAME}`),
   ],
   server: { proxy: { [SERVER_URL_PATTERN]: { target: serverUrl, ws: true } } },
   // An inlined font subset would be downloaded by every visitor, whatever their script.
@@ -26,23 +31,27 @@ export default defineConfig({
     follower: {
       consumer: 'client',
       build: {
+        ...additionalBuild,
         target: ['safari14', 'chrome87', 'firefox78'],
-        emptyOutDir: false,
-        copyPublicDir: false,
-        modulePreload: false,
         rollupOptions: { input: 'follower.html' },
       },
     },
-    // Smart TVs from 2018 run Chromium 53, which has no ES modules.
     display: {
       consumer: 'client',
       build: {
-        target: 'chrome53',
-        emptyOutDir: false,
-        copyPublicDir: false,
-        cssCodeSplit: false,
-        modulePreload: false,
+        ...legacyBuild,
         rollupOptions: { input: 'display.html', output: { format: 'iife' } },
+      },
+    },
+    // A separate script, because esbuild's helpers read built-ins before any bundled module runs.
+    polyfills: {
+      consumer: 'client',
+      build: {
+        ...legacyBuild,
+        rollupOptions: {
+          input: 'src/display/polyfills.ts',
+          output: { format: 'iife', entryFileNames: POLYFILLS_FILE_NAME },
+        },
       },
     },
   },

@@ -16,7 +16,7 @@ function readBuiltFile(path: string): string {
 export function readBuiltPage(fileName: string): BuiltPage {
   const html = readBuiltFile(fileName);
   const findMatches = (pattern: RegExp): string[] => html.match(pattern) ?? [];
-  const scripts = findMatches(/assets\/[^"]+\.js/g).map(readBuiltFile);
+  const scripts = findMatches(/(?<="\/)[^"]+\.js(?=")/g).map(readBuiltFile);
   if (scripts.length === 0) {
     throw new Error(`${fileName} references no script`);
   }

@@ -30,15 +30,19 @@ export function rewritePageUrls(): Plugin {
   };
 }
 
-/** Vite emits a module script tag even for an IIFE bundle, and old browsers skip that tag. */
-export function loadAsClassicScript(pagePath: string): Plugin {
+/**
+ * Vite emits a module script tag even for an IIFE bundle, and old browsers skip that tag. This
+ * replaces it with a classic one, preceded by `polyfillsPath`.
+ */
+export function loadAsClassicScript(pagePath: string, polyfillsPath: string): Plugin {
+  const classicTags = `<script defer src="${polyfillsPath}"></script><script defer`;
   return {
     name: 'versicle:classic-script',
     apply: 'build',
     transformIndexHtml: {
       order: 'post',
       handler: (html, { path }) =>
-        path === pagePath ? html.replace('type="module" crossorigin', 'defer') : html,
+        path === pagePath ? html.replace('<script type="module" crossorigin', classicTags) : html,
     },
   };
 }

@@ -1,4 +1,3 @@
-import './polyfills';
 import { createDisplayClient } from '@versicle/core/displayClient';
 import { renderOutputPage } from '../output/renderOutputPage';
 import './display.css';

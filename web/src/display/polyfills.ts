@@ -1,4 +1,4 @@
-// The built-ins that this bundle uses and Chromium 53 lacks. An end-to-end test runs the display
+// The built-ins that the display uses and Chromium 53 lacks. An end-to-end test runs the display
 // with every newer built-in removed.
 import 'core-js/es/array/flat-map';
 import 'core-js/es/global-this';
