@@ -56,7 +56,7 @@ test('ignores case and hyphens in a typed code', async () => {
 test('links to settings when the camera permission is refused', async () => {
   const permissions = { requestPermission: async () => false, openSettings: jest.fn() };
   const { user } = await renderScreen(PairDisplayScreen, {
-    platform: { ...createFakePlatform(), permissions },
+    platform: { ...createFakePlatform(), permissions, QrScanner: () => null },
   });
 
   await user.press(await screen.findByRole('button', { name: 'Open settings' }));

@@ -3,7 +3,7 @@ import { CHROMA_KEY_COLOR } from '../backgrounds';
 import { formatCopyrightNotice } from '../copyright';
 import type { StyleSettings } from '../defaultStyles';
 import type { OutputState } from '../outputState';
-import { layoutText, mediumTypeface } from '../text/layoutText';
+import { boldTypeface, layoutText, mediumTypeface } from '../text/layoutText';
 import { buildBackgroundLayer, buildBlackNode } from './backgroundLayer';
 import { buildCaptionLayer, reserveCaptionFrame } from './captionLayer';
 import { buildFollowCodeLayer } from './codeScenes';
@@ -38,7 +38,7 @@ function buildCopyrightLayer(
   const nodes = layoutText(context, {
     lines: [{ text, scale: 1, alpha: isOverVideo ? 1 : 0.78 }],
     frame: insetFrame(frame, 0, context.unit),
-    typeface: mediumTypeface,
+    typeface: isOverVideo ? boldTypeface : mediumTypeface,
     maxFontSize: COPYRIGHT_FONT_SIZE * context.unit,
     color: style.color,
     alignment: style.lowerThird ? style.alignment : 'left',

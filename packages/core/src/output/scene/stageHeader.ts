@@ -73,10 +73,9 @@ export function buildStageHeader(
   const statusWidth = measureLabels(context, statusLabels);
   const [firstRow, belowFirstRow] = splitTop(safeArea, ROW_HEIGHT * unit, GAP * unit);
   const [statusFrame, besideStatus] = splitRight(firstRow, statusWidth, GAP * unit);
-  const isWidescreen = safeArea.width >= 1.5 * safeArea.height;
-  const [titleFrame, remainder] = isWidescreen
-    ? [besideStatus, belowFirstRow]
-    : splitTop(belowFirstRow, ROW_HEIGHT * unit, GAP * unit);
+  const [titleFrame, remainder] = context.isPortrait
+    ? splitTop(belowFirstRow, ROW_HEIGHT * unit, GAP * unit)
+    : [besideStatus, belowFirstRow];
   const titleLabels = update.slide
     ? getSlideLabels(context, update.slide, titleFrame.width)
     : [

@@ -16,6 +16,13 @@ const NEXT_HEIGHT = 236;
 const NEXT_LINE_COUNT = 2;
 const FOOTER_HEIGHT = 140;
 const GAP = 22;
+const REFERENCE_WIDTH_PX = 1920;
+
+/** Shrinks everything around the lyrics on a 4:3 screen, so that the header stays in one row. */
+function scaleToWidth(context: SceneContext): SceneContext {
+  const unit = Math.min(context.unit, context.bounds.width / REFERENCE_WIDTH_PX);
+  return context.isPortrait ? context : { ...context, unit };
+}
 
 function formatNextHeading({ t }: SceneContext, update: OutputUpdate, next: LiveSlide): string {
   const details =
@@ -90,10 +97,11 @@ function buildMessageLayer(context: SceneContext, message: string, frame: Frame)
 
 /** Builds the stage view. The footer is always reserved, so a message never moves the lyrics. */
 export function buildStageScene(
-  context: SceneContext,
+  canvasContext: SceneContext,
   state: OutputState,
   style: StyleSettings,
 ): SceneLayer[] {
+  const context = scaleToWidth(canvasContext);
   const { unit } = context;
   const { update, caption } = state;
   const [header, body] = buildStageHeader(context, update);
