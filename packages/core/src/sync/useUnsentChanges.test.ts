@@ -20,7 +20,10 @@ test('shows the lyrics of a refused song and the reason', () => {
   const { result } = renderWithFailedWrite();
 
   expect(result.current.failedRows).toMatchObject([
-    { content: expect.stringContaining(song.sections[1].text), errorMessage: 'That’s over the size limit.' },
+    {
+      content: expect.stringContaining(song.sections[1].text),
+      errorMessage: 'That’s over the size limit.',
+    },
   ]);
 });
 
@@ -35,11 +38,14 @@ test('Retry returns a refused write to the outbox', () => {
 test.each([
   ['removes', true, 0],
   ['keeps', false, 1],
-])('Discard %s a refused write when the confirmation is %s', async (_verb, isConfirmed, expectedCount) => {
-  const { result, feedback } = renderWithFailedWrite();
-  vi.spyOn(feedback, 'confirm').mockResolvedValue(isConfirmed);
+])(
+  'Discard %s a refused write when the confirmation is %s',
+  async (_verb, isConfirmed, expectedCount) => {
+    const { result, feedback } = renderWithFailedWrite();
+    vi.spyOn(feedback, 'confirm').mockResolvedValue(isConfirmed);
 
-  await act(result.current.failedRows[0].discard);
+    await act(result.current.failedRows[0].discard);
 
-  expect(result.current.failedRows).toHaveLength(expectedCount);
-});
+    expect(result.current.failedRows).toHaveLength(expectedCount);
+  },
+);
