@@ -11,7 +11,10 @@ export default defineConfig({
     actionTimeout: 20_000,
     locale: 'en-GB',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromiumPath(), args: ['--disable-gpu'] },
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      args: ['--disable-gpu', '--font-render-hinting=none'],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },
