@@ -59,7 +59,7 @@ test('the browser’s language is suggested, and remembered once chosen', async 
 
   await follower.reload();
 
-  await expect(getCurrentSlide(follower)).toContainText(APERTIUM_LINE);
+  await expect(follower.getByText(APERTIUM_LINE)).toBeVisible();
 });
 
 test('a correction made on the phone replaces the machine’s line', async ({

@@ -8,11 +8,10 @@ import { test as liveRoomTest } from '../support/liveRoom';
 import { getButton, getTextbox } from './planning';
 
 export const SOURCE_LINE = 'This is my story, this is my song';
-export const APERTIUM_LINE = /es mi historia.*es mi canción/;
+export const APERTIUM_LINE = /es mi historia, .*es mi canción/;
 
 /** A live room whose server translates with a real Apertium. */
 export const test = liveRoomTest.extend<{ apertium: TranslationEngine }>({
-   
   apertium: async ({}, use, testInfo) => {
     testInfo.skip(
       !isApertiumInstalled && !process.env.CI,

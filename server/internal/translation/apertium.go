@@ -3,6 +3,7 @@ package translation
 import (
 	"context"
 	"net/url"
+	"regexp"
 	"strings"
 
 	"golang.org/x/text/language"
@@ -11,8 +12,8 @@ import (
 // Debian's Serbo-Croatian pair produces unreadable text.
 const serboCroatianCode = "hbs"
 
-// Apertium prefixes these marks to words that it could not analyse, transfer or generate.
-var apertiumMarkRemover = strings.NewReplacer("*", "", "#", "", "@", "")
+// Apertium marks words that it could not analyse, transfer or generate, and leaves spaces before punctuation.
+var apertiumArtifactPattern = regexp.MustCompile(`[*#@]|\s+([,.;:!?])`)
 
 // apertiumClient calls Apertium APY, which names languages by their ISO 639-3 codes.
 type apertiumClient struct {
@@ -47,7 +48,7 @@ func (c apertiumClient) TranslateLine(ctx context.Context, pair Pair, line strin
 	}
 	response, err := callEngine[apertiumResponse[struct{ TranslatedText string }]](
 		ctx, c.baseURL.JoinPath("translate"), "application/x-www-form-urlencoded", strings.NewReader(form.Encode()))
-	return apertiumMarkRemover.Replace(response.Data.TranslatedText), err
+	return apertiumArtifactPattern.ReplaceAllString(response.Data.TranslatedText, "$1"), err
 }
 
 func formatApertiumCode(tag string) string {

@@ -87,13 +87,13 @@ func TestApertium_ListsPairsAsTagsWithoutVariants(t *testing.T) {
 	require.Equal(t, []translation.Pair{englishToSpanish}, pairs)
 }
 
-func TestApertium_RemovesErrorMarks(t *testing.T) {
-	client := newApertiumClient(t, func(*http.Request) string { return `{"translatedText":"#Santo *hosanna"}` })
+func TestApertium_RemovesMarksAndStraySpaces(t *testing.T) {
+	client := newApertiumClient(t, func(*http.Request) string { return `{"translatedText":"#Santo , *hosanna"}` })
 
-	text, err := client.TranslateLine(t.Context(), englishToSpanish, "Holy hosanna")
+	text, err := client.TranslateLine(t.Context(), englishToSpanish, "Holy, hosanna")
 
 	require.NoError(t, err)
-	require.Equal(t, "Santo hosanna", text)
+	require.Equal(t, "Santo, hosanna", text)
 }
 
 func TestNewTranslator_RejectsAnUnknownEngine(t *testing.T) {

@@ -91,7 +91,7 @@ function sortInPlaylistOrder(bytes: Uint8Array, entries: UnzipFileInfo[]): void 
   );
 }
 
-/** Lists the entries of a ZIP archive that can hold songs. Each is inflated when it is read. */
+/** Lists the entries of a ZIP archive that can hold songs. They are inflated when they are read. */
 export function openArchive(bytes: Uint8Array, totals: ExpansionTotals): PickedDocument[] {
   const allEntries = listEntries(bytes);
   if (allEntries.some(entry => OFFICE_ENTRY.test(entry.name))) {

@@ -14,14 +14,18 @@ interface TranslationLinesProps {
 export function TranslationLines({ editor, language }: TranslationLinesProps): ReactElement {
   const { t } = useTranslation('translation');
   const translation = useTranslationEditor(editor, language);
-  const draftButton = translation.canDraft && (
-    <Button icon={Languages} isLoading={translation.isDrafting} onClick={translation.draftLines}>
-      {t('draft')}
-    </Button>
-  );
   return (
     <>
-      <Notice action={draftButton}>{translation.hint}</Notice>
+      <Notice>{translation.hint}</Notice>
+      {translation.canDraft && (
+        <Button
+          icon={Languages}
+          isLoading={translation.isDrafting}
+          onClick={translation.draftLines}
+        >
+          {t('draft')}
+        </Button>
+      )}
       <div className={styles.lines}>
         {translation.lines.map(({ source, text }) => (
           <Fragment key={source}>
