@@ -30,9 +30,9 @@ export function SongForm({ editor }: { editor: SongFormState }): ReactElement {
       ))}
       {sectionsError !== undefined && <Notice tone="error" message={sectionsError} />}
       <Button label={t('addSection')} variant="link" icon={Plus} onPress={addSheet.open} />
+      <ArrangementCard editor={editor} />
       <SongCopyrightCard editor={editor} />
       <TranslationsCard editor={editor} />
-      <ArrangementCard editor={editor} />
       <SectionChipSheet sheet={addSheet} title={t('addSection')} actions={addActions} />
     </>
   );

@@ -1,7 +1,7 @@
 import type { Song } from '../api';
 import { containsWords, tokenizeText } from './normalizeText';
 import { listLyricLines, type IndexedLyrics, type IndexedSong, type LyricLine } from './songIndex';
-import { hashTrigrams, mayContainTrigrams } from './trigramFilter';
+import { hashNgrams, mayContainNgrams } from './ngramFilter';
 
 export interface SongMatch {
   song: Song;
@@ -17,6 +17,9 @@ interface Query {
 
 /** Title, author and CCLI number matches are not limited. */
 export const maxLyricMatchCount = 200;
+
+/** The slower search for scattered words stops once there are this many lyric matches. */
+const wordMatchThreshold = 20;
 
 /** Returns title matches, then author and CCLI number matches, then lyric matches. */
 export function searchSongs(index: readonly IndexedSong[], queryText: string): SongMatch[] {
@@ -52,17 +55,21 @@ export function getMatchedLine({ song, lineIndex }: SongMatch): LyricLine | unde
 
 /** Returns the songs that contain the phrase, then those that have all its words on one line. */
 function searchLyrics(index: readonly IndexedSong[], query: Query): SongMatch[] {
-  const hashes = query.words.flatMap(hashTrigrams);
+  const phraseHashes = hashNgrams(query.phrase);
+  const wordHashes = query.words.flatMap(hashNgrams);
   const wordsByLength = [...query.words].sort((first, second) => second.length - first.length);
   const phraseMatches: SongMatch[] = [];
   const wordMatches: SongMatch[] = [];
   for (const { song, lyrics } of index) {
     if (phraseMatches.length === maxLyricMatchCount) break;
-    if (!lyrics || !mayContainTrigrams(lyrics.filter, hashes)) continue;
-    const phraseOffset = lyrics.text.indexOf(query.phrase);
+    if (!lyrics) continue;
+    const phraseOffset = mayContainNgrams(lyrics.filter, phraseHashes)
+      ? lyrics.text.indexOf(query.phrase)
+      : -1;
+    const hasFewMatches = phraseMatches.length + wordMatches.length < wordMatchThreshold;
     if (phraseOffset !== -1) {
       phraseMatches.push({ song, lineIndex: findLineAtOffset(lyrics, phraseOffset) });
-    } else if (phraseMatches.length + wordMatches.length < maxLyricMatchCount) {
+    } else if (hasFewMatches && mayContainNgrams(lyrics.filter, wordHashes)) {
       const lineIndex = findLineWithWords(lyrics, wordsByLength);
       if (lineIndex !== -1) wordMatches.push({ song, lineIndex });
     }

@@ -1,7 +1,7 @@
 import type { Section, Song } from '../api';
 import { splitSlides } from '../slides';
 import { normalizeText } from './normalizeText';
-import { createTrigramFilter, type TrigramFilter } from './trigramFilter';
+import { createNgramFilter, type NgramFilter } from './ngramFilter';
 
 export interface LyricLine {
   text: string;
@@ -14,7 +14,7 @@ export interface IndexedLyrics {
   text: string;
   /** The offset in `text` at which each line of `listLyricLines` ends. */
   lineEndOffsets: number[];
-  filter: TrigramFilter;
+  filter: NgramFilter;
 }
 
 export interface IndexedSong {
@@ -82,5 +82,5 @@ function buildIndexedLyrics(song: Song): IndexedLyrics {
   const text = lines.join('');
   let offset = 0;
   const lineEndOffsets = lines.map(line => (offset += line.length));
-  return { text, lineEndOffsets, filter: createTrigramFilter(text) };
+  return { text, lineEndOffsets, filter: createNgramFilter(text) };
 }

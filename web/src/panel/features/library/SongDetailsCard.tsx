@@ -14,7 +14,7 @@ export function SongDetailsCard({ editor }: { editor: SongFormState }): ReactEle
       <TextField label={t('title')} {...useInputProps(control, 'title')} />
       <div className={styles.fieldRow}>
         <TextField label={t('author')} {...useInputProps(control, 'author')} />
-        <div className={styles.fieldRow}>
+        <div className={styles.keyRow}>
           <KeyField
             label={t('key')}
             value={song.key}

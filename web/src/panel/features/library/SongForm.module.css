@@ -1,8 +1,13 @@
 .fieldRow {
   display: grid;
-  grid-template-columns: repeat(2, minmax(0, 1fr));
+  grid-template-columns: minmax(0, 1fr) minmax(220px, 1fr);
   align-items: start;
   gap: var(--space-md);
+}
+
+.keyRow {
+  composes: fieldRow;
+  grid-template-columns: minmax(90px, 1fr) minmax(118px, 1fr);
 }
 
 div.section {
