@@ -22,6 +22,8 @@ const TEXT_BY_CONTROL = new Map([
   ['emdash', '—'],
 ]);
 const NON_TEXT_DESTINATION = /^(?:\*|fonttbl|colortbl|stylesheet|info|pict|header|footer)$/;
+// Colour tables hold many of a text box's tokens, so they are removed before tokenising.
+const COLOR_TABLE = /\{\\(?:\*\\expanded)?colortbl[^{}]*\}/g;
 const DEFAULT_CODE_PAGE = 1252;
 
 /** The state that an RTF group inherits and that its closing brace restores. */
@@ -117,5 +119,5 @@ class RtfReader {
 
 /** Returns the plain text of an RTF document. Some generators mix raw UTF-8 with the escapes. */
 export function extractRtfText(bytes: Uint8Array): string {
-  return new RtfReader().readText(decodeUtf8(bytes));
+  return new RtfReader().readText(decodeUtf8(bytes).replace(COLOR_TABLE, ''));
 }

@@ -44,8 +44,8 @@ export function findMetadataField(name: string): MetadataField | undefined {
 
 function parseEntry(text: string): MetadataEntry[] {
   for (const pattern of HEADER_PATTERNS) {
-    const [, name = '', value = ''] = pattern.exec(text) ?? [];
-    const field = findMetadataField(name);
+    const [, name, value = ''] = pattern.exec(text) ?? [];
+    const field = name && findMetadataField(name);
     if (field) return [{ field, value }];
   }
   return [];
