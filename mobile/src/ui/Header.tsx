@@ -11,6 +11,8 @@ import { IconButton } from './IconButton';
 
 interface HeaderProps {
   title: string;
+  /** A small control directly after `title`. */
+  titleAccessory?: ReactNode;
   subtitle?: string;
   /** Colour of a dot before `subtitle`. */
   dotColor?: string;
@@ -24,6 +26,7 @@ interface HeaderProps {
 
 export function Header({
   title,
+  titleAccessory,
   subtitle,
   dotColor,
   icon: Icon,
@@ -48,14 +51,18 @@ export function Header({
       )}
       {Icon && <Icon size={21} color={colors.text} style={styles.icon} />}
       <View style={styles.titles}>
-        <Text
-          role="heading"
-          variant="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        >
-          {title}
-        </Text>
+        <View style={styles.titleRow}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            style={commonStyles.shrink}
+          >
+            {title}
+          </Text>
+          {titleAccessory}
+        </View>
         {subtitle ? (
           <View style={styles.subtitle}>
             {dotColor ? <Dot color={dotColor} /> : null}
@@ -93,6 +100,7 @@ const styles = StyleSheet.create({
   },
   icon: { marginLeft: -spacing.xs, marginRight: spacing.sm },
   titles: { flex: 1, marginRight: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', zIndex: 1 },
   subtitle: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   subtitleText: { flexShrink: 1, fontSize: 12 },
 });

@@ -4,6 +4,7 @@ import { selectCurrentRoom } from '@versicle/core/session';
 import { useAppSelector } from '@versicle/core/store';
 import { useSyncSummary } from '@versicle/core/sync';
 import { colors, spacing } from '@versicle/core/theme';
+import ChartBar from 'lucide-react-native/icons/chart-bar-decreasing';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Settings from 'lucide-react-native/icons/settings';
@@ -13,6 +14,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Header, Notice, Screen, Text } from '../../ui';
+import { RehearsalSwitchRow } from '../report/RehearsalSwitchRow';
 import { NavigationRow } from './NavigationRow';
 
 const syncColors = { synced: colors.online, pending: colors.primary, failed: colors.error };
@@ -41,7 +43,7 @@ function UpgradeCard(): ReactElement {
 }
 
 export function MoreScreen(): ReactElement {
-  const { t } = useTranslation(['account', 'rooms', 'team', 'sync']);
+  const { t } = useTranslation(['account', 'rooms', 'team', 'report', 'sync']);
   const navigation = useNavigation();
   const { role, displayName } = useAccount();
   const syncSummary = useSyncSummary();
@@ -67,8 +69,15 @@ export function MoreScreen(): ReactElement {
             subtitle={isGuest ? t('needsAccount') : t('team:summary')}
             onPress={() => navigation.navigate(isGuest ? 'SignUp' : 'Team')}
           />
+          <NavigationRow
+            icon={ChartBar}
+            title={t('report:title')}
+            subtitle={t('report:summary')}
+            onPress={() => navigation.navigate('Report')}
+          />
         </>
       )}
+      <RehearsalSwitchRow />
       <NavigationRow
         icon={Settings}
         title={t('settings')}

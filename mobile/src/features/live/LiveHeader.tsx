@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { Header, IconButton } from '../../ui';
 import { MicrophoneButton } from '../captions/MicrophoneButton';
+import { RehearsalButton } from '../report/RehearsalButton';
 import { FindSongButton } from '../setlist/FindSongButton';
 import { useOpenEditor } from '../setlist/useOpenEditor';
 
@@ -36,7 +37,12 @@ export function LiveHeader({ viewedEntry }: { viewedEntry?: SetlistEntry }): Rea
   }, [status, title]);
 
   return (
-    <Header title={title} subtitle={subtitle} {...headerPropsByStatus[status]}>
+    <Header
+      title={title}
+      titleAccessory={<RehearsalButton />}
+      subtitle={subtitle}
+      {...headerPropsByStatus[status]}
+    >
       <MicrophoneButton />
       {hasSongs && <FindSongButton />}
       {viewedEntry ? (

@@ -67,6 +67,6 @@ export function selectNextCommand(state: RootState): NavigationCommand | undefin
 export function selectPendingCount(state: RootState): number {
   return state.liveNavigation.queue.reduce(
     (count, { tapCount }) => count + tapCount,
-    state.outbox.writes.length,
+    state.outbox.writes.filter(write => write.type !== 'request' || !write.isAutomatic).length,
   );
 }

@@ -28,6 +28,8 @@ export interface QueuedRequest {
   method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   body?: unknown;
+  /** Marks a request that the user did not make, which the pending count leaves out. */
+  isAutomatic?: boolean;
 }
 
 export interface RequestWrite extends BaseWrite, QueuedRequest {

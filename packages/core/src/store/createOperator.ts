@@ -11,6 +11,7 @@ import { selectServerUrl, selectSession } from '../session/selectors';
 import { addSettingsListeners } from '../settings/settingsListeners';
 import { SyncEngine } from '../sync/syncEngine';
 import { addSyncListeners } from '../sync/syncListeners';
+import { addUsageListeners } from '../usage/usageListeners';
 import { ownerClosed } from './lifecycleActions';
 import { appReducer } from './rootReducer';
 import { serverApi } from './serverApi';
@@ -69,5 +70,6 @@ export function createOperator(platform: Platform): Operator {
   addLiveListeners(startListening);
   addRoomListeners(startListening);
   addSettingsListeners(startListening);
+  addUsageListeners(startListening);
   return { store, services, startListening };
 }

@@ -8,6 +8,7 @@ import { Button, IconButton, Row, Text } from '../../ui';
 import { CaptionsButton } from '../captions/CaptionsButton';
 import { AutoAdvanceButton } from '../media/AutoAdvanceButton';
 import { PadButton } from '../media/PadButton';
+import { RehearsalButton } from '../report/RehearsalButton';
 import { StepButtons } from './StepButtons';
 import styles from './Transport.module.css';
 
@@ -46,6 +47,7 @@ export function Transport({ onOpenHelp }: { onOpenHelp: () => void }): ReactElem
         <BlankButton mode="black" icon={EyeOff} />
         <AutoAdvanceButton />
         <PadButton />
+        <RehearsalButton />
         <CaptionsButton />
         <IconButton icon={Keyboard} label={t('shortcuts.title')} onClick={onOpenHelp} />
       </Row>

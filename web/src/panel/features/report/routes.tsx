@@ -1,3 +1,12 @@
-import type { RouteObject } from 'react-router';
+import { selectIsVolunteer } from '@versicle/core/session';
+import { useAppSelector } from '@versicle/core/store';
+import type { ReactElement } from 'react';
+import { Navigate, type RouteObject } from 'react-router';
+import { paths } from '../../paths';
+import { ReportPage } from './ReportPage';
 
-export const reportRoutes: RouteObject[] = [];
+function ReportRoute(): ReactElement {
+  return useAppSelector(selectIsVolunteer) ? <Navigate to={paths.live} replace /> : <ReportPage />;
+}
+
+export const reportRoutes: RouteObject[] = [{ path: paths.report, Component: ReportRoute }];
