@@ -54,6 +54,23 @@ test.describe('with PocketSphinx', () => {
     await expect(getLayer(main, 'Captions')).toHaveCount(0);
   });
 
+  test('Stop turns the microphone off and removes the follower’s caption bar', async ({
+    liveRoom,
+    phone,
+    openPage,
+  }) => {
+    const captionBar = (await openPage(liveRoom.followUrl)).getByRole('region', {
+      name: 'Captions',
+    });
+    await startCaptions(await openCaptions(phone));
+    await expect(captionBar).toBeVisible();
+
+    await getButton(phone, 'Stop captions').click();
+
+    await expect(captionBar).toBeHidden();
+    await expect(getButton(phone, 'Start captions')).toBeVisible();
+  });
+
   test('a refused microphone is explained, with a link to settings', async ({ openPhone }) => {
     const phone = await openCaptions(await openPhone({ deniedPermission: 'microphone' }));
 

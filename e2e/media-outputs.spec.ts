@@ -8,7 +8,9 @@ import { IMAGE_WIDTH, imageFile, test, videoFile } from './support/mediaRoom';
 test('a display preloads the next item’s media', async ({ liveRoom, setlist, openDisplay }) => {
   await setlist.addMedia(imageFile);
   const display = await openDisplay('main');
-  const mediaResponse = display.waitForResponse('**/media/*');
+  const mediaResponse = display.waitForResponse(
+    response => response.url().includes('/media/') && response.request().resourceType() === 'image',
+  );
 
   await liveRoom.showSlide(1, 0);
 

@@ -124,7 +124,7 @@ test('auto-advances with the phone closed and across a server restart', async ({
   await setlist.addText({ text: 'Coffee after the service' });
   await notices.showItem();
   await phone.getByRole('switch', { name: 'Auto off' }).click();
-  await expect(phone.getByRole('switch', { name: /Auto · \d+ s/ })).toBeVisible();
+  await expect(phone.getByRole('switch', { name: /Auto \d+:\d\d/ })).toBeVisible();
 
   await phone.close();
   await server.process.kill();
@@ -139,7 +139,7 @@ test('a manual move cancels the pending advance', async ({ phone, setlist }) => 
   await setlist.addText({ text: 'Call to worship' });
   await notices.showItem();
   await phone.getByRole('switch', { name: 'Auto off' }).click();
-  await expect(phone.getByRole('switch', { name: /Auto · \d+ s/ })).toBeVisible();
+  await expect(phone.getByRole('switch', { name: /Auto \d+:\d\d/ })).toBeVisible();
 
   await pressForward(phone);
 

@@ -8,6 +8,7 @@ button.microphoneOn {
 .transcript {
   flex: 1;
   min-height: 0;
+  margin-bottom: var(--space-xl);
 }
 
 /* A reversed column stays scrolled to its end as words arrive, unless the reader scrolls back. */
