@@ -18,8 +18,9 @@
   padding-left: 30px;
 }
 
-@media (width < 1200px) {
+@media (width < 1280px) {
   .controls {
     flex-basis: 100%;
+    order: 1;
   }
 }

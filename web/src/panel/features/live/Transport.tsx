@@ -47,10 +47,10 @@ export function Transport({ onOpenHelp }: { onOpenHelp: () => void }): ReactElem
         <BlankButton mode="black" icon={EyeOff} />
         <AutoAdvanceButton />
         <PadButton />
-        <RehearsalButton />
         <CaptionsButton />
-        <IconButton icon={Keyboard} label={t('shortcuts.title')} onClick={onOpenHelp} />
+        <RehearsalButton />
       </Row>
+      <IconButton icon={Keyboard} label={t('shortcuts.title')} onClick={onOpenHelp} />
     </div>
   );
 }

@@ -1,5 +1,5 @@
 import { useLicenceReport, useReportFilter, type ReportRow } from '@versicle/core/report';
-import { CalendarDays, ChevronDown, Download } from 'lucide-react';
+import { ChevronDown, Download } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu, Button, Page, Row } from '../../ui';
@@ -42,7 +42,7 @@ export function ReportPage(): ReactElement {
             {label}
           </Button>
         ))}
-        <Button icon={CalendarDays} aria-pressed={isCustomRange} onClick={openRangeDialog}>
+        <Button aria-pressed={isCustomRange} onClick={openRangeDialog}>
           {t('custom')}
         </Button>
       </Row>
