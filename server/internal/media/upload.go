@@ -78,7 +78,7 @@ func (r *lastPartReader) Read(buffer []byte) (int, error) {
 	if err == nil || byteCount > 0 {
 		return byteCount, nil
 	}
-	//nolint:errorlint // multipart wraps io.EOF for a truncated body and returns it bare for a complete one.
+	// multipart wraps io.EOF for a truncated body and returns it bare for a complete one.
 	if _, err := r.form.NextRawPart(); err != io.EOF {
 		return 0, newMalformedBodyError()
 	}
