@@ -1,14 +1,13 @@
 import type { AudioOutput } from '@versicle/core/platform';
 import {
   AudioContext as NativeAudioContext,
-  AudioManager,
   PlaybackNotificationManager,
 } from 'react-native-audio-api';
+import { acquireAudioSession, releaseAudioSession } from './audioSession';
 
 export const audioOutput: AudioOutput = {
   async openContext() {
-    AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'default' });
-    await AudioManager.setAudioSessionActivity(true);
+    await acquireAudioSession('playback');
     // On Android the notification starts the foreground service that keeps audio running.
     await PlaybackNotificationManager.show({ title: 'Versicle', state: 'playing' });
     const context = new NativeAudioContext();
@@ -20,6 +19,6 @@ export const audioOutput: AudioOutput = {
   async closeContext(context) {
     await context.close();
     await PlaybackNotificationManager.hide();
-    await AudioManager.setAudioSessionActivity(false);
+    await releaseAudioSession('playback');
   },
 };
