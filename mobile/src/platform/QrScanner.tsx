@@ -3,6 +3,7 @@ import type { QrScannerProps } from '@versicle/core/platform';
 import decodeQr from 'qr/decode.js';
 import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import type { Image } from 'react-native-nitro-image';
 import {
   Camera,
   isScannedCode,
@@ -44,10 +45,12 @@ function ObjectOutputScanner({ onScan, onError }: QrScannerProps): ReactElement 
 
 /** Returns null when the preview is not ready or the snapshot has no QR code; both throw. */
 async function decodeSnapshot(camera: CameraRef): Promise<string | null> {
+  let snapshot: Image | undefined;
+  let image: Image | undefined;
   try {
-    const snapshot = await camera.takeSnapshot();
+    snapshot = await camera.takeSnapshot();
     const heightPx = Math.round((snapshot.height * SNAPSHOT_WIDTH_PX) / snapshot.width);
-    const image = await snapshot.resizeAsync(SNAPSHOT_WIDTH_PX, heightPx);
+    image = await snapshot.resizeAsync(SNAPSHOT_WIDTH_PX, heightPx);
     const { buffer, width, height } = await image.toRawPixelDataAsync();
     return decodeQr(
       { width, height, data: new Uint8Array(buffer) },
@@ -55,6 +58,10 @@ async function decodeSnapshot(camera: CameraRef): Promise<string | null> {
     );
   } catch {
     return null;
+  } finally {
+    // Each bitmap takes megabytes of native memory, and garbage collection frees it too late.
+    image?.dispose();
+    snapshot?.dispose();
   }
 }
 

@@ -21,6 +21,8 @@ function ImageContent({ node }: { node: ImageNode }): ReactElement | null {
     <Image
       source={{ uri: node.url }}
       resizeMode={node.fit}
+      // Android otherwise decodes a remote photo at a size that can exhaust a TV's memory.
+      resizeMethod="resize"
       fadeDuration={0}
       aria-label={node.description}
       style={styles.fill}

@@ -1,7 +1,7 @@
 import type { VideoViewProps } from '@versicle/core/platform';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Video, { ViewType, type OnLoadData, type VideoRef } from 'react-native-video';
+import Video, { type OnLoadData, type VideoRef } from 'react-native-video';
 
 export function VideoView({
   uri,
@@ -28,11 +28,10 @@ export function VideoView({
       muted={isMuted}
       repeat={isLooping}
       paused={isPaused}
-      // Android's default SurfaceView ignores rounded corners and opacity.
-      viewType={ViewType.TEXTURE}
-      // A video must not take the audio session from a playing pad.
+      // On Android TV the player would take the remote's focus, and Select would not open the menu.
+      focusable={false}
+      // A video must not take Android's audio focus from a playing pad.
       disableFocus
-      disableAudioSessionManagement
       onLoad={seekToStartPosition}
       onError={onError}
       style={StyleSheet.absoluteFill}
