@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { App } from '../../mobile/src/App';
 import { createFakePushGateway } from '../fakePush';
 import { renderPreview } from '../preview/renderPreview';
@@ -6,5 +7,8 @@ import { createPreviewPlatform } from '../standIns';
 const pushGateway = createFakePushGateway();
 // In the browser's console: fakePush.sendMessage({ title: 'Hello', body: 'From the console' })
 Object.assign(globalThis, { fakePush: pushGateway });
+
+// react-native-web lacks this function, which moves a screen reader's focus.
+AccessibilityInfo.sendAccessibilityEvent = () => undefined;
 
 renderPreview(serverUrl => <App platform={{ ...createPreviewPlatform(serverUrl), pushGateway }} />);

@@ -22,6 +22,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<ParamListBase>();
 
+// From iOS 26 a swipe anywhere goes back by default, which takes drags from sliders and chips.
+const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** The first screen of each phase is its initial route. */
 const screensByPhase = {
   welcome: { Welcome: WelcomeScreen },
@@ -54,7 +57,7 @@ export function RootNavigator(): ReactElement {
     ComponentType,
   ][];
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={screenOptions}>
       {/* Account screens exist in every phase; navigationKey removes them when the phase changes. */}
       <Stack.Group navigationKey={phase}>
         {screens.map(([name, component]) => (

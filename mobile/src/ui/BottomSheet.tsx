@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStyles } from './commonStyles';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 
 export interface BottomSheetProps {
   isVisible: boolean;
@@ -42,9 +43,9 @@ export function BottomSheet({
       >
         <View style={styles.header}>
           <View style={commonStyles.fill}>
-            <Text role="heading" variant="heading" numberOfLines={2}>
+            <OverlayTitle variant="heading" numberOfLines={2}>
               {title}
-            </Text>
+            </OverlayTitle>
             {subtitle ? (
               <Text variant="caption" color="textMuted">
                 {subtitle}

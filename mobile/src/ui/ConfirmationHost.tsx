@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 
 /** Renders the dialog that `useFeedback().confirm()` opens. */
 export function ConfirmationHost(): ReactElement {
@@ -20,9 +21,9 @@ export function ConfirmationHost(): ReactElement {
       {confirmation && (
         <View role="alertdialog" aria-label={confirmation.title} style={styles.dialog}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <Text role="heading" variant="title" isCentered>
+            <OverlayTitle variant="title" isCentered>
               {confirmation.title}
-            </Text>
+            </OverlayTitle>
             {confirmation.message ? (
               <Text color="textMuted" isCentered>
                 {confirmation.message}

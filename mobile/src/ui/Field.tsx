@@ -1,7 +1,8 @@
 import { colors, fontSizes, radii, spacing } from '@versicle/core/theme';
 import { fontFamilies, Text } from '@versicle/native-ui/text';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -22,6 +23,7 @@ export function Field({
   style,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && (
@@ -43,6 +45,13 @@ export function Field({
     </View>
   );
 }
+
+export const inputColorProps = {
+  keyboardAppearance: 'dark',
+  placeholderTextColor: colors.textMuted,
+  // Android paints selectionColor opaque behind the text; its theme supplies a translucent amber.
+  selectionColor: Platform.select({ ios: colors.primary }),
+} as const;
 
 export const fieldStyles = StyleSheet.create({
   box: {

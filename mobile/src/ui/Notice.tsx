@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { commonStyles } from './commonStyles';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const tones = {
   neutral: { icon: Info, iconColor: colors.textMuted, borderColor: colors.borderStrong },
@@ -19,6 +20,8 @@ interface NoticeProps {
   title?: string;
   message: string;
   tone?: keyof typeof tones;
+  /** Makes screen readers speak `message`. It defaults to true for the error tone. */
+  isAnnounced?: boolean;
   icon?: LucideIcon;
   action?: { label: string; onSelect: () => void };
   style?: StyleProp<ViewStyle>;
@@ -29,11 +32,13 @@ export function Notice({
   title,
   message,
   tone = 'neutral',
+  isAnnounced = tone === 'error',
   icon,
   action,
   style,
 }: NoticeProps): ReactElement {
   const { iconColor, borderColor } = tones[tone];
+  useAnnouncement(isAnnounced ? message : undefined);
   const Icon = icon ?? tones[tone].icon;
   return (
     <View style={[styles.notice, { borderColor }, style]}>

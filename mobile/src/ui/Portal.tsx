@@ -13,7 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { commonStyles } from './commonStyles';
 
 interface Layer {
-  /** The topmost modal layer hides everything else from screen readers. */
+  /** The topmost modal layer hides everything else from screen readers. False while closing. */
   isModal: boolean;
   children: ReactNode;
 }
@@ -37,7 +37,7 @@ export function PortalHost({ children }: { children: ReactNode }): ReactElement 
           key={id}
           aria-hidden={id !== activeLayerId}
           collapsable={false}
-          style={[StyleSheet.absoluteFill, styles.layer]}
+          style={[StyleSheet.absoluteFill, styles.layer, !layer.isModal && styles.closing]}
         >
           {layer.children}
         </View>
@@ -66,4 +66,8 @@ export function Portal({ isModal, children }: Layer): null {
   return null;
 }
 
-const styles = StyleSheet.create({ layer: { overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  layer: { overflow: 'hidden' },
+  // The second tap of a double tap must neither repeat an action nor reach the screen below.
+  closing: { pointerEvents: 'box-only' },
+});

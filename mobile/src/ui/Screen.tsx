@@ -3,7 +3,8 @@ import { Glow } from '@versicle/native-ui/brand';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { commonStyles } from './commonStyles';
-import { SCREEN_GAP, useScreenPadding } from './windowLayout';
+import { useIsKeyboardOpen } from './useIsKeyboardOpen';
+import { SCREEN_GAP, useIsShortWindow, useScreenPadding } from './windowLayout';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -25,13 +26,18 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const padding = useScreenPadding();
+  const isKeyboardOpen = useIsKeyboardOpen();
+  // In landscape, the header, footer and keyboard together leave no space for the focused field.
+  const isHeaderHidden = useIsShortWindow() && isKeyboardOpen;
   return (
     <View style={commonStyles.fill}>
       <Glow />
       <KeyboardAvoidingView behavior="padding" style={commonStyles.fill}>
         <View style={[commonStyles.fill, padding]}>
           <View style={[styles.column, !isFullWidth && commonStyles.readable]}>
-            {header ? <View style={styles.block}>{header}</View> : null}
+            {header ? (
+              <View style={[styles.block, isHeaderHidden && styles.hidden]}>{header}</View>
+            ) : null}
             {isScrollable ? (
               <ScrollView
                 keyboardShouldPersistTaps="handled"
@@ -53,5 +59,6 @@ export function Screen({
 const styles = StyleSheet.create({
   column: { flex: 1, gap: SCREEN_GAP },
   block: { paddingHorizontal: spacing.screenMargin, gap: SCREEN_GAP },
+  hidden: { display: 'none' },
   scrollContent: { flexGrow: 1 },
 });

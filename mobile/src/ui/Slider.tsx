@@ -28,6 +28,8 @@ export function Slider({ label, valueText, ...sliderProps }: SliderProps): React
       <NativeSlider
         {...sliderProps}
         accessibilityLabel={label}
+        // The native slider ignores aria props, and would speak a percentage of its range.
+        accessibilityValue={{ text: valueText }}
         aria-valuenow={sliderProps.value}
         aria-valuetext={valueText}
         minimumTrackTintColor={colors.primary}

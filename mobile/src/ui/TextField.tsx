@@ -1,7 +1,6 @@
-import { colors } from '@versicle/core/theme';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { Field, fieldStyles, type FieldProps } from './Field';
+import { Field, fieldStyles, inputColorProps, type FieldProps } from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -36,9 +35,9 @@ export function TextField({
         {leading}
         <TextInput
           aria-label={label}
-          keyboardAppearance="dark"
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.primary}
+          // iOS scrolls the caret above the keyboard only if a multiline input does not scroll itself.
+          scrollEnabled={inputProps.multiline ? false : undefined}
+          {...inputColorProps}
           {...inputProps}
           style={[fieldStyles.input, inputProps.multiline && fieldStyles.multiline, inputStyle]}
           onFocus={event => {

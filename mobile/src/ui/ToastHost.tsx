@@ -1,7 +1,7 @@
 import { useFeedbackState } from '@versicle/core/feedback';
 import { colors, sizes, spacing } from '@versicle/core/theme';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from './Notice';
 
@@ -9,12 +9,6 @@ import { Notice } from './Notice';
 export function ToastHost(): ReactElement | null {
   const { toast, dismissToast } = useFeedbackState();
   const top = Math.max(useSafeAreaInsets().top, spacing.screenMargin) + sizes.header + 6;
-
-  useEffect(() => {
-    if (toast) {
-      AccessibilityInfo.announceForAccessibility(toast.message);
-    }
-  }, [toast]);
 
   if (!toast) {
     return null;
@@ -29,7 +23,7 @@ export function ToastHost(): ReactElement | null {
   };
   return (
     <View style={[styles.host, { top }]}>
-      <Notice {...toast} action={dismissingAction} style={styles.toast} />
+      <Notice {...toast} isAnnounced action={dismissingAction} style={styles.toast} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useFeedback } from '@versicle/core/feedback';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { ActionSheet, Button, Text } from '.';
 import { renderScreen } from '../testing';
 
@@ -35,6 +36,16 @@ test('hides the screen from screen readers while a sheet is open', async () => {
   await pressButtons(['Options']);
 
   expect(screen.queryByRole('button', { name: 'Options' })).toBeNull();
+});
+
+test('moves the screen reader focus to the title of a sheet', async () => {
+  const sendEvent = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+
+  await pressButtons(['Options']);
+
+  await waitFor(() => expect(sendEvent).toHaveBeenCalledTimes(1));
+  const [target, eventType] = sendEvent.mock.calls[0];
+  expect([target.props.children, eventType]).toEqual(['Amazing Grace', 'focus']);
 });
 
 test('opens a confirmation while a sheet is closing', async () => {

@@ -31,7 +31,6 @@ export function AddressInput({
         autoCorrect={false}
         inputMode="url"
         enterKeyHint="go"
-        selectionColor={colors.primary}
         style={[styles.input, isFocused && styles.focused]}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

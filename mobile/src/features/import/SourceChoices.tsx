@@ -21,6 +21,7 @@ export function SourceChoices(): ReactElement {
           label={t('pasteLabel')}
           placeholder={t('pastePlaceholder')}
           multiline
+          scrollEnabled
           autoCorrect={false}
           value={paste.text}
           error={paste.error}

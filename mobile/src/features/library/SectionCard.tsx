@@ -7,7 +7,16 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Card, commonStyles, Dot, Field, IconButton, TextField, Touchable } from '../../ui';
+import {
+  Card,
+  commonStyles,
+  Dot,
+  Field,
+  IconButton,
+  inputColorProps,
+  TextField,
+  Touchable,
+} from '../../ui';
 import { AutoAdvanceField } from './AutoAdvanceField';
 import { LongSlideNotice } from './LongSlideNotice';
 import { MenuSheet } from './MenuSheet';
@@ -59,9 +68,7 @@ export function SectionCard({ editor, section, index, autoFocus }: SectionCardPr
           value={text.value}
           onChangeText={text.onChangeText}
           placeholder={t('lyricsPlaceholder')}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.primary}
-          keyboardAppearance="dark"
+          {...inputColorProps}
           autoFocus={autoFocus}
           multiline
           scrollEnabled={false}

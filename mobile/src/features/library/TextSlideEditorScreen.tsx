@@ -39,7 +39,6 @@ export function TextSlideEditorScreen({
           label={t('library:textSlide.text')}
           hint={`${slideCount} · ${t('library:textSlide.textHint')}`}
           multiline
-          scrollEnabled={false}
           inputStyle={styles.text}
         />
         <LongSlideNotice text={textSlide.text} onSplit={editor.setText} />

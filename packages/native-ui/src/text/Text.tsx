@@ -1,5 +1,5 @@
 import { colors, fontSizes } from '@versicle/core/theme';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { fontFamilies } from './fontFamilies';
 
@@ -48,6 +48,7 @@ export type TextVariant = keyof typeof textStyles;
 export type ColorName = keyof typeof colors;
 
 export interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
