@@ -39,26 +39,28 @@ func (ReportRow) SchemaName() string { return "UsageReportRow" }
 // deleted song's details come from its latest log.
 const reportSQL = `
 WITH used_songs AS (
-	SELECT counts.song_id, counts.use_count, details.*
-	FROM (@counts) AS counts, LATERAL (
-		SELECT title, author, copyright, ccli_number, false AS is_logged
-		FROM songs WHERE id = counts.song_id AND owner_id = @ownerID
-		UNION ALL (
-			SELECT title, author, copyright, ccli_number, true
-			FROM usage_logs WHERE song_id = counts.song_id AND owner_id = @ownerID ORDER BY used_on DESC LIMIT 1
-		)
-		ORDER BY is_logged LIMIT 1
-	) AS details
+	SELECT counts.song_id, counts.use_count,
+		coalesce(songs.title, latest_log.title) AS title,
+		coalesce(songs.author, latest_log.author) AS author,
+		coalesce(songs.copyright, latest_log.copyright) AS copyright,
+		nullif(coalesce(songs.ccli_number, latest_log.ccli_number), '') AS ccli_number
+	FROM (@counts) AS counts
+	LEFT JOIN songs ON songs.id = counts.song_id AND songs.owner_id = @ownerID
+	LEFT JOIN LATERAL (
+		SELECT * FROM usage_logs
+		WHERE songs.id IS NULL AND song_id = counts.song_id AND owner_id = @ownerID
+		ORDER BY used_at DESC LIMIT 1
+	) AS latest_log ON true
 )
 SELECT
 	json_agg(song_id ORDER BY use_count DESC, song_id) AS song_ids,
 	(array_agg(title ORDER BY use_count DESC, song_id))[1] AS title,
 	(array_agg(author ORDER BY use_count DESC, song_id))[1] AS author,
 	(array_agg(copyright ORDER BY use_count DESC, song_id))[1] AS copyright,
-	nullif(ccli_number, '') AS ccli_number,
+	ccli_number,
 	sum(use_count)::integer AS use_count
 FROM used_songs
-GROUP BY used_songs.ccli_number, CASE WHEN coalesce(ccli_number, '') = '' THEN song_id END
+GROUP BY ccli_number, CASE WHEN ccli_number IS NULL THEN song_id END
 ORDER BY use_count DESC, title`
 
 // queryLogs starts a query for the caller's logs that match the filter.
