@@ -1,5 +1,5 @@
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, type UserConfig } from 'vite';
 import { injectThemeVariables, loadAsClassicScript, rewritePageUrls } from './vite/plugins';
 
 const serverUrl = process.env.SERVER_URL ?? 'http://127.0.0.1:8080';
@@ -11,7 +11,39 @@ const additionalBuild = { emptyOutDir: false, copyPublicDir: false, modulePreloa
 // Smart TVs from 2018 run Chromium 53, which has no ES modules.
 const legacyBuild = { ...additionalBuild, target: 'chrome53', cssCodeSplit: false };
 
-export default defineConfig({
+const buildEnvironments: UserConfig['environments'] = {
+  // The default environment, `client`, builds the control panel from index.html.
+  client: {},
+  // A separate build shares no chunk with the panel, and can target a congregation's older phones.
+  follower: {
+    consumer: 'client',
+    build: {
+      ...additionalBuild,
+      target: ['safari14', 'chrome87', 'firefox78'],
+      rollupOptions: { input: 'follower.html' },
+    },
+  },
+  display: {
+    consumer: 'client',
+    build: {
+      ...legacyBuild,
+      rollupOptions: { input: 'display.html', output: { format: 'iife' } },
+    },
+  },
+  // A separate script, because esbuild's helpers read built-ins before any bundled module runs.
+  polyfills: {
+    consumer: 'client',
+    build: {
+      ...legacyBuild,
+      rollupOptions: {
+        input: 'src/display/polyfills.ts',
+        output: { format: 'iife', entryFileNames: POLYFILLS_FILE_NAME },
+      },
+    },
+  },
+};
+
+export default defineConfig(({ command }) => ({
   appType: 'mpa',
   plugins: [
     react(),
@@ -24,35 +56,5 @@ export default defineConfig({
   build: { assetsInlineLimit: 0, reportCompressedSize: false, chunkSizeWarningLimit: 1500 },
   // Makes `vite build` build each environment in turn.
   builder: {},
-  environments: {
-    // The default environment, `client`, builds the control panel from index.html.
-    client: {},
-    // A separate build shares no chunk with the panel, and can target a congregation's older phones.
-    follower: {
-      consumer: 'client',
-      build: {
-        ...additionalBuild,
-        target: ['safari14', 'chrome87', 'firefox78'],
-        rollupOptions: { input: 'follower.html' },
-      },
-    },
-    display: {
-      consumer: 'client',
-      build: {
-        ...legacyBuild,
-        rollupOptions: { input: 'display.html', output: { format: 'iife' } },
-      },
-    },
-    // A separate script, because esbuild's helpers read built-ins before any bundled module runs.
-    polyfills: {
-      consumer: 'client',
-      build: {
-        ...legacyBuild,
-        rollupOptions: {
-          input: 'src/display/polyfills.ts',
-          output: { format: 'iife', entryFileNames: POLYFILLS_FILE_NAME },
-        },
-      },
-    },
-  },
-});
+  environments: command === 'build' ? buildEnvironments : undefined,
+}));
