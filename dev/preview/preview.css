@@ -42,9 +42,10 @@ body,
   flex-direction: column;
 }
 
-/* A device's scroll indicators take no space. */
+/* A device's scroll indicators take no space, and its text is not hinted to whole pixels. */
 * {
   scrollbar-width: none;
+  text-rendering: geometricPrecision;
 }
 
 /* A native multiline TextInput grows with its text. */
