@@ -68,10 +68,10 @@ test('sets this week’s key from the item’s options', async ({ server, openPa
 
   await getButton(panel, 'Options for Amazing Grace').click();
   await getButton(panel, /^Key this week/).click();
-  await panel.getByRole('menuitemradio', { name: 'Bb', exact: true }).click();
+  await panel.getByRole('menuitemradio', { name: 'B♭', exact: true }).click();
   await getButton(panel, 'Close').click();
 
-  await expect(panel.getByRole('region', { name: 'Setlist' })).toContainText('Bb');
+  await expect(panel.getByRole('region', { name: 'Setlist' })).toContainText('B♭');
 });
 
 test('shows an unplanned line from the keyboard', async ({ server, openPage }) => {

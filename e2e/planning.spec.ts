@@ -11,16 +11,11 @@ import {
   getTextbox,
   pickItems,
   saveEditor,
+  showUnplannedLine,
   submitName,
 } from './pages/planning';
 import { seedLibrary } from './pages/planningRecords';
 import { demoAccount, expect, test } from './support';
-
-async function showUnplannedLine(phone: Page, query: string, title: string) {
-  await getButton(phone, 'Find a song').click();
-  await phone.getByRole('searchbox', { name: 'Find a song' }).fill(query);
-  await getButton(phone, new RegExp(`^${title}.*Show$`)).click();
-}
 
 async function openSongEditor(phone: Page, title: string) {
   await openTab(phone, 'Library');

@@ -88,3 +88,10 @@ export async function dragOnto(
     .toBeGreaterThan(height / 2);
   await mouse.up();
 }
+
+/** Searches from the phone's Live Control and shows the matching line. */
+export async function showUnplannedLine(phone: Page, query: string, title: string) {
+  await getButton(phone, 'Find a song').click();
+  await phone.getByRole('searchbox', { name: 'Find a song' }).fill(query);
+  await getButton(phone, new RegExp(`^${title}.*Show$`)).click();
+}

@@ -1,3 +1,4 @@
+import { formatKey } from '@versicle/core/songs';
 import { colors, radii } from '@versicle/core/theme';
 import { Text } from '@versicle/native-ui/text';
 import type { ReactElement } from 'react';
@@ -17,7 +18,7 @@ export function KeyBadge({ musicalKey }: { musicalKey?: string | null }): ReactE
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         style={styles.text}
       >
-        {musicalKey}
+        {formatKey(musicalKey)}
       </Text>
     </View>
   );

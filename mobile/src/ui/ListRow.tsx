@@ -12,6 +12,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   /** A string, or strings mixed with `<Text variant="caption">` spans. */
   subtitle?: ReactNode;
+  subtitleLineCount?: number;
   /** Colour of a dot before `subtitle`. */
   dotColor?: string;
   leading?: ReactNode;
@@ -27,6 +28,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount = 2,
   dotColor,
   leading,
   accessory,
@@ -47,7 +49,12 @@ export function ListRow({
         {subtitle ? (
           <View style={styles.subtitle}>
             {dotColor ? <Dot color={dotColor} /> : null}
-            <Text variant="caption" color="textMuted" numberOfLines={2} style={commonStyles.shrink}>
+            <Text
+              variant="caption"
+              color="textMuted"
+              numberOfLines={subtitleLineCount}
+              style={commonStyles.shrink}
+            >
               {subtitle}
             </Text>
           </View>

@@ -33,5 +33,6 @@ export * from './SwitchRow';
 export * from './TextField';
 export * from './ToastHost';
 export * from './Touchable';
+export * from './useIsKeyboardOpen';
 export * from './useUnsavedChangesGuard';
 export * from './windowLayout';

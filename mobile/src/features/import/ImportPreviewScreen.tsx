@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/screenMap';
 import { Button, Header, Notice, Screen, SegmentedControl, useUnsavedChangesGuard } from '../../ui';
+import { ArrangementDock } from '../library/ArrangementDock';
 import { SongForm } from '../library/SongForm';
 import type { ImportParamList } from './screens';
 import { SlidesPreview } from './SlidesPreview';
@@ -37,6 +38,7 @@ function EntryPreview({ entry }: { entry: SongEntry }): ReactElement {
           <SegmentedControl {...preview.view} />
         </>
       }
+      footer={preview.view.value !== 'slides' && <ArrangementDock editor={preview.editor} />}
     >
       {preview.duplicateWarning && <Notice tone="warning" message={preview.duplicateWarning} />}
       {preview.view.value === 'slides' ? (

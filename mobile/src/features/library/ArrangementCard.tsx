@@ -12,6 +12,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { usePlatform } from '@versicle/core/platform';
 import { Card, Chip, commonStyles, Field, IconButton, Touchable } from '../../ui';
@@ -26,6 +27,7 @@ const DRAG_DELAY_MS = 220;
 export function ArrangementCard({ editor }: { editor: SongFormState }): ReactElement {
   const { t } = useTranslation('songEditor');
   const { triggerHaptic } = usePlatform();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const nameSheet = useSheet<NamePrompt>();
   const referenceSheet = useSheet<SectionReference>();
   const menuSheet = useSheet();
@@ -51,36 +53,39 @@ export function ArrangementCard({ editor }: { editor: SongFormState }): ReactEle
         </Touchable>
       </View>
       <Field label={t('arrangement')} isLabelHidden error={error}>
-        <Sortable.Flex
-          customHandle
-          gap={6}
-          dragActivationDelay={DRAG_DELAY_MS}
-          itemEntering={null}
-          itemExiting={null}
-          onDragEnd={({ fromIndex, toIndex }) => moveReference(fromIndex, toIndex)}
-        >
-          {references.map(reference => (
-            <Sortable.Handle key={reference.id}>
-              <Chip
-                aria-label={reference.accessibleName}
-                label={reference.label}
-                fillColor={sectionColors[reference.sectionType]}
-                delayLongPress={DRAG_DELAY_MS}
-                onLongPress={() => triggerHaptic?.()}
-                onPress={() => referenceSheet.open(reference)}
+        <Animated.ScrollView ref={scrollRef} nestedScrollEnabled style={styles.chips}>
+          <Sortable.Flex
+            scrollableRef={scrollRef}
+            customHandle
+            gap={6}
+            dragActivationDelay={DRAG_DELAY_MS}
+            itemEntering={null}
+            itemExiting={null}
+            onDragEnd={({ fromIndex, toIndex }) => moveReference(fromIndex, toIndex)}
+          >
+            {references.map(reference => (
+              <Sortable.Handle key={reference.id}>
+                <Chip
+                  aria-label={reference.accessibleName}
+                  label={reference.label}
+                  fillColor={sectionColors[reference.sectionType]}
+                  delayLongPress={DRAG_DELAY_MS}
+                  onLongPress={() => triggerHaptic?.()}
+                  onPress={() => referenceSheet.open(reference)}
+                />
+              </Sortable.Handle>
+            ))}
+            <Sortable.Handle key="add" mode="fixed-order">
+              <IconButton
+                icon={Plus}
+                label={t('addToArrangement')}
+                hitSlop={3}
+                style={styles.addButton}
+                onPress={addSheet.open}
               />
             </Sortable.Handle>
-          ))}
-          <Sortable.Handle key="add" mode="fixed-order">
-            <IconButton
-              icon={Plus}
-              label={t('addToArrangement')}
-              hitSlop={3}
-              style={styles.addButton}
-              onPress={addSheet.open}
-            />
-          </Sortable.Handle>
-        </Sortable.Flex>
+          </Sortable.Flex>
+        </Animated.ScrollView>
       </Field>
       <MenuSheet sheet={menuSheet} title={t('arrangements')} actions={actions} />
       <MenuSheet
@@ -95,7 +100,7 @@ export function ArrangementCard({ editor }: { editor: SongFormState }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, marginTop: 'auto', paddingTop: 0, borderRadius: radii.dock },
+  card: { gap: 0, paddingTop: 0, borderRadius: radii.dock },
   menuButton: {
     flex: 1,
     flexDirection: 'row',
@@ -104,5 +109,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
+  // Three and a half rows, so that a cut-off row shows that the chips scroll.
+  chips: { maxHeight: 150 },
   addButton: { height: 38 },
 });

@@ -12,11 +12,19 @@ interface EditorScreenProps {
   /** Whether the record being edited is on the screens. */
   isLive: boolean;
   onSave: () => void;
+  /** Stays below the form, above Back and Forward. */
+  dock?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of an editor. While the room is live, Back and Forward stay below the form. */
-export function EditorScreen({ title, isLive, onSave, children }: EditorScreenProps): ReactElement {
+export function EditorScreen({
+  title,
+  isLive,
+  onSave,
+  dock,
+  children,
+}: EditorScreenProps): ReactElement {
   const { t } = useTranslation(['songEditor', 'common']);
   const navigation = useNavigation();
   const isRoomLive = useAppSelector(state => selectLivePosition(state) !== null);
@@ -32,7 +40,12 @@ export function EditorScreen({ title, isLive, onSave, children }: EditorScreenPr
           <Button label={t('common:save')} size="small" onPress={onSave} />
         </Header>
       }
-      footer={isRoomLive && <StepButtons />}
+      footer={
+        <>
+          {dock}
+          {isRoomLive && <StepButtons />}
+        </>
+      }
     >
       {children}
     </Screen>

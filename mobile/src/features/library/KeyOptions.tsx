@@ -1,4 +1,4 @@
-import { majorKeys, minorKeys } from '@versicle/core/songs';
+import { formatKey, majorKeys, minorKeys } from '@versicle/core/songs';
 import { textStyles } from '@versicle/native-ui/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ export function KeyOptions({ value, emptyLabel, onSelect }: KeyOptionsProps): Re
             {keys.map(key => (
               <Chip
                 key={key}
-                label={key}
+                label={formatKey(key)}
                 isSelected={key === value}
                 style={styles.key}
                 labelStyle={textStyles.mono}

@@ -1,5 +1,5 @@
 import { listLanguageOptions, type SongFormState } from '@versicle/core/songEditor';
-import { songLanguageNames } from '@versicle/core/songs';
+import { formatKey, songLanguageNames } from '@versicle/core/songs';
 import { spacing } from '@versicle/core/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,11 +42,11 @@ export function SongDetailsCard({ editor }: { editor: SongFormState }): ReactEle
         />
         <Field label={t('key')}>
           <Touchable
-            aria-label={`${t('key')}: ${song.key || t('noKey')}`}
+            aria-label={`${t('key')}: ${formatKey(song.key) || t('noKey')}`}
             style={[fieldStyles.box, styles.keyButton]}
             onPress={keySheet.open}
           >
-            <Text>{song.key || t('noKeyShort')}</Text>
+            <Text>{formatKey(song.key) || t('noKeyShort')}</Text>
           </Touchable>
         </Field>
         <FormTextField

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/screenMap';
 import { Button, Notice, useUnsavedChangesGuard } from '../../ui';
+import { ArrangementDock } from './ArrangementDock';
 import { EditorScreen } from './EditorScreen';
 import type { LibraryParamList } from './screens';
 import { SongForm } from './SongForm';
@@ -30,6 +31,7 @@ export function SongEditorScreen({
       title={t(storedSong ? 'editTitle' : 'newTitle')}
       isLive={editor.isLive}
       onSave={() => editor.saveSong(leaveScreen)}
+      dock={<ArrangementDock editor={editor} />}
     >
       {editor.hasRestoredDraft && (
         <Notice

@@ -2,7 +2,7 @@ import { useAddSection, type SongFormState } from '@versicle/core/songEditor';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice } from '../../ui';
+import { Button, Notice, useIsShortWindow } from '../../ui';
 import { TranslationsCard } from '../translation/TranslationsCard';
 import { ArrangementCard } from './ArrangementCard';
 import { SectionCard } from './SectionCard';
@@ -10,11 +10,12 @@ import { SectionChipSheet } from './SectionChipSheet';
 import { SongCopyrightCard, SongDetailsCard } from './SongDetailsCard';
 import { useSheet } from './useSheet';
 
-/** The fields of a song, as blocks for the body of a scrollable Screen. */
+/** The fields of a song, as blocks for the body of a Screen whose footer is an ArrangementDock. */
 export function SongForm({ editor }: { editor: SongFormState }): ReactElement {
   const { t } = useTranslation('songEditor');
   const { addActions, addedSectionId } = useAddSection(editor);
   const addSheet = useSheet();
+  const isShortWindow = useIsShortWindow();
   const sectionsError = editor.getError('sections');
   return (
     <>
@@ -30,7 +31,7 @@ export function SongForm({ editor }: { editor: SongFormState }): ReactElement {
       ))}
       {sectionsError !== undefined && <Notice tone="error" message={sectionsError} />}
       <Button label={t('addSection')} variant="link" icon={Plus} onPress={addSheet.open} />
-      <ArrangementCard editor={editor} />
+      {isShortWindow && <ArrangementCard editor={editor} />}
       <SongCopyrightCard editor={editor} />
       <TranslationsCard editor={editor} />
       <SectionChipSheet sheet={addSheet} title={t('addSection')} actions={addActions} />

@@ -1,3 +1,4 @@
+import { formatKey } from '@versicle/core/songs';
 import type { SetlistEntry } from '@versicle/core/setlist';
 import { useItemOptions, type ItemList } from '@versicle/core/setlistEditor';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
@@ -77,7 +78,7 @@ function ItemOptions({ sheet, list, entry }: ItemOptionsProps): ReactElement {
       {entry.song && (
         <SelectField
           label={t('keyThisWeek')}
-          value={item.keyOverride ?? options.defaultKeyLabel}
+          value={item.keyOverride ? formatKey(item.keyOverride) : options.defaultKeyLabel}
           onPress={() => setIsChoosingKey(true)}
         />
       )}

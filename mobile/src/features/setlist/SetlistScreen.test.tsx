@@ -33,7 +33,7 @@ test('sets this week’s key without changing the song', async () => {
   const { user, store } = await renderScreen(SetlistScreen, { records });
   await user.press(screen.getByText('Blessed Assurance'));
   await user.press(await screen.findByRole('button', { name: /^Key this week/ }));
-  await user.press(screen.getByRole('radio', { name: 'Eb' }));
+  await user.press(screen.getByRole('radio', { name: 'E♭' }));
 
   expect(selectSetlistEntries(store.getState())[0]).toMatchObject({
     key: 'Eb',

@@ -5,6 +5,7 @@ import { createId } from '../records';
 import { selectCurrentRoomId } from '../session';
 import { useAppDispatch, useAppSelector } from '../store';
 import { padChanged, selectPad, type Pad } from './padState';
+import { formatKey } from '../songs';
 
 export interface PadSlider {
   label: string;
@@ -52,8 +53,9 @@ export function usePadControl(): PadControl {
   }
 
   return {
-    buttonLabel: playing && key !== null ? t('buttonWithKey', { key }) : t('button'),
-    statusText: t(`statuses.${status}`, { key }),
+    buttonLabel:
+      playing && key !== null ? t('buttonWithKey', { key: formatKey(key) }) : t('button'),
+    statusText: t(`statuses.${status}`, { key: key && formatKey(key) }),
     isOn: playing,
     isOnOtherDevice: status === 'otherDevice',
     setIsOn: isOn => changePad(isOn ? { playing: true, deviceId: createId() } : { playing: false }),

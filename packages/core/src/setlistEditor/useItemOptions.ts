@@ -3,6 +3,7 @@ import type { MenuAction } from '../feedback';
 import type { SetlistEntry } from '../setlist';
 import { findArrangement } from '../slides';
 import type { ItemList } from './itemList';
+import { formatKey } from '../songs';
 
 export interface ItemOptions {
   /** Empty unless the entry is a song with several arrangements. */
@@ -31,7 +32,7 @@ export function useItemOptions(list: ItemList, entry: SetlistEntry): ItemOptions
       isSelected: arrangement === selectedArrangement,
       onSelect: () => list.updateItem({ ...item, arrangementId: arrangement.id }),
     })),
-    defaultKeyLabel: song?.key ? t('songKey', { key: song.key }) : t('songEditor:noKey'),
+    defaultKeyLabel: song?.key ? t('songKey', { key: formatKey(song.key) }) : t('songEditor:noKey'),
     setKeyOverride: key => list.updateItem({ ...item, keyOverride: key || null }),
     canLoop:
       item.loop ||

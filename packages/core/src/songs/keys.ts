@@ -5,3 +5,8 @@ export const minorKeys = 'Cm C#m Dm D#m Ebm Em Fm F#m Gm G#m Abm Am Bbm Bm'.spli
 export function isValidKey(key: string): boolean {
   return /^[A-G][#b]?m?$/.test(key);
 }
+
+/** Writes the accidental of `key` as a musical sign, which the system's fallback font draws. */
+export function formatKey(key: string): string {
+  return key.replace('#', '♯').replace('b', '♭');
+}

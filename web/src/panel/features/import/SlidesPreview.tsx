@@ -1,3 +1,4 @@
+import { formatKey } from '@versicle/core/songs';
 import type { ImportPreview } from '@versicle/core/songImport';
 import { sectionColors } from '@versicle/core/theme';
 import type { ReactElement } from 'react';
@@ -13,7 +14,7 @@ export function SlidesPreview({ editor: { song }, credits, slides }: ImportPrevi
         title={song.title}
         subtitle={credits}
         leading={<SongTile sections={song.sections} />}
-        trailing={song.key && <KeyBadge>{song.key}</KeyBadge>}
+        trailing={song.key && <KeyBadge>{formatKey(song.key)}</KeyBadge>}
       />
       <ul aria-label={t('slides')} className={styles.slides}>
         {slides.map(({ label, sectionType, text }, index) => (

@@ -1,4 +1,4 @@
-import { majorKeys, minorKeys } from '@versicle/core/songs';
+import { formatKey, majorKeys, minorKeys } from '@versicle/core/songs';
 import type { ReactElement } from 'react';
 import { SelectField } from '../../ui';
 
@@ -15,7 +15,7 @@ export function KeyField({ label, value, emptyLabel, onChange }: KeyFieldProps):
   const keys = new Set(['', ...majorKeys, ...minorKeys, value]);
   const options = [...keys].map(key => ({
     id: key,
-    label: key || emptyLabel,
+    label: formatKey(key) || emptyLabel,
     isSelected: key === value,
     onSelect: () => onChange(key),
   }));

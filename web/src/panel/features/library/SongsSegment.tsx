@@ -1,3 +1,4 @@
+import { formatKey } from '@versicle/core/songs';
 import { useSongSearch } from '@versicle/core/library';
 import type { SongMatch } from '@versicle/core/search';
 import { FileUp, Music, Plus } from 'lucide-react';
@@ -61,7 +62,7 @@ function LibrarySongRow({ match }: { match: SongMatch }): ReactElement {
       onClick={openEditor}
       trailing={
         <Row>
-          {song.key && <KeyBadge>{song.key}</KeyBadge>}
+          {song.key && <KeyBadge>{formatKey(song.key)}</KeyBadge>}
           <AddSongButton song={song} />
           <SongMenu song={song} onEdit={openEditor} />
         </Row>

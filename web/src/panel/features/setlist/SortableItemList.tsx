@@ -1,3 +1,4 @@
+import { formatKey } from '@versicle/core/songs';
 import type { SetlistEntry } from '@versicle/core/setlist';
 import type { ItemList } from '@versicle/core/setlistEditor';
 import { Ellipsis } from 'lucide-react';
@@ -89,7 +90,7 @@ function OptionsButton({
     >
       {entry.key && (
         <span className={styles.key}>
-          <KeyBadge>{entry.key}</KeyBadge>
+          <KeyBadge>{formatKey(entry.key)}</KeyBadge>
         </span>
       )}
       <Ellipsis size={20} />
