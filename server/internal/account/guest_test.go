@@ -139,6 +139,21 @@ func TestMergeGuest_SucceedsOnRetry(t *testing.T) {
 	owner.Post("/auth/merge-guest", merge).RequireStatus(http.StatusNoContent)
 }
 
+func TestMergeGuest_DoesNotApplyAGuestsRetriedWriteAgain(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t)
+	guest, owner := server.CreateGuest(), server.CreateAccount(email)
+	firstWrite := apptest.NewSong("Amazing Grace", "Amazing grace")
+	editedSong := apptest.Save(guest.WithHeader("Idempotency-Key", "first"), firstWrite)
+	editedSong.Author = "John Newton"
+	apptest.Save(guest, editedSong)
+	owner.Post("/auth/merge-guest", account.GuestMerge{GuestToken: guest.Token}).RequireStatus(http.StatusNoContent)
+
+	apptest.Save(owner.WithHeader("Idempotency-Key", "first"), firstWrite)
+
+	assert.Len(t, owner.PullChanges(0).Songs, 1)
+}
+
 func TestMergeGuest_RejectsAnotherAccountsToken(t *testing.T) {
 	t.Parallel()
 	server := apptest.Start(t)

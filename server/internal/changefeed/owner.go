@@ -56,6 +56,10 @@ func (tx *Tx) MergeGuest(guestID string) error {
 			return fmt.Errorf("reassign %s: %w", table.name, err)
 		}
 	}
+	// The device sends its unacknowledged writes again as the account.
+	if err := tx.DB.Model(&idempotencyKey{}).Where("owner_id = ?", guestID).Update("owner_id", tx.Owner.ID).Error; err != nil {
+		return fmt.Errorf("reassign idempotency keys: %w", err)
+	}
 	tx.lastSequence += guest.LastSequence
 	tx.MergedGuestID = guestID
 	// This includes the guest's volunteers, who were not invited to the account's library.
