@@ -65,6 +65,17 @@ func TestLogIn_RateLimitsOnlyTheAddressThatGuessed(t *testing.T) {
 	guesser.WithHeader("X-Forwarded-For", "192.0.2.2").Post("/auth/login", credentials).RequireStatus(http.StatusOK)
 }
 
+func TestLogIn_CountsAnIPv6PrefixAsOneAddress(t *testing.T) {
+	t.Parallel()
+	client := apptest.Start(t, apptest.WithEnv("TRUSTED_PROXIES", "127.0.0.1")).NewClient("")
+	for range account.MaxPasswordAttempts {
+		client.WithHeader("X-Forwarded-For", "2001:db8::1").Post("/auth/login", wrongCredentials).RequireStatus(http.StatusForbidden)
+	}
+
+	client.WithHeader("X-Forwarded-For", "2001:db8::2").Post("/auth/login", wrongCredentials).
+		RequireError(http.StatusTooManyRequests, apierror.CodeRateLimited)
+}
+
 func TestLogOut_RevokesOnlyTheCallersSession(t *testing.T) {
 	t.Parallel()
 	server := apptest.Start(t)

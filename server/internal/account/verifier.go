@@ -45,7 +45,7 @@ func newPasswordVerifier(clock clockwork.Clock) *passwordVerifier {
 // the same error as a wrong password, so the result does not reveal which emails exist.
 func (v *passwordVerifier) verify(ctx context.Context, user auth.User, password string) error {
 	address := httpapi.GetClientIP(ctx)
-	attemptKey := address + " " + user.Email
+	attemptKey := ratelimit.NormalizeKey(address) + " " + user.Email
 	if err := cmp.Or(v.failures.Check(address), v.failures.Check("email "+user.Email), v.attempts.Consume(attemptKey)); err != nil {
 		return err
 	}

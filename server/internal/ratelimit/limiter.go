@@ -54,13 +54,13 @@ func (l *Limiter) Charge(key string) {
 func (l *Limiter) Reset(key string) {
 	l.mutex.Lock()
 	defer l.mutex.Unlock()
-	l.buckets.Remove(normalizeKey(key))
+	l.buckets.Remove(NormalizeKey(key))
 }
 
 func (l *Limiter) getBucket(key string) *rate.Limiter {
 	l.mutex.Lock()
 	defer l.mutex.Unlock()
-	key = normalizeKey(key)
+	key = NormalizeKey(key)
 	bucket, ok := l.buckets.Get(key)
 	if !ok {
 		bucket = rate.NewLimiter(rate.Limit(float64(l.limit)/l.period.Seconds()), l.limit)
@@ -69,8 +69,8 @@ func (l *Limiter) getBucket(key string) *rate.Limiter {
 	return bucket
 }
 
-// normalizeKey maps an IPv6 address to its /64 prefix, all of which one client can use.
-func normalizeKey(key string) string {
+// NormalizeKey maps an IPv6 address to its /64 prefix, all of which one client can use.
+func NormalizeKey(key string) string {
 	const prefixBits = 64
 	if address, err := netip.ParseAddr(key); err == nil && address.Unmap().Is6() {
 		return netip.PrefixFrom(address, prefixBits).Masked().String()
