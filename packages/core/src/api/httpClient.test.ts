@@ -12,6 +12,7 @@ async function createClient(handleRequest) {
   const http = createHttpClient({
     getServerUrl: () => `http://127.0.0.1:${server.address().port}`,
     getToken: () => session.token,
+    getLanguage: () => 'pt-BR',
     onUnauthorized,
   });
   return { http, session, onUnauthorized };
@@ -30,6 +31,14 @@ test.each([
   );
 
   expect((await http.get('/', { headers })).data).toBe(expectedAuthorization);
+});
+
+test('names the interface language in a request', async () => {
+  const { http } = await createClient((request, response) =>
+    response.end(request.headers['accept-language']),
+  );
+
+  expect((await http.get('/')).data).toBe('pt-BR');
 });
 
 test('reports a revoked session', async () => {

@@ -9,6 +9,8 @@ export const ANONYMOUS_HEADERS = { Authorization: false };
 export interface HttpClientOptions {
   getServerUrl: () => string;
   getToken: () => string | null;
+  /** The interface language, in which the server writes mail. */
+  getLanguage: () => string;
   /** Called when the server answers 401 to the token that `getToken` still returns. */
   onUnauthorized: () => void;
 }
@@ -28,6 +30,7 @@ function rejectWebPage(response: AxiosResponse): AxiosResponse {
 export function createHttpClient({
   getServerUrl,
   getToken,
+  getLanguage,
   onUnauthorized,
 }: HttpClientOptions): AxiosInstance {
   const http = axios.create({ timeout: REQUEST_TIMEOUT_MS });
@@ -40,6 +43,7 @@ export function createHttpClient({
   http.interceptors.request.use(
     config => {
       config.baseURL ??= getServerUrl();
+      config.headers.set('Accept-Language', getLanguage());
       if (!config.headers.has('Authorization')) {
         config.headers.set('Authorization', getAuthorization());
       }

@@ -33,6 +33,7 @@ function createServices(platform: Platform, store: StoreAccess): Services {
   const http = createHttpClient({
     getServerUrl: () => selectServerUrl(store.getState()),
     getToken: () => selectSession(store.getState())?.token ?? null,
+    getLanguage: () => i18n.language,
     onUnauthorized: () => store.dispatch(ownerClosed({ isRevoked: true })),
   });
   const persistor = new Persistor(store, platform.storage, () =>
