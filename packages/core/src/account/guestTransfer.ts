@@ -1,7 +1,7 @@
 import { createAuthorizationHeader, toRequestError, type AuthSession } from '../api';
 import type { Write } from '../records/writes';
 import { selectIsGuest } from '../session';
-import { createAdoptionWrites, getVisibleRecords } from '../session/adoptRecords';
+import { createAdoptionWrites } from '../session/adoptRecords';
 import { removeOwner } from '../session/guestSession';
 import type { GuestSession } from '../session/sessionSlice';
 import { ownerOpened, type AppThunk } from '../store';
@@ -46,7 +46,7 @@ function mergeGuest(guest: DeviceGuest, accountAuth: AuthSession): AppThunk<Prom
     } catch (error) {
       if (toRequestError(error).code === 'not_found') {
         // The guest's session was revoked, so only this device's copies can be transferred.
-        return createAdoptionWrites(getVisibleRecords(guest.data));
+        return createAdoptionWrites(guest.data);
       }
       throw error;
     }

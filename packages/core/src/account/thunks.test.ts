@@ -9,6 +9,7 @@ import {
   startGuestSession,
 } from '../session';
 import { selectSetlistEntries } from '../setlist';
+import { defineLocalTable } from '../store';
 import { selectFailedWrites } from '../sync';
 import { joinRoom } from '../team';
 import { buildSetlistItem, buildSong } from '../testing';
@@ -63,6 +64,29 @@ test('a new guest adopts a revoked guest’s records under fresh ids', async ({
     { song: { title: song.title, version: 1 } },
   ]);
   expect(device.listRecords('songs')[0].id).not.toBe(song.id);
+});
+
+test('a new guest keeps a revoked guest’s refused song', async ({ server, startDevice }) => {
+  const { device } = await startGuestWithSong(startDevice);
+  device.dispatch(saveRecord('songs', buildSong({ title: 'Refused', key: 'H' })));
+  await device.synchronize();
+  await revokeSession(server, device);
+
+  await device.dispatch(startGuestSession());
+  await device.synchronize();
+
+  expect(device.select(selectFailedWrites)).toMatchObject([{ record: { title: 'Refused' } }]);
+});
+
+test('a new guest keeps a revoked guest’s draft', async ({ server, startDevice }) => {
+  const { device } = await startGuestWithSong(startDevice);
+  const drafts = defineLocalTable('drafts');
+  device.dispatch(drafts.setEntry('new', 'Amazing grace'));
+  await revokeSession(server, device);
+
+  await device.dispatch(startGuestSession());
+
+  expect(device.select(drafts.selectEntries)).toEqual({ new: 'Amazing grace' });
 });
 
 test('a guest whose idle room was removed keeps the songs and names a new room', async ({

@@ -2,7 +2,7 @@ import type { SetlistItem } from '../api';
 import type { RecordsState } from '../records/collections';
 import { createId } from '../records/createId';
 import { applyRecordWrites } from '../records/recordsReducer';
-import { createPutWrite, type Write } from '../records/writes';
+import { createPutWrite, isPutWrite, type Write } from '../records/writes';
 import type { OwnerData } from '../store/lifecycleActions';
 
 /** Returns the records of an owner that is not open, with its pending writes applied. */
@@ -13,11 +13,24 @@ export function getVisibleRecords({ records, outbox }: OwnerData): RecordsState 
   );
 }
 
+/** The device has the only copy of a refused song or text slide, so each becomes a new record. */
+function copyRefusedContent(failedWrites: Write[]): Write[] {
+  return [
+    ...failedWrites
+      .filter(write => isPutWrite(write, 'songs'))
+      .map(({ record }) => createPutWrite('songs', { ...record, id: createId(), version: 0 })),
+    ...failedWrites
+      .filter(write => isPutWrite(write, 'textSlides'))
+      .map(({ record }) => createPutWrite('textSlides', { ...record, id: createId() })),
+  ];
+}
+
 /**
- * Returns writes that copy `records` to another owner. The copies get fresh ids, because the server
+ * Returns writes that copy `data` to another owner. The copies get fresh ids, because the server
  * may still hold the originals. Media is left out: its files are readable by their owner only.
  */
-export function createAdoptionWrites(records: RecordsState): Write[] {
+export function createAdoptionWrites(data: OwnerData): Write[] {
+  const records = getVisibleRecords(data);
   const freshIds = new Map<string, string>();
 
   function getFreshId(originalId: string): string {
@@ -62,5 +75,6 @@ export function createAdoptionWrites(records: RecordsState): Write[] {
       const bg = style.bg.startsWith('media:') ? '#000000' : style.bg;
       return createPutWrite('styles', { ...style, id: `${roomId}_${style.role}`, roomId, bg });
     }),
+    ...copyRefusedContent(data.outbox.failedWrites),
   ];
 }

@@ -1,9 +1,10 @@
 import { createEmptyOwnerData } from '../persistence/ownerData';
 import { createId } from '../records/createId';
 import { ownerOpened } from '../store/lifecycleActions';
+import { localTablesSlice } from '../store/localTablesSlice';
 import type { AppThunk } from '../store/types';
 import { writesQueued } from '../sync/outboxSlice';
-import { createAdoptionWrites, getVisibleRecords } from './adoptRecords';
+import { createAdoptionWrites } from './adoptRecords';
 import { ownerRemoved } from './sessionSlice';
 
 /** Deletes everything that this device stores for `ownerId`, which must not be open. */
@@ -40,7 +41,8 @@ export function startGuestSession(): AppThunk<Promise<void>> {
       dispatch(ownerOpened({ ...previousGuest, data }));
     } else {
       dispatch(openNewGuest(previousGuest.ownerId));
-      dispatch(writesQueued(createAdoptionWrites(getVisibleRecords(data))));
+      dispatch(writesQueued(createAdoptionWrites(data)));
+      dispatch(localTablesSlice.actions.tablesMerged(data.localTables));
       await dispatch(removeOwner(previousGuest.ownerId));
     }
   };
