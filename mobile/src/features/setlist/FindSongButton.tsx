@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSongIndex } from '@versicle/core/library';
+import { useSongIndexPreload } from '@versicle/core/library';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { IconButton } from '../../ui';
 export function FindSongButton(): ReactElement {
   const { t } = useTranslation('setlist');
   const navigation = useNavigation();
-  useSongIndex();
+  useSongIndexPreload();
   return (
     <IconButton
       icon={Search}

@@ -5,6 +5,7 @@ import {
   createSongIndex,
   indexLyrics,
   indexSliceMs,
+  preloadSongs,
   searchSongs,
   type IndexedSong,
   type SongMatch,
@@ -24,20 +25,39 @@ export interface SongSearch {
   isPartial: boolean;
 }
 
-/** Indexes the library in short slices while the calling component is mounted. */
-export function useSongIndex(): { index: IndexedSong[]; isComplete: boolean } {
+/** Calls `runSlice` once per task until it returns true. Returns the function that cancels it. */
+function scheduleSlices(runSlice: () => boolean): () => void {
+  let timeout = setTimeout(runNextSlice, 0);
+  function runNextSlice(): void {
+    if (!runSlice()) timeout = setTimeout(runNextSlice, 0);
+  }
+  return () => clearTimeout(timeout);
+}
+
+/** Indexes the library in short slices ahead of a search, and does no work during a render. */
+export function useSongIndexPreload(): void {
+  const songs = useAppSelector(recordSelectors.songs.selectAll);
+  useEffect(() => {
+    let nextIndex = 0;
+    return scheduleSlices(() => {
+      nextIndex = preloadSongs(songs, nextIndex, indexSliceMs);
+      return nextIndex === songs.length;
+    });
+  }, [songs]);
+}
+
+function useSongIndex(): { index: IndexedSong[]; isComplete: boolean } {
   const index = useAppSelector(selectSongIndex);
   const isCompleteAfterFirstSlice = useMemo(() => indexLyrics(index, indexSliceMs), [index]);
   const [completedIndex, setCompletedIndex] = useState<IndexedSong[] | null>(null);
 
   useEffect(() => {
     if (isCompleteAfterFirstSlice) return;
-    let timeout = setTimeout(indexNextSlice, 0);
-    function indexNextSlice(): void {
-      if (indexLyrics(index, indexSliceMs)) setCompletedIndex(index);
-      else timeout = setTimeout(indexNextSlice, 0);
-    }
-    return () => clearTimeout(timeout);
+    return scheduleSlices(() => {
+      const isComplete = indexLyrics(index, indexSliceMs);
+      if (isComplete) setCompletedIndex(index);
+      return isComplete;
+    });
   }, [index, isCompleteAfterFirstSlice]);
 
   return { index, isComplete: isCompleteAfterFirstSlice || completedIndex === index };

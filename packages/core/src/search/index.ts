@@ -4,6 +4,7 @@ export {
   createSongIndex,
   indexLyrics,
   indexSliceMs,
+  preloadSongs,
   type IndexedSong,
   type LyricLine,
 } from './songIndex';

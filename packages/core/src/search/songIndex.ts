@@ -64,6 +64,18 @@ export function indexLyrics(index: readonly IndexedSong[], budgetMs: number): bo
   return true;
 }
 
+/** Fills the cache from `startIndex` for about `budgetMs`, and returns the index to resume at. */
+export function preloadSongs(songs: readonly Song[], startIndex: number, budgetMs: number): number {
+  const deadline = Date.now() + budgetMs;
+  let nextIndex = startIndex;
+  for (const song of songs.slice(startIndex)) {
+    getIndexedSong(song).lyrics ??= buildIndexedLyrics(song);
+    nextIndex += 1;
+    if (Date.now() > deadline) break;
+  }
+  return nextIndex;
+}
+
 export function listLyricLines(song: Song): LyricLine[] {
   return song.sections.flatMap(section =>
     splitSlides(section.text).flatMap((slideText, sectionSlideIndex) =>
