@@ -1,7 +1,8 @@
 import { afterEach } from '@jest/globals';
 import { createNavigationContainerRef, type ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, renderAsync, userEvent } from '@testing-library/react-native';
+import { cleanupAsync, renderAsync, userEvent } from '@testing-library/react-native';
+import { serverApi } from '@versicle/core/store';
 import {
   createTestOperator,
   type TestOperator,
@@ -19,8 +20,14 @@ interface RenderScreenOptions extends TestOperatorOptions {
 
 const operators: TestOperator[] = [];
 
-// A visible toast has a timeout that would outlive its test.
-afterEach(() => operators.splice(0).forEach(({ feedback }) => act(feedback.dismissToast)));
+// A toast and a query that has lost its last subscriber have timeouts that would outlive the test.
+afterEach(async () => {
+  await cleanupAsync();
+  for (const { feedback, store } of operators.splice(0)) {
+    feedback.dismissToast();
+    store.dispatch(serverApi.util.resetApiState());
+  }
+});
 
 function PreviousScreen() {
   return null;
