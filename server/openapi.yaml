@@ -1319,6 +1319,12 @@ components:
     Song:
       additionalProperties: false
       properties:
+        ancestorTimes:
+          description: "Set by the server: the updatedAt of the last 50 versions that this one descends from."
+          items:
+            format: date-time
+            type: string
+          type: array
         arrangements:
           items:
             $ref: "#/components/schemas/Arrangement"
@@ -1370,7 +1376,7 @@ components:
         version:
           description: In a PUT, the version that the edit is based on; 0 for a new song.
           format: int64
-          maximum: 1000000000
+          maximum: 9007199254740991
           minimum: 0
           type: integer
       required:

@@ -26,7 +26,8 @@ CREATE TABLE songs (
     arrangements jsonb NOT NULL,
     translations jsonb NOT NULL,
     version bigint NOT NULL,
-    updated_at timestamptz NOT NULL
+    updated_at timestamptz NOT NULL,
+    ancestor_times jsonb
 );
 CREATE INDEX songs_changes ON songs (owner_id, sequence);
 

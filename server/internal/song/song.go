@@ -20,8 +20,11 @@ type Song struct {
 	Sections     []Section     `json:"sections" minItems:"1" gorm:"serializer:json"`
 	Arrangements []Arrangement `json:"arrangements" maxItems:"50" gorm:"serializer:json"`
 	Translations []Translation `json:"translations" maxItems:"50" gorm:"serializer:json"`
-	Version      int64         `json:"version" minimum:"0" maximum:"1000000000" doc:"In a PUT, the version that the edit is based on; 0 for a new song."`
+	Version      int64         `json:"version" minimum:"0" maximum:"9007199254740991" doc:"In a PUT, the version that the edit is based on; 0 for a new song."`
 	UpdatedAt    time.Time     `json:"updatedAt" gorm:"autoUpdateTime:false" doc:"Set by the server."`
+
+	// AncestorTimes identifies earlier versions, because version numbers repeat after a backup is restored.
+	AncestorTimes []time.Time `json:"ancestorTimes,omitempty" gorm:"serializer:json" doc:"Set by the server: the updatedAt of the last 50 versions that this one descends from."`
 }
 
 // Section is a labelled part of a song. Blank lines in Text separate its slides.

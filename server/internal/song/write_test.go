@@ -120,3 +120,55 @@ func TestPutSong_KeepsAnEditThatWasMadeAfterARestore(t *testing.T) {
 
 	assert.Equal(t, []string{"edited after the restore", "edited after the backup"}, listLyrics(guest))
 }
+
+func TestPutSong_ReusesAnIdenticalConflictCopy(t *testing.T) {
+	t.Parallel()
+	guest, base := createSong(t)
+	putLyrics(guest, base, "first edit")
+	putLyrics(guest, base, "second edit")
+
+	putLyrics(guest, base, "second edit")
+
+	assert.Equal(t, []string{"first edit", "second edit"}, listLyrics(guest))
+}
+
+func TestPutSong_ListsTheTimesOfEarlierVersions(t *testing.T) {
+	t.Parallel()
+	guest, firstVersion := createSong(t)
+	secondVersion := putLyrics(guest, firstVersion, "first edit").Song
+	secondVersion.AncestorTimes = nil
+
+	thirdVersion := putLyrics(guest, secondVersion, "second edit").Song
+
+	assert.Equal(t, []time.Time{firstVersion.UpdatedAt, secondVersion.UpdatedAt}, thirdVersion.AncestorTimes)
+}
+
+func TestPutSong_KeepsTheLast50AncestorTimes(t *testing.T) {
+	t.Parallel()
+	guest, deviceSong := createSong(t)
+	deviceSong.Version, deviceSong.UpdatedAt = 100, deviceSong.UpdatedAt.Add(time.Hour)
+	deviceSong.AncestorTimes = make([]time.Time, 99)
+
+	result := putLyrics(guest, deviceSong, "edited after the backup")
+
+	assert.Equal(t, append(make([]time.Time, 49), deviceSong.UpdatedAt), result.Song.AncestorTimes)
+}
+
+func TestPutSong_RejectsAnImplausibleVersion(t *testing.T) {
+	t.Parallel()
+	guest, deviceSong := createSong(t)
+	deviceSong.Version = 1_000_000_001
+
+	guest.PutRecord(&deviceSong).RequireInvalidField("version")
+}
+
+func TestPutSong_StaysEditableAfterTheHighestRecoveredVersion(t *testing.T) {
+	t.Parallel()
+	guest, deviceSong := createSong(t)
+	deviceSong.Version, deviceSong.UpdatedAt = 1_000_000_000, deviceSong.UpdatedAt.Add(time.Hour)
+	recoveredSong := putLyrics(guest, deviceSong, "recovered").Song
+
+	putLyrics(guest, recoveredSong, "edited")
+
+	assert.Equal(t, []string{"edited"}, listLyrics(guest))
+}

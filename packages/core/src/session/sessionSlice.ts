@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { AuthSession, User } from '../api';
 import { ownerClosed, ownerOpened } from '../store/lifecycleActions';
-import { changesPulled } from '../sync/actions';
+import { changesPulled, snapshotPulled } from '../sync/actions';
 
 export interface GuestSession {
   ownerId: string;
@@ -104,6 +104,12 @@ export const sessionSlice = createSlice({
         // A page requested before a sign-up can arrive after it.
         const isOutdated = user.isGuest && state.auth?.user.isGuest === false;
         if (state.auth !== null && !isOutdated && !shallowEqual(state.auth.user, user)) {
+          state.auth.user = user;
+        }
+      })
+      .addCase(snapshotPulled, (state, { payload: { user } }) => {
+        // A backup from before the sign-up makes the account a guest, who must sign up again.
+        if (state.auth !== null) {
           state.auth.user = user;
         }
       }),

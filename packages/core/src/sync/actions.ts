@@ -2,6 +2,7 @@ import { createAction } from '@reduxjs/toolkit';
 import type { ChangePage, SongWriteResult } from '../api';
 import type { RecordsState } from '../records/collections';
 import type { RecordWrite, Write } from '../records/writes';
+import type { Recovery } from './planRecovery';
 
 export interface Acknowledgement {
   write: Write;
@@ -11,12 +12,18 @@ export interface Acknowledgement {
 }
 
 /** Every record of a server whose `syncEpoch` changed. */
-export interface Snapshot extends Pick<ChangePage, 'syncEpoch' | 'cursor'> {
+export interface Snapshot extends Recovery, Pick<ChangePage, 'syncEpoch' | 'cursor' | 'user'> {
   records: RecordsState;
-  /** Uploads of the records that this device has and the server lacks. */
-  recoveryWrites: Write[];
 }
 
-export const changesPulled = createAction<ChangePage>('sync/changesPulled');
+export interface PulledPage extends ChangePage {
+  /**
+   * Whether writes were pending. A retried write returns its first result, which can be older than
+   * this page, so the same changes are pulled again once the outbox is empty.
+   */
+  isProvisional: boolean;
+}
+
+export const changesPulled = createAction<PulledPage>('sync/changesPulled');
 export const snapshotPulled = createAction<Snapshot>('sync/snapshotPulled');
 export const writesAcknowledged = createAction<Acknowledgement[]>('sync/writesAcknowledged');

@@ -2,7 +2,7 @@ import { execa } from 'execa';
 import { expect } from 'vitest';
 import { test } from '../../../../dev/harness/deviceFixtures';
 import { saveRecord } from '../records';
-import { selectCurrentRoomId } from '../session';
+import { selectCurrentRoomId, selectIsGuest } from '../session';
 import { buildSetlistItem, buildSong } from '../testing';
 
 /** Dumps the database and returns the function that restores the dump. */
@@ -61,26 +61,82 @@ test('uploads a song edit that the backup lacks', async ({ server, startAccount 
   expect(laptop.listRecords('songs')).toMatchObject([{ title: 'After the backup' }]);
 });
 
-test('keeps both edits when a song is edited before and after the restore', async ({
-  server,
-  startAccount,
-}) => {
-  const [phone, laptop] = await startAccount(2);
+function listTitles(device) {
+  return device
+    .listRecords('songs')
+    .map(song => song.title)
+    .sort();
+}
+
+/** Leaves every device offline, and only `phones` with an edit that the restored server lacks. */
+async function loseEditInRestore(server, laptop, phones) {
   await saveSong(laptop, { title: 'Before the backup' });
   laptop.isOffline = true;
-  await phone.synchronize();
+  await phones[0].synchronize();
   const restoreBackup = await createBackup(server);
-  await saveSong(phone, { title: 'After the backup' });
-  phone.isOffline = true;
+  await saveSong(phones[0], { title: 'After the backup' });
+  for (const phone of phones) {
+    await phone.synchronize();
+    phone.isOffline = true;
+  }
   await restoreBackup();
+}
+
+test.for([1, 2])(
+  'keeps both versions of a song that was edited after the restore (editCount %i)',
+  async (editCount, { server, startAccount }) => {
+    const [phone, laptop] = await startAccount(2);
+    await loseEditInRestore(server, laptop, [phone]);
+    for (let editIndex = 0; editIndex < editCount; editIndex += 1) {
+      await saveSong(laptop, { title: 'After the restore' });
+    }
+
+    await phone.goOnline();
+
+    expect(listTitles(phone)).toEqual(['After the backup (2)', 'After the restore']);
+  },
+);
+
+test('makes one copy of an edit that two devices recover', async ({ server, startAccount }) => {
+  const [phone, tablet, laptop] = await startAccount(3);
+  await loseEditInRestore(server, laptop, [phone, tablet]);
   await saveSong(laptop, { title: 'After the restore' });
 
   await phone.goOnline();
+  await tablet.goOnline();
 
-  expect(
-    phone
-      .listRecords('songs')
-      .map(song => song.title)
-      .sort(),
-  ).toEqual(['After the backup', 'After the restore']);
+  expect(listTitles(tablet)).toEqual(['After the backup (2)', 'After the restore']);
+});
+
+test('applies a queued edit of a lost version to its copy', async ({ server, startAccount }) => {
+  const [phone, laptop] = await startAccount(2);
+  await loseEditInRestore(server, laptop, [phone]);
+  await saveSong(laptop, { title: 'After the restore' });
+
+  await saveSong(phone, { title: 'Queued' });
+
+  expect(listTitles(phone)).toEqual(['After the restore', 'Queued']);
+});
+
+test('makes no copy of a version that the backup contains', async ({ server, startAccount }) => {
+  const [phone, laptop] = await startAccount(2);
+  await loseEditInRestore(server, laptop, [phone]);
+  await saveSong(phone, { title: 'After the restore' });
+
+  await laptop.goOnline();
+
+  expect(listTitles(laptop)).toEqual(['After the restore']);
+});
+
+test('is a guest again if the backup precedes the sign-up', async ({ server, startDevice }) => {
+  const phone = await startDevice();
+  await phone.startAsGuest();
+  await phone.synchronize();
+  const restoreBackup = await createBackup(server);
+  await phone.signUp();
+  await restoreBackup();
+
+  await phone.synchronize();
+
+  expect(phone.select(selectIsGuest)).toBe(true);
 });

@@ -6,6 +6,8 @@ import { changesPulled, snapshotPulled } from './actions';
 /** This device's position in the owner's change feed. */
 export interface FeedState {
   cursor: number;
+  /** Ahead of `cursor` by the pages that were pulled while writes were pending. */
+  provisionalCursor: number;
   syncEpoch: ChangePage['syncEpoch'] | null;
   /** Null once the device has reached the end of the feed for the first time. */
   firstSync: { receivedCount: number; totalCount: number | null } | null;
@@ -13,6 +15,7 @@ export interface FeedState {
 
 const initialState: FeedState = {
   cursor: 0,
+  provisionalCursor: 0,
   syncEpoch: null,
   firstSync: { receivedCount: 0, totalCount: null },
 };
@@ -31,19 +34,21 @@ export const feedSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(changesPulled, (state, { payload: page }) => {
-        const { cursor, syncEpoch } = page;
-        if (state.firstSync === null || !page.hasMore) {
-          return { cursor, syncEpoch, firstSync: null };
+        state.syncEpoch = page.syncEpoch;
+        state.provisionalCursor = page.cursor;
+        if (!page.isProvisional) {
+          state.cursor = page.cursor;
         }
-        const receivedCount = state.firstSync.receivedCount + countChanges(page);
-        return {
-          cursor,
-          syncEpoch,
-          firstSync: { receivedCount, totalCount: receivedCount + page.remainingCount },
-        };
+        if (state.firstSync !== null && page.hasMore) {
+          const receivedCount = state.firstSync.receivedCount + countChanges(page);
+          state.firstSync = { receivedCount, totalCount: receivedCount + page.remainingCount };
+        } else {
+          state.firstSync = null;
+        }
       })
       .addCase(snapshotPulled, (_state, { payload: { cursor, syncEpoch } }) => ({
         cursor,
+        provisionalCursor: cursor,
         syncEpoch,
         firstSync: null,
       })),

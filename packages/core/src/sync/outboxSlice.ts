@@ -4,6 +4,7 @@ import { isPutWrite, type Write } from '../records/writes';
 import { snapshotPulled, writesAcknowledged, type Acknowledgement } from './actions';
 import {
   extendVersionRange,
+  markSongConflict,
   rebaseSongWrite,
   redirectSongWrite,
   type VersionRange,
@@ -88,14 +89,15 @@ export const outboxSlice = createSlice({
       .addCase(writesAcknowledged, (draft, action) =>
         removeAcknowledgedWrites(unwrapDraft(draft), action.payload),
       )
-      .addCase(snapshotPulled, (draft, { payload: { recoveryWrites } }) => {
+      .addCase(snapshotPulled, (draft, { payload: { recoveryWrites, divergedSongIds } }) => {
         const state = unwrapDraft(draft);
         // Recovered records go first, because pending writes may refer to them.
         const firstSequence = (state.writes[0]?.sequence ?? 0) - recoveryWrites.length;
+        const writes = [...numberWrites(recoveryWrites, firstSequence), ...state.writes];
         return {
           ...state,
           ownSongVersions: {},
-          writes: [...numberWrites(recoveryWrites, firstSequence), ...state.writes],
+          writes: writes.map(write => markSongConflict(write, divergedSongIds)),
         };
       }),
 });

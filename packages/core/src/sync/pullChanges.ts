@@ -2,7 +2,7 @@ import type { ChangePage } from '../api';
 import { createEmptyRecords } from '../records/collections';
 import { applyChangePage } from '../records/recordsReducer';
 import { changesPulled, snapshotPulled } from './actions';
-import { createRecoveryWrites } from './recoveryWrites';
+import { planRecovery } from './planRecovery';
 import type { SyncContext } from './syncContext';
 
 async function fetchPage({ http, signal }: SyncContext, cursor: number): Promise<ChangePage> {
@@ -20,31 +20,23 @@ async function pullSnapshot(context: SyncContext): Promise<void> {
     records = applyChangePage(records, page);
     page.deletions.forEach(deletion => deletedIds.add(deletion.id));
   } while (page.hasMore);
-  const recoveryWrites = createRecoveryWrites(context.getState().records, records, deletedIds);
-  context.dispatch(
-    snapshotPulled({ records, recoveryWrites, cursor: page.cursor, syncEpoch: page.syncEpoch }),
-  );
+  const { cursor, syncEpoch, user } = page;
+  const recovery = planRecovery(context.getState().records, records, deletedIds);
+  context.dispatch(snapshotPulled({ ...recovery, records, cursor, syncEpoch, user }));
 }
 
 /**
- * Returns the page after this device's cursor. If the server has been restored from a backup, it
- * pulls a snapshot instead and returns null.
+ * Applies one page of the change feed, or a snapshot if the server has been restored from a backup.
+ * Returns whether more pages follow.
  */
-export async function fetchNextPage(context: SyncContext): Promise<ChangePage | null> {
-  const { cursor, syncEpoch } = context.getState().feed;
-  const page = await fetchPage(context, cursor);
-  if (syncEpoch !== null && page.syncEpoch !== syncEpoch) {
-    await pullSnapshot(context);
-    return null;
-  }
-  return page;
-}
-
-/** Applies one page of the change feed. Returns whether more pages follow. */
 export async function pullChanges(context: SyncContext): Promise<boolean> {
-  const page = await fetchNextPage(context);
-  if (page !== null) {
-    context.dispatch(changesPulled(page));
+  const { feed, outbox } = context.getState();
+  const isProvisional = outbox.writes.length > 0;
+  const page = await fetchPage(context, isProvisional ? feed.provisionalCursor : feed.cursor);
+  if (feed.syncEpoch !== null && page.syncEpoch !== feed.syncEpoch) {
+    await pullSnapshot(context);
+    return false;
   }
-  return page?.hasMore ?? false;
+  context.dispatch(changesPulled({ ...page, isProvisional }));
+  return page.hasMore;
 }

@@ -35,6 +35,13 @@ export function rebaseSongWrite<Entry extends Write>(
   return { ...write, record: { ...write.record, version: range.latestVersion } };
 }
 
+/** Makes the server store a write to one of `songIds` as a conflict copy: no song has version 0. */
+export function markSongConflict<Entry extends Write>(write: Entry, songIds: string[]): Entry {
+  return isPutWrite(write, 'songs') && songIds.includes(write.recordId)
+    ? { ...write, record: { ...write.record, version: 0 } }
+    : write;
+}
+
 /** Sends a later edit of `sentSong` to its conflict copy, so that one conflict makes one copy. */
 export function redirectSongWrite<Entry extends Write>(
   write: Entry,

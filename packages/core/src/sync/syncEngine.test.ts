@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import { test } from '../../../../dev/harness/deviceFixtures';
+import { selectIsConnected } from '../live';
 import { deleteRecord, saveRecord, saveRecords } from '../records';
 import { selectCurrentRoomId } from '../session';
 import { buildSetlistItem, buildSong } from '../testing';
@@ -138,4 +139,34 @@ test('sends an awaited record ahead of a large import', async ({ startAccount })
   const pendingIds = phone.select(selectPendingWrites).map(write => write.recordId);
   expect(pendingIds).not.toContain(awaitedSong.id);
   expect(pendingIds.length).toBeGreaterThanOrEqual(49);
+});
+
+test('receives another device’s edit during an endless import', async ({ startAccount }) => {
+  const [phone, laptop] = await startAccount(2);
+  const song = await shareSong([phone, laptop]);
+  await expect.poll(() => phone.select(selectIsConnected)).toBe(true);
+  phone.operator.services.http.interceptors.response.use(response => {
+    phone.dispatch(saveRecord('songs', buildSong()));
+    return response;
+  });
+  phone.dispatch(saveRecord('songs', buildSong()));
+
+  laptop.dispatch(saveRecord('songs', { ...song, title: 'Edited' }));
+
+  await expect.poll(() => listTitles(phone)).toContain('Edited');
+});
+
+test('replaces a retried write’s outdated result with the later edit', async ({ startAccount }) => {
+  const [phone, laptop] = await startAccount(2);
+  const song = await shareSong([phone, laptop]);
+  phone.isOffline = true;
+  phone.nextFaults = ['dropResponse'];
+  phone.dispatch(saveRecord('songs', { ...song, title: 'Phone' }));
+  await expect.poll(() => listTitles(laptop)).toEqual(['Phone']);
+  laptop.dispatch(saveRecord('songs', { ...laptop.listRecords('songs')[0], title: 'Laptop' }));
+  await laptop.synchronize();
+
+  await phone.goOnline();
+
+  expect(listTitles(phone)).toEqual(['Laptop']);
 });

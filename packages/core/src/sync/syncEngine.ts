@@ -3,12 +3,14 @@ import { toRequestError, type AuthSession, type RequestError } from '../api';
 import { authReceived } from '../session/sessionSlice';
 import type { StoreAccess } from '../store/types';
 import type { QueuedWrite } from './outboxSlice';
-import { fetchNextPage, pullChanges } from './pullChanges';
+import { pullChanges } from './pullChanges';
 import { pushWrites } from './pushWrites';
 import type { SyncContext } from './syncContext';
 
 const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 15_000;
+/** How often a long outbox is interrupted to pull other devices' changes. */
+const PULL_INTERVAL_MS = 1_000;
 const STOPPED_ERROR: RequestError = { code: 'network', message: 'sync engine is stopped' };
 
 interface Waiter {
@@ -18,10 +20,7 @@ interface Waiter {
   reject: (error: RequestError) => void;
 }
 
-/**
- * Sends the outbox and pulls the change feed, one request at a time. It pulls only while the outbox
- * is empty: a retried write returns its first result, which could be older than a pulled record.
- */
+/** Sends the outbox and pulls the change feed, one request at a time. */
 export class SyncEngine {
   private abortController: AbortController | null = null;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -30,6 +29,7 @@ export class SyncEngine {
   private isStarted = false;
   private needsEpochCheck = true;
   private needsPull = true;
+  private pushDurationSincePullMs = 0;
 
   constructor(
     private readonly store: StoreAccess,
@@ -160,34 +160,44 @@ export class SyncEngine {
   }
 
   private async runStep(context: SyncContext): Promise<void> {
-    const { session, outbox, feed } = context.getState();
-    if (session.auth === null) {
+    if (context.getState().session.auth === null) {
       const response = await context.http.post<AuthSession>('/auth/guest', undefined, {
         signal: context.signal,
       });
       context.dispatch(authReceived(response.data));
       // If the token were lost after an upload, the uploaded ids would belong to another guest.
       await this.flushStorage();
-    } else if (outbox.writes.length === 0) {
+    } else if (this.isPullDue()) {
       this.needsPull = false;
       this.needsEpochCheck = false;
+      this.pushDurationSincePullMs = 0;
       const hasMore = await pullChanges(context);
       this.needsPull ||= hasMore;
-    } else if (this.needsEpochCheck && feed.syncEpoch !== null) {
-      // A restored server would refuse writes that refer to records it has lost.
-      this.needsEpochCheck = false;
-      await fetchNextPage(context);
     } else {
       await this.pushNextWrites(context);
     }
   }
 
+  private isPullDue(): boolean {
+    const { outbox, feed } = this.store.getState();
+    // A restored server would refuse writes that refer to records it has lost.
+    if (outbox.writes.length === 0 || (this.needsEpochCheck && feed.syncEpoch !== null)) {
+      return true;
+    }
+    return this.pushDurationSincePullMs >= PULL_INTERVAL_MS && this.listAwaitedIds().length === 0;
+  }
+
+  private listAwaitedIds(): string[] {
+    return this.waiters.flatMap(waiter => waiter.recordIds ?? []);
+  }
+
   private async pushNextWrites(context: SyncContext): Promise<void> {
     this.needsPull = true;
-    const getAwaitedIds = (): string[] => this.waiters.flatMap(waiter => waiter.recordIds ?? []);
-    const awaitedWrites = this.findWrites(getAwaitedIds());
+    const awaitedWrites = this.findWrites(this.listAwaitedIds());
     const writes = awaitedWrites.length > 0 ? awaitedWrites : context.getState().outbox.writes;
-    await pushWrites(context, writes, () => getAwaitedIds().length > 0);
+    const startTimeMs = Date.now();
+    await pushWrites(context, writes, () => this.listAwaitedIds().length > 0);
+    this.pushDurationSincePullMs += Date.now() - startTimeMs;
   }
 
   private scheduleRetry(): void {
