@@ -34,7 +34,7 @@ func Open(databaseURL string, poolSize int) (*gorm.DB, error) {
 	if connectionConfig.ConnectTimeout == 0 {
 		connectionConfig.ConnectTimeout = connectTimeout
 	}
-	pool := stdlib.OpenDB(*connectionConfig)
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(limitIdleTransactions))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	pool.SetConnMaxIdleTime(maxIdleTime)
@@ -45,6 +45,13 @@ func Open(databaseURL string, poolSize int) (*gorm.DB, error) {
 		// GORM's logger prints bound values, which include emails and hashes.
 		Logger: logger.Discard,
 	})
+}
+
+// limitIdleTransactions makes PostgreSQL release the row locks of an instance whose host failed during a
+// transaction. They would otherwise block a room on every instance until TCP keepalive expires, hours later.
+func limitIdleTransactions(ctx context.Context, connection *pgx.Conn) error {
+	_, err := connection.Exec(ctx, "SET idle_in_transaction_session_timeout = '10s'")
+	return err
 }
 
 // Ping checks that PostgreSQL answers. Its error is a single line.

@@ -17,6 +17,7 @@ const (
 	uniqueViolation           = "23505"
 	characterNotInRepertoire  = "22021"
 	untranslatableCharacter   = "22P05"
+	idleTransactionTimeout    = "25P03"
 	connectionExceptionClass  = "08"
 	transactionRollbackClass  = "40"
 	insufficientResourceClass = "53"
@@ -39,7 +40,7 @@ func IsTransient(err error) bool {
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
 	return isNetworkError || isConnectError || pgconn.SafeToRetry(err) ||
 		errors.Is(err, driver.ErrBadConn) || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, context.DeadlineExceeded) ||
-		hasState(err, connectionExceptionClass, transactionRollbackClass, insufficientResourceClass, operatorInterventionClass)
+		hasState(err, idleTransactionTimeout, connectionExceptionClass, transactionRollbackClass, insufficientResourceClass, operatorInterventionClass)
 }
 
 func hasState(err error, prefixes ...string) bool {
