@@ -54,8 +54,9 @@ func TestMove_RejectsAnIndexOutOfRange(t *testing.T) {
 	t.Parallel()
 	room := livetest.StartRoom(t)
 
-	refusal := room.Operator.RequireCommandError(livetest.NewMove(room.AddLyrics("A", "B"), 9), apierror.CodeValidationFailed)
+	refusal := room.Operator.SendCommand(livetest.NewMove(room.AddLyrics("A", "B"), 9)).Error
 
+	assert.Equal(t, apierror.CodeValidationFailed, refusal.Code)
 	assert.Equal(t, "slideIndex 9 out of range: slideCount is 2", refusal.Message)
 }
 

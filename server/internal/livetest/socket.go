@@ -209,10 +209,9 @@ func (s *Socket) ApplyCommand(command live.Command) live.Update {
 }
 
 // RequireCommandError requires command to be refused with expectedCode.
-func (s *Socket) RequireCommandError(command live.Command, expectedCode string) *apierror.Error {
+func (s *Socket) RequireCommandError(command live.Command, expectedCode string) {
 	s.t.Helper()
 	ack := s.SendCommand(command)
 	require.NotNil(s.t, ack.Error)
 	require.Equal(s.t, expectedCode, ack.Error.Code)
-	return ack.Error
 }

@@ -21,7 +21,6 @@ type client struct {
 }
 
 // endSession tells the client that its credential is no longer valid, and disconnects it.
-// The caller must not hold a channel's mutex.
 func (c *client) endSession(reason string) {
 	_ = c.socket.Emit(EventSessionEnd, SessionEnd{Reason: reason})
 	c.socket.Disconnect(false)
@@ -39,7 +38,6 @@ func (c *client) isTransportOpen() bool {
 func (h *Hub) acceptSocket(args ...any) {
 	connection := args[0].(*socket.Socket)
 	c := &client{identity: connection.Data().(identity), socket: connection}
-	// "disconnecting" precedes the library's own leaving of rooms, which is not safe against a concurrent join.
 	_ = connection.On("disconnecting", func(...any) {
 		h.removeClient(c)
 		if c.isTransportOpen() {
@@ -109,8 +107,11 @@ func (h *Hub) removeClient(c *client) {
 	h.mutex.Unlock()
 
 	if channel != nil {
-		channel.removeMember(c)
-		h.releaseChannel(channel)
+		// The library can finish closing a transport inside a write, whose caller holds the channel's mutex.
+		go func() {
+			channel.removeMember(c)
+			h.releaseChannel(channel)
+		}()
 	}
 }
 

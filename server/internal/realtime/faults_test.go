@@ -58,6 +58,21 @@ func TestPostgreSQLOutage_RefusesAHandshakeAsRetryable(t *testing.T) {
 	}
 }
 
+func TestAbandonedRowLock_DoesNotBlockTheRoom(t *testing.T) {
+	t.Parallel()
+	room := livetest.StartRoom(t)
+	command := livetest.NewMove(room.AddLyrics("Chorus"), 0)
+	main := room.ConnectDisplay(live.RoleMain)
+
+	// This is what PostgreSQL sees of an instance whose host fails during a command.
+	abandoned := room.Server.DB.Begin()
+	defer abandoned.Rollback()
+	require.NoError(t, abandoned.Exec("SELECT FROM live_states FOR UPDATE").Error)
+
+	livetest.WaitUntil(t, "a retry to succeed", func() bool { return room.Operator.SendCommand(command).Error == nil })
+	main.WaitForText("Chorus")
+}
+
 func TestRestoredBackup_MakesClientsReconnectToTheLowerRev(t *testing.T) {
 	t.Parallel()
 	room := livetest.StartRoom(t)
@@ -112,6 +127,22 @@ func TestStalledSocket_IsDisconnectedWithoutBlockingTheRoom(t *testing.T) {
 	}
 
 	room.Operator.WaitForFollowerCount(0)
+}
+
+func TestTransportClosingInsideABroadcast_DoesNotBlockTheRoom(t *testing.T) {
+	t.Parallel()
+	operators := make(chan realtime.Operator, 2)
+	room := livetest.StartRoom(t, withHub(func(hub *realtime.Hub) {
+		hub.ObserveOperators(func(operator realtime.Operator) { operators <- operator })
+	}))
+	closing, remaining := (<-operators).Socket.Conn(), room.ConnectOperator(room.Owner)
+	// The library closes on the writer's goroutine like this when a malformed frame arrives during a write.
+	require.NoError(t, closing.Once("packetCreate", func(...any) { closing.Close(true) }))
+
+	update := remaining.ApplyCommand(live.Command{Blank: live.BlankBlack})
+
+	assert.True(t, update.Blanked)
+	room.Operator.WaitForClose()
 }
 
 func TestMalformedCommand_IsRefusedAndChangesNothing(t *testing.T) {

@@ -68,7 +68,7 @@ type Hub struct {
 func NewHub(api *httpapi.API, dependencies Dependencies) *Hub {
 	h := &Hub{
 		Dependencies:     dependencies,
-		server:           socketio.NewServer(),
+		server:           socketio.NewServer(api.Fiber),
 		instanceID:       uuid.NewString(),
 		unsavedRooms:     newDirtySet(),
 		channels:         map[string]*channel{},

@@ -34,10 +34,11 @@ type Server struct {
 	fastEngine, slowEngine engine.Server
 }
 
-// NewServer returns a Server whose HandleRequest is ready to be mounted at Path.
-func NewServer() *Server {
+// NewServer returns a Server whose HandleRequest is ready to be mounted at Path in app.
+func NewServer(app *fiber.App) *Server {
+	app.Server().KeepHijackedConns = true
 	server := &Server{
-		Server:     socket.NewServer(nil, nil).SetConnectTimeout(connectTimeout),
+		Server:     socket.NewServer(nil, nil).SetConnectTimeout(connectTimeout).SetAdapter(adapterBuilder{}),
 		fastEngine: newEngine(2*time.Second, 3*time.Second),
 		slowEngine: newEngine(10*time.Second, 15*time.Second),
 	}
@@ -76,7 +77,7 @@ func (s *Server) HandleRequest(c fiber.Ctx) error {
 		// and fasthttp's context ends only at shutdown.
 		ctx, cancel := context.WithCancel(context.WithValue(context.Background(), clientIPKey{}, clientIP))
 		defer cancel()
-		target.ServeHTTP(writer, detachRequest(ctx, request))
+		target.ServeHTTP(&upgradeWriter{ResponseWriter: writer, request: c.RequestCtx()}, detachRequest(ctx, request))
 	})(c)
 }
 
