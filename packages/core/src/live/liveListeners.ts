@@ -1,4 +1,5 @@
-import type { LiveMove } from '../api';
+import { isAnyOf } from '@reduxjs/toolkit';
+import { toRequestError, type LiveMove } from '../api';
 import { getErrorMessage } from '../errors';
 import { recordSelectors } from '../records';
 import { serverApi } from '../store/serverApi';
@@ -10,11 +11,16 @@ import {
   commandAcknowledged,
   commandQueued,
   commandRejected,
+  commandsDeferred,
   type NavigationCommand,
 } from './navigationSlice';
 import { reportOfflineMove } from './offlineUsage';
 import { selectIsConnected, selectNextCommand } from './selectors';
 import { remapLivePosition } from './slideNavigation';
+
+/** On an open socket, these mean that the server's database is down or not answering. */
+const OUTAGE_ERROR_CODES = ['unavailable', 'network'];
+const OUTAGE_RETRY_DELAY_MS = 500;
 
 /** One command is in flight at a time, so that a retry cannot overtake a later tap. */
 function selectCommandToSend(state: RootState): NavigationCommand | undefined {
@@ -40,9 +46,14 @@ function sendQueuedCommand(command: NavigationCommand): AppThunk<Promise<void>> 
         dispatch(commandAcknowledged({ commandId: command.id, rev }));
       }
     } catch (error) {
-      if (isCurrent()) {
+      if (OUTAGE_ERROR_CODES.includes(toRequestError(error).code)) {
+        setTimeout(() => {
+          if (isCurrent()) {
+            dispatch(commandsDeferred());
+          }
+        }, OUTAGE_RETRY_DELAY_MS);
+      } else if (isCurrent()) {
         dispatch(commandRejected(command.id));
-
         feedback.showToast({ tone: 'error', message: getErrorMessage(i18n, error) });
       }
     }
@@ -81,7 +92,7 @@ export function addLiveListeners(startListening: AppStartListening): void {
     },
   });
   startListening({
-    actionCreator: socketDisconnected,
+    matcher: isAnyOf(socketDisconnected, commandsDeferred),
     effect(_action, { dispatch, getOriginalState }) {
       for (const { command, acknowledgedRev } of getOriginalState().liveNavigation.queue) {
         if (acknowledgedRev === undefined && command.offlineSinceRev === undefined) {

@@ -84,6 +84,8 @@ export const navigationSlice = createSlice({
         lastMoveEntry.command.move = move;
       }
     },
+    /** Treats the queued taps as offline ones, because the server cannot apply them yet. */
+    commandsDeferred: collapseQueue,
     commandRejected(state, { payload: commandId }: PayloadAction<string>) {
       state.queue = state.queue.filter(({ command }) => command.id !== commandId);
     },
@@ -104,5 +106,10 @@ export const navigationSlice = createSlice({
       .addCase(roomOpened, () => initialState),
 });
 
-export const { commandQueued, commandAcknowledged, commandRejected, positionRemapped } =
-  navigationSlice.actions;
+export const {
+  commandQueued,
+  commandAcknowledged,
+  commandsDeferred,
+  commandRejected,
+  positionRemapped,
+} = navigationSlice.actions;

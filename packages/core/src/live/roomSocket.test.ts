@@ -77,6 +77,20 @@ test.each([
   expect(server.receivedCommands).toEqual([server.receivedCommands[0], server.receivedCommands[0]]);
 });
 
+test('applies the taps of a database outage as one change when it ends', async () => {
+  const { server, store, pollState } = await connectOperator();
+  const handleCommand = vi
+    .spyOn(server, 'handleCommand')
+    .mockReturnValue({ rev: 0, error: { code: 'unavailable', message: '' } });
+  [1, 2].forEach(slideIndex => store.dispatch(showSlide(item.id, slideIndex)));
+  await vi.waitUntil(() => server.receivedCommands.at(-1)?.move.slideIndex === 2, 5_000);
+
+  handleCommand.mockRestore();
+
+  await pollState(selectLivePosition).toMatchObject({ slideIndex: 2, status: 'confirmed' });
+  expect(server.update.rev).toBe(6);
+});
+
 test('replays offline taps as one final position and blank state', async () => {
   const { server, store, disconnect, reconnect, pollState } = await connectOperator();
   disconnect();

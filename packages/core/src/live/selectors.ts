@@ -8,7 +8,7 @@ import type { BlankMode, NavigationCommand } from './navigationSlice';
 export interface LivePosition {
   itemId: string;
   slideIndex: number;
-  /** "pending" awaits the server's answer; "notSent" awaits a connection. */
+  /** "pending" awaits the server's answer; "notSent" awaits the end of an outage. */
   status: 'confirmed' | 'pending' | 'notSent';
 }
 
@@ -39,12 +39,13 @@ export const selectLivePosition = createSelector(
   (state: RootState) => state.liveNavigation,
   selectIsConnected,
   ({ confirmed, queue }, isConnected): LivePosition | null => {
-    const move = queue.flatMap(({ command }) => command.move ?? []).at(-1);
+    const { move, offlineSinceRev } =
+      queue.filter(({ command }) => command.move).at(-1)?.command ?? {};
     if (move !== undefined) {
       return {
         itemId: move.itemId,
         slideIndex: move.slideIndex,
-        status: isConnected ? 'pending' : 'notSent',
+        status: isConnected && offlineSinceRev === undefined ? 'pending' : 'notSent',
       };
     }
     const { itemId, slideIndex } = confirmed;
