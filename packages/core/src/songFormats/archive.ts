@@ -1,46 +1,40 @@
-import { unzipSync, type UnzipFileInfo, type Unzipped } from 'fflate';
 import type { PickedDocument } from '../platform';
-import { decodeUtf8 } from './decodeText';
-import { isSongCandidate } from './fileFormat';
+import { checkFileSize, detectFileFormat, isSongCandidate } from './fileFormat';
 import { ImportError, toImportError } from './importError';
-import { MAX_ARCHIVE_ENTRY_COUNT, MAX_EXPANDED_BYTES, MAX_SONG_FILE_BYTES } from './limits';
+import { MAX_ARCHIVE_ENTRY_COUNT, MAX_EXPANDED_BYTES, MAX_UNDECLARED_BYTES } from './limits';
 import { listPlaylistPaths, PLAYLIST_INDEX_NAME } from './proPresenter/playlistIndex';
+import { inflateZipEntry, readZipEntries, type ZipEntry } from './zipEntries';
 
 /** Running totals that an archive shares with the archives inside it. */
 export interface ExpansionTotals {
   byteCount: number;
   entryCount: number;
+  /** Bytes inflated beyond the entries' declared sizes. */
+  undeclaredByteCount: number;
 }
 
 // Word, PowerPoint, OpenDocument and Pages files are ZIP archives too.
 const OFFICE_ENTRY = /^(?:\[Content_Types\]\.xml|mimetype|Index\/Document\.iwa)$/;
-const MAX_BATCH_ENTRY_COUNT = 250;
 const MAX_PLAYLIST_INDEX_BYTES = 256 * 1024;
 const MAX_DEFLATE_OVERHEAD_BYTES = 1024;
 
-function unzipEntries(bytes: Uint8Array, filter: (entry: UnzipFileInfo) => boolean): Unzipped {
-  // Mac archives store UTF-8 names without setting the flag that says so.
-  return unzipSync(bytes, { filter, filenameDecoder: decodeUtf8 });
-}
-
-function listEntries(bytes: Uint8Array): UnzipFileInfo[] {
-  const entries: UnzipFileInfo[] = [];
-  unzipEntries(bytes, entry => {
+function listEntries(bytes: Uint8Array): ZipEntry[] {
+  const entries: ZipEntry[] = [];
+  for (const entry of readZipEntries(bytes)) {
     if (entries.push(entry) > MAX_ARCHIVE_ENTRY_COUNT) {
       throw new ImportError('expansion_limit', `entry count exceeds ${MAX_ARCHIVE_ENTRY_COUNT}`);
     }
-    return false;
-  });
+  }
   return entries;
 }
 
-/** Checks the declared sizes before anything is inflated. fflate never writes past them. */
-function reserveExpansion(entries: UnzipFileInfo[], totals: ExpansionTotals): void {
-  for (const { name, size, originalSize } of entries) {
-    if (size > originalSize * 1.1 + MAX_DEFLATE_OVERHEAD_BYTES) {
+/** Checks the declared sizes before anything is inflated. */
+function reserveExpansion(entries: ZipEntry[], totals: ExpansionTotals): void {
+  for (const { name, compressedBytes, originalSize } of entries) {
+    if (compressedBytes.length > originalSize * 1.1 + MAX_DEFLATE_OVERHEAD_BYTES) {
       throw new ImportError(
         'malformed_file',
-        `"${name}" declares ${originalSize} of ${size} bytes`,
+        `"${name}" declares ${originalSize} of ${compressedBytes.length} bytes`,
       );
     }
     totals.byteCount += originalSize;
@@ -54,41 +48,54 @@ function reserveExpansion(entries: UnzipFileInfo[], totals: ExpansionTotals): vo
   }
 }
 
-/** Each unzipSync call scans the whole directory, so consecutive entries are inflated together. */
-function inflateBatch(bytes: Uint8Array, entries: UnzipFileInfo[]): Unzipped {
-  const names = new Set<string>();
-  let byteCount = 0;
-  for (const entry of entries) {
-    byteCount += entry.originalSize;
-    if (names.size > 0 && byteCount > MAX_SONG_FILE_BYTES) break;
-    names.add(entry.name);
+/** Stops at the first chunk that exceeds the declared size or shows that the file is too large. */
+function readEntry(entry: ZipEntry, totals: ExpansionTotals): Uint8Array {
+  if (totals.undeclaredByteCount > MAX_UNDECLARED_BYTES) {
+    throw new ImportError(
+      'expansion_limit',
+      `entries exceed their declared sizes by ${totals.undeclaredByteCount} bytes`,
+    );
   }
+  const sizeMessage = `size of "${entry.name}" is not the declared ${entry.originalSize} bytes`;
+  const content = new Uint8Array(entry.originalSize);
+  let byteCount = 0;
   try {
-    return unzipEntries(bytes, entry => names.has(entry.name));
+    inflateZipEntry(entry, chunk => {
+      const excessByteCount = byteCount + chunk.length - content.length;
+      if (excessByteCount > 0) {
+        totals.undeclaredByteCount += excessByteCount;
+        throw new ImportError('malformed_file', sizeMessage);
+      }
+      if (byteCount === 0 && chunk.length > 0) {
+        checkFileSize(detectFileFormat(chunk), entry.originalSize);
+      }
+      content.set(chunk, byteCount);
+      byteCount += chunk.length;
+    });
   } catch (error) {
-    // A corrupt entry must not fail the entries that share its batch.
-    if (names.size > 1) return inflateBatch(bytes, entries.slice(0, names.size / 2));
     throw toImportError(error, 'malformed_file');
   }
+  if (byteCount < content.length) throw new ImportError('malformed_file', sizeMessage);
+  return content;
 }
 
 function getBaseName(path: string): string {
   return (path.split(/[/\\]/).at(-1) ?? '').normalize('NFC');
 }
 
-function sortInPlaylistOrder(bytes: Uint8Array, entries: UnzipFileInfo[]): void {
-  const indexBytes = unzipEntries(
-    bytes,
-    entry =>
-      entry.name === PLAYLIST_INDEX_NAME &&
-      Math.max(entry.size, entry.originalSize) <= MAX_PLAYLIST_INDEX_BYTES,
-  )[PLAYLIST_INDEX_NAME];
-  if (!indexBytes) return;
-  const names = listPlaylistPaths(indexBytes).map(getBaseName);
-  entries.sort(
-    (first, second) =>
-      names.indexOf(getBaseName(first.name)) - names.indexOf(getBaseName(second.name)),
+/** Returns the file names of a ProPresenter playlist in service order, or none for other archives. */
+function listPlaylistNames(entries: ZipEntry[], totals: ExpansionTotals): string[] {
+  const indexEntry = entries.find(
+    entry => entry.name === PLAYLIST_INDEX_NAME && entry.originalSize <= MAX_PLAYLIST_INDEX_BYTES,
   );
+  if (!indexEntry) return [];
+  reserveExpansion([indexEntry], totals);
+  try {
+    return listPlaylistPaths(readEntry(indexEntry, totals)).map(getBaseName);
+  } catch {
+    // The songs are complete without the index, so a damaged one only loses their order.
+    return [];
+  }
 }
 
 /** Lists the entries of a ZIP archive that can hold songs. They are inflated when they are read. */
@@ -105,17 +112,15 @@ export function openArchive(bytes: Uint8Array, totals: ExpansionTotals): PickedD
     );
   }
   reserveExpansion(entries, totals);
-  sortInPlaylistOrder(bytes, entries);
 
-  let batch: Unzipped = {};
-  return entries.map((entry, index) => ({
-    name: getBaseName(entry.name),
-    sizeBytes: entry.originalSize,
-    readBytes: async () => {
-      if (!Object.hasOwn(batch, entry.name)) {
-        batch = inflateBatch(bytes, entries.slice(index, index + MAX_BATCH_ENTRY_COUNT));
-      }
-      return batch[entry.name] ?? new Uint8Array();
-    },
-  }));
+  const playlistNames = listPlaylistNames(allEntries, totals);
+  return entries
+    .map(entry => ({
+      name: getBaseName(entry.name),
+      sizeBytes: entry.originalSize,
+      readBytes: async () => readEntry(entry, totals),
+    }))
+    .sort(
+      (first, second) => playlistNames.indexOf(first.name) - playlistNames.indexOf(second.name),
+    );
 }

@@ -1,4 +1,6 @@
 import { decodeUtf8 } from './decodeText';
+import { ImportError } from './importError';
+import { MAX_ARCHIVE_BYTES, MAX_PDF_BYTES, MAX_SONG_FILE_BYTES } from './limits';
 
 export type FileFormat =
   'zip' | 'pdf' | 'rtf' | 'proPresenterXml' | 'proPresenter7' | 'text' | 'unknown';
@@ -21,6 +23,20 @@ export function detectFileFormat(bytes: Uint8Array): FileFormat {
   const controlCount = signature.match(CONTROL_CHARACTER)?.length ?? 0;
   if (controlCount <= signature.length * MAX_TEXT_CONTROL_RATIO) return 'text';
   return PRESENTATION_FIRST_BYTES.includes(bytes[0] ?? 0) ? 'proPresenter7' : 'unknown';
+}
+
+const MAX_BYTES_BY_FORMAT: Partial<Record<FileFormat, number>> = {
+  zip: MAX_ARCHIVE_BYTES,
+  pdf: MAX_PDF_BYTES,
+};
+
+/** Throws ImportError if `sizeBytes` exceeds the limit of `format`. */
+export function checkFileSize(format: FileFormat, sizeBytes: number): void {
+  const maxBytes = MAX_BYTES_BY_FORMAT[format] ?? MAX_SONG_FILE_BYTES;
+  if (sizeBytes > maxBytes) {
+    const code = format === 'pdf' ? 'pdf_too_large' : 'file_too_large';
+    throw new ImportError(code, `size ${sizeBytes} exceeds ${maxBytes}`);
+  }
 }
 
 const NON_SONG_EXTENSION =

@@ -9,6 +9,8 @@ export const MAX_ARCHIVE_BYTES = 200 * BYTES_PER_MEGABYTE;
 export const MAX_EXPANDED_BYTES = 300 * BYTES_PER_MEGABYTE;
 export const MAX_ARCHIVE_ENTRY_COUNT = 20_000;
 export const MAX_ARCHIVE_DEPTH = 3;
+/** A corrupt entry can exceed its declared size slightly. Beyond this total, the sizes are forged. */
+export const MAX_UNDECLARED_BYTES = BYTES_PER_MEGABYTE;
 
 /** These bound the regular expression work of the line-based parsers. */
 export const MAX_LINE_LENGTH = 5_000;

@@ -148,6 +148,30 @@ test.each([
   expect(await readOutcomes(createDocument('song', buildContent()))).toEqual([code]);
 });
 
+test('refuses an entry that is longer than its plausible declared size', async () => {
+  const archive = patchDirectory(
+    zipSync({ 'a.txt': lyrics, 'Next.txt': lyrics }),
+    ORIGINAL_SIZE_OFFSET,
+    lyrics.length - 9,
+  );
+  expect(await readOutcomes(createDocument('library.zip', archive))).toEqual([
+    'malformed_file',
+    'Next',
+  ]);
+});
+
+test('inflates nothing more after an entry with a forged size', async () => {
+  const archive = patchDirectory(
+    zipSync({ 'a.txt': new Uint8Array(5_000_000), 'Next.txt': lyrics }),
+    ORIGINAL_SIZE_OFFSET,
+    20_000,
+  );
+  expect(await readOutcomes(createDocument('library.zip', archive))).toEqual([
+    'malformed_file',
+    'expansion_limit',
+  ]);
+});
+
 test('refuses an oversized file without reading it', async () => {
   const video = { name: 'a.zip', sizeBytes: MAX_ARCHIVE_BYTES + 1, readBytes: expect.unreachable };
   expect(await readOutcomes(video)).toEqual(['file_too_large']);

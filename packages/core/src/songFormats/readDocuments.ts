@@ -1,8 +1,8 @@
 import type { PickedDocument } from '../platform';
 import { openArchive, type ExpansionTotals } from './archive';
-import { detectFileFormat } from './fileFormat';
+import { checkFileSize, detectFileFormat } from './fileFormat';
 import { ImportError, toImportError } from './importError';
-import { MAX_ARCHIVE_BYTES, MAX_ARCHIVE_DEPTH, MAX_PDF_BYTES } from './limits';
+import { MAX_ARCHIVE_DEPTH } from './limits';
 import type { ImportedSong } from './normalizeSong';
 import { parseSongFile, parseSongText } from './parseSongFile';
 
@@ -25,12 +25,8 @@ interface QueuedDocument {
 }
 
 async function readBytes(source: PickedDocument): Promise<Uint8Array> {
-  if ((source.sizeBytes ?? 0) > MAX_ARCHIVE_BYTES) {
-    throw new ImportError(
-      'file_too_large',
-      `size ${source.sizeBytes} exceeds ${MAX_ARCHIVE_BYTES}`,
-    );
-  }
+  // The format is not known yet, so the highest limit applies.
+  checkFileSize('zip', source.sizeBytes ?? 0);
   try {
     return await source.readBytes();
   } catch (error) {
@@ -53,9 +49,7 @@ async function parseDocument(
   extractPdfText: PdfTextExtractor,
 ): Promise<ImportedSong[]> {
   if (detectFileFormat(bytes) !== 'pdf') return parseSongFile(bytes, fileName);
-  if (bytes.length > MAX_PDF_BYTES) {
-    throw new ImportError('pdf_too_large', `size ${bytes.length} exceeds ${MAX_PDF_BYTES}`);
-  }
+  checkFileSize('pdf', bytes.length);
   return parseSongText(await extractPdfText(bytes), fileName);
 }
 
@@ -65,7 +59,11 @@ export async function* readDocuments(
   extractPdfText: PdfTextExtractor,
 ): AsyncGenerator<FileResult> {
   const stack: QueuedDocument[] = sources
-    .map(source => ({ source, archiveDepth: 0, totals: { byteCount: 0, entryCount: 0 } }))
+    .map(source => ({
+      source,
+      archiveDepth: 0,
+      totals: { byteCount: 0, entryCount: 0, undeclaredByteCount: 0 },
+    }))
     .reverse();
 
   for (let queued = stack.pop(); queued; queued = stack.pop()) {

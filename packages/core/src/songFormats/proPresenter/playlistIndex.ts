@@ -22,15 +22,10 @@ function readItemPath(item: ProtobufMessage): string {
 
 /** Returns the paths of a playlist's presentations in service order. */
 export function listPlaylistPaths(indexBytes: Uint8Array): string[] {
-  try {
-    return new ProtobufMessage(indexBytes)
-      .getMessage(DOCUMENT.rootPlaylist)
-      .getMessage(PLAYLIST.children)
-      .getMessages(LIST.elements)
-      .flatMap(playlist => playlist.getMessage(PLAYLIST.items).getMessages(LIST.elements))
-      .map(readItemPath);
-  } catch {
-    // The songs are complete without the index, so a damaged one only loses their order.
-    return [];
-  }
+  return new ProtobufMessage(indexBytes)
+    .getMessage(DOCUMENT.rootPlaylist)
+    .getMessage(PLAYLIST.children)
+    .getMessages(LIST.elements)
+    .flatMap(playlist => playlist.getMessage(PLAYLIST.items).getMessages(LIST.elements))
+    .map(readItemPath);
 }
