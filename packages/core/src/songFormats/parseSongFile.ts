@@ -1,7 +1,6 @@
 import { decodeText, decodeUtf8 } from './decodeText';
-import { detectFileFormat } from './fileFormat';
+import { checkFileSize, detectFileFormat } from './fileFormat';
 import { ImportError, toImportError } from './importError';
-import { MAX_SONG_FILE_BYTES } from './limits';
 import { normalizeSong, type ImportedSong } from './normalizeSong';
 import type { ParsedSong } from './parsedSong';
 import { parseProPresenter7 } from './proPresenter/proPresenter7';
@@ -33,14 +32,12 @@ function parseText(text: string): ParsedSong[] {
   if (JSON_START.test(content)) throw new ImportError('unsupported_format', 'content is JSON');
   if (XML_START.test(content)) return [parseXmlSong(content)];
   if (isSongSelectUsr(content)) return [parseSongSelectUsr(content)];
-  return isChordPro(content) ? parseChordPro(content) : [parsePlainText(content)];
+  return isChordPro(content) ? parseChordPro(content) : parsePlainText(content);
 }
 
 function parseBytes(bytes: Uint8Array): ParsedSong[] {
   const format = detectFileFormat(bytes);
-  if (format !== 'unknown' && bytes.length > MAX_SONG_FILE_BYTES) {
-    throw new ImportError('file_too_large', `size ${bytes.length} exceeds ${MAX_SONG_FILE_BYTES}`);
-  }
+  if (format !== 'unknown') checkFileSize(format, bytes.length);
   switch (format) {
     case 'proPresenter7':
       return [parseProPresenter7(bytes)];

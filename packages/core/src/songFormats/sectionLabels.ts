@@ -3,7 +3,7 @@ import type { SectionType } from '../songs';
 /** Comma-separated section names, in the languages that churches' files commonly use. */
 const NAMES: Record<SectionType, string> = {
   verse:
-    'verse,vs,stanza,vers,verso,estrofa,estrofe,strophe,strofa,couplet,zwrotka,sloka,versszak,' +
+    'verse,vs,stanza,vers,verso,estrofa,estrofe,strophe,strofa,couplet,zwrotka,sloka,versszak,parte,' +
     'куплет,절,主歌,عدد,مقطع',
   chorus:
     'chorus,refrain,ref,coro,estribillo,refrão,refrein,refren,refräng,refreng,ritornello,' +
@@ -40,7 +40,8 @@ export interface ParsedLabel {
 
 const LABEL_PARTS =
   /^(?:(\d{1,2})(?:\.|st|nd|rd|th|[ºª°])? ?)?(.*?)(?:[ .]*(\d{1,2}(?:[a-z]|[.-]\d)?)| ([ivx]{1,4}|[a-d]|one|two|three|four|five|six))?\.?$/i;
-const ORDINAL_PREFIX = /^(?:first|second|third|fourth|last|final) (?=\D)/i;
+const ORDINAL_PREFIX =
+  /^(?:first|second|third|fourth|last|final|primei?ra|segunda|tercei?ra) (?=\D)/i;
 const MAX_LABEL_LENGTH = 30;
 
 function foldName(name: string): string {

@@ -1,5 +1,6 @@
 import type { ParsedSection, ParsedSong } from '../parsedSong';
 import { inferSectionType, parseLabel } from '../sectionLabels';
+import { isBandDirection } from './lineKinds';
 import type { LabelToken, Token } from './tokens';
 
 /** A label and the lyrics under it. A block without slides repeats an earlier section. */
@@ -16,6 +17,27 @@ function hasDetachedLabels(tokens: Token[]): boolean {
     token => token.kind === 'label' && ['verse', 'chorus'].includes(inferSectionType(token.label)),
   );
   return index >= 0 && tokens[index + 1]?.kind === 'blank';
+}
+
+function hasContent(tokens: Token[], labelIndex: number): boolean {
+  const isOwnParagraph =
+    tokens[labelIndex - 1]?.kind !== 'lyrics' && tokens[labelIndex + 1]?.kind === 'blank';
+  const nextKind = tokens[labelIndex + (isOwnParagraph ? 2 : 1)]?.kind ?? 'blank';
+  return nextKind !== 'blank' && nextKind !== 'label';
+}
+
+/** "[Hallelujah]" and "Sing out:" have the form of a label. If they label nothing, they are lyrics. */
+function convertUnusedLabels(tokens: Token[]): Token[] {
+  const usedLabels = new Set(
+    tokens.flatMap((token, index) =>
+      token.kind === 'label' && hasContent(tokens, index) ? token.label.toLowerCase() : [],
+    ),
+  );
+  return tokens.map(token => {
+    if (token.kind !== 'label' || token.type || parseLabel(token.label)) return token;
+    const isLabel = usedLabels.has(token.label.toLowerCase()) || isBandDirection(token.label);
+    return isLabel ? token : { kind: 'lyrics', text: token.label };
+  });
 }
 
 function groupBlocks(tokens: Token[]): Block[] {
@@ -89,7 +111,7 @@ export function assembleSections(tokens: Token[]): Pick<ParsedSong, 'sections' |
   const sectionIds: string[] = [];
   const idsByLookupKey = new Map<string, string>();
 
-  for (const block of groupBlocks(tokens)) {
+  for (const block of groupBlocks(convertUnusedLabels(tokens))) {
     const lookupKeys = listLookupKeys(block);
     let id = idsByLookupKey.get(lookupKeys[0] ?? '');
     if (block.slides.length > 0) {

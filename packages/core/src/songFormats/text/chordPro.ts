@@ -68,10 +68,20 @@ function appendTokens(tokens: Token[], newTokens: Token[]): void {
   tokens.push(...newTokens);
 }
 
+/** Gives each part of "{soc}Lyrics{eoc}" a line of its own. */
+function splitDirectives(line: string): string[] {
+  if (!/^\{[^{}]*\}./.test(line)) return [line];
+  return line
+    .split(/(\{[^{}]*\})/)
+    .map(normalizeLine)
+    .filter(Boolean);
+}
+
 function parseSong(text: string): ParsedSong {
   const lines = splitLines(text)
     .map(normalizeLine)
-    .filter(line => !line.startsWith('#'));
+    .filter(line => !line.startsWith('#'))
+    .flatMap(splitDirectives);
   const footers = extractFooters(lines);
   const tokenizeLine = createLineTokenizer(lines, removeBracketedText);
   const entries: MetadataEntry[] = [];

@@ -1,3 +1,5 @@
+import { isBandDirection } from './lineKinds';
+
 // PDF fonts without a flat sign extract it as a black square.
 const ACCIDENTAL = '[#b♯♭■]?';
 const QUALITY = String.raw`(?:[Mm]aj|[Mm]in|dim|aug|sus|add|omit|no|mi|ma|[mM+°ºøΔ^()-]|[#b♯♭]?\d){0,10}`;
@@ -20,14 +22,18 @@ const NASHVILLE_CHORD = createChordPattern('[#b]?[1-7]', String.raw`(?:(?:maj|su
  */
 const NOTATIONS = [
   { chord: LETTER_CHORD, evidence: /^(?!(?:Am?|Em?)[,.]?(?: |$))|(?:^| )(\S+) (?!\1(?: |$))/ },
-  { chord: SOLFEGE_CHORD, evidence: /[\d#/]|[A-Z]m|Lam|Rem/ },
+  {
+    chord: SOLFEGE_CHORD,
+    evidence:
+      /[\d#/]|[A-Z]m|Lam|Rem|Sol .*(?:Do|Re|Fa)|(?:Do|Re|Fa) .*Sol|SOL .*(?:DO|RE|FA)|(?:DO|RE|FA) .*SOL/,
+  },
   { chord: NASHVILLE_CHORD, evidence: /\d[ms/].* \d|\d .*\d[ms/]/ },
 ];
 
 const CHART_SYMBOL = /^(?:[|:./\\%*()[\]–—>-]+|\(?N\.?C\.?\)?|sus\d?|\(?(?:[x×]\d+|\d+[x×])\)?)$/i;
 const TABLATURE_LINE = /^[A-Ga-g]?[#b]? ?[|:].*-{4}/;
 const ENCLOSED_TEXT = /\[[^[\]]*\]|\([A-H][^()\s]*\)/g;
-const BRACKETED_TEXT = /\[[^[\]]*\]/g;
+const BRACKETED_TEXT = /\[([^[\]]*)\]/g;
 const UNBALANCED_CHORD = /\[[A-G][#b]?m?\d?[[}]?|\]/g;
 
 function consistsOfChords(line: string, chord: RegExp): boolean {
@@ -56,9 +62,16 @@ export function removeInlineChords(line: string): string {
   return line.replace(ENCLOSED_TEXT, match => (isInlineChord(match.slice(1, -1)) ? '' : match));
 }
 
-/** ChordPro reserves square brackets for chords and annotations. */
+/** Whether `text`, found between square brackets, is sung words such as an echo. */
+function isSungPhrase(text: string): boolean {
+  return /^\p{L}\S* \p{L}/u.test(text) && !isInlineChord(text) && !isBandDirection(text);
+}
+
+/** ChordPro reserves square brackets for chords and annotations, so only a sung phrase stays. */
 export function removeBracketedText(line: string): string {
-  return line.replace(BRACKETED_TEXT, '').replace(UNBALANCED_CHORD, '');
+  return line
+    .replace(BRACKETED_TEXT, (_, text: string) => (isSungPhrase(text) ? `(${text})` : ''))
+    .replace(UNBALANCED_CHORD, '');
 }
 
 /** Whether `text` follows ChordPro's convention of a bracketed chord before its syllable. */

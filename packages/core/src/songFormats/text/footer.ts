@@ -1,4 +1,5 @@
 import { parseLabelLine } from './labelLine';
+import { isCreditLine } from './lineKinds';
 import { parseMetadataLine, type MetadataEntry } from './metadata';
 
 export interface ExtractedMetadata {
@@ -12,7 +13,8 @@ const SONG_NUMBER_LINE =
   /^(?:n[uú]mero (?:\S+ ){0,3}|canci[oó]n |chant |\()?CCLI\b\D{0,30}(\d*)\)?$/i;
 const COPYRIGHT_LINE = /^(?:©|\(c\) ?\d{4}|copyright (?:©|\(c\)|\d{4})|public domain\.?$)/i;
 const COPYRIGHT_MARK = /^(?:(?:copyright|©|\(c\)) ?)+/i;
-const TERMS_LINE = /^for use solely|^all rights reserved|^(?!\{).*(?:songselect|\bccli\.com)/i;
+const TERMS_LINE =
+  /^for use solely|^used (?:by|with) permission|^all rights reserved|^(?!\{).*(?:songselect|\bccli\.com)/i;
 const MAX_FOOTER_LINE_COUNT = 12;
 
 function isSongNumberLine(line: string): boolean {
@@ -27,10 +29,17 @@ function isFooterLine(line: string): boolean {
   return isSongNumberLine(line) || COPYRIGHT_LINE.test(line) || isBoilerplate(line);
 }
 
-/** Whether `line` is a label, or the first of two ordinary lines that open a paragraph. */
+function isAuthorLine(line: string): boolean {
+  const [entry] = parseMetadataLine(line);
+  return entry?.field === 'author' && isCreditLine(entry.value);
+}
+
+/** Whether `line` is a label, a sentence, or the first of two ordinary lines that open a paragraph. */
 function startsLyrics(line: string, index: number, lines: string[]): boolean {
   const isOrdinary = [line, lines[index + 1]].every(text => text && !isFooterLine(text));
-  return parseLabelLine(line) !== null || (lines[index - 1] === '' && isOrdinary);
+  const isSentence =
+    !isFooterLine(line) && !isCreditLine(line) && parseMetadataLine(line).length === 0;
+  return parseLabelLine(line) !== null || isSentence || (lines[index - 1] === '' && isOrdinary);
 }
 
 /**
@@ -78,7 +87,9 @@ function parseFooter(footerLines: string[]): MetadataEntry[] {
 function hasAuthorsAbove(footerLines: string[], linesAbove: string[]): boolean {
   const [firstLine = '', secondLine = ''] = footerLines;
   const hasNoAuthorsBelow = COPYRIGHT_LINE.test(secondLine) || isBoilerplate(secondLine);
-  if (!isSongNumberLine(firstLine) || !hasNoAuthorsBelow || !linesAbove.at(-1)) return false;
+  const lineAbove = linesAbove.at(-1);
+  if (!isSongNumberLine(firstLine) || !hasNoAuthorsBelow) return false;
+  if (!lineAbove || !isCreditLine(lineAbove)) return false;
   const hasNewLayout = /#\d/.test(firstLine) && footerLines.some(isBoilerplate);
   return linesAbove.at(-2) === '' || hasNewLayout;
 }
@@ -95,11 +106,31 @@ export function extractFooters(lines: string[]): ExtractedMetadata {
       continue;
     }
     const footerLines = sliceFooter(lines, index);
-    if (hasAuthorsAbove(footerLines, remainingLines)) {
+    const authorLines: string[] = [];
+    while (isAuthorLine(remainingLines.at(-1) ?? ''))
+      authorLines.unshift(remainingLines.pop() ?? '');
+    if (authorLines.length === 0 && hasAuthorsAbove(footerLines, remainingLines)) {
       entries.push({ field: 'author', value: remainingLines.pop() ?? '' });
     }
-    entries.push(...parseFooter(footerLines));
+    entries.push(...authorLines.flatMap(parseMetadataLine), ...parseFooter(footerLines));
+    // A notice under the first line separates the title from the lyrics.
+    if (remainingLines.length === 1) remainingLines.push('');
     nextIndex = index + footerLines.length;
   }
   return { entries, remainingLines };
+}
+
+/** Divides a song sheet in which each song ends with a footer that has its own song number. */
+export function splitSongsAtFooters(lines: string[]): string[][] {
+  const footers = lines.flatMap((line, index) => {
+    const songNumber = isSongNumberLine(line) && SONG_NUMBER_LINE.exec(line)?.[1];
+    return songNumber ? [{ songNumber, endIndex: index + sliceFooter(lines, index).length }] : [];
+  });
+  // Without a closing licence or terms line, a number can be a header or the church's licence.
+  if (!footers.every(({ endIndex }) => isBoilerplate(lines[endIndex - 1] ?? ''))) return [lines];
+  const boundaries = footers
+    .slice(0, -1)
+    .filter(({ songNumber }, index) => songNumber !== footers[index + 1]?.songNumber)
+    .map(({ endIndex }) => endIndex);
+  return [0, ...boundaries].map((startIndex, index) => lines.slice(startIndex, boundaries[index]));
 }

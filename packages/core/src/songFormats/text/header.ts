@@ -1,5 +1,6 @@
 import { parseLabel } from '../sectionLabels';
 import type { ExtractedMetadata } from './footer';
+import { isCreditLine } from './lineKinds';
 import { parseMetadataLine, type MetadataEntry } from './metadata';
 import type { Token } from './tokens';
 
@@ -25,6 +26,20 @@ function countLeading(lines: Line[], predicate: (line: Line) => boolean): number
   return index < 0 ? lines.length : index;
 }
 
+/** A header ends with its paragraph, or where lyrics follow its metadata without a blank line. */
+function countHeaderCandidates(lines: Line[]): number {
+  const paragraph = lines.slice(
+    0,
+    countLeading(lines, line => line.token?.kind === 'lyrics'),
+  );
+  const metadataIndex = countLeading(paragraph, isFreeText);
+  const lyricsIndex = paragraph.findIndex(
+    (line, index) => index > metadataIndex && isFreeText(line) && !isCreditLine(line.text),
+  );
+  const isFollowedByMetadata = !paragraph.slice(lyricsIndex).every(isFreeText);
+  return lyricsIndex < 0 || isFollowedByMetadata ? paragraph.length : lyricsIndex;
+}
+
 function findNextToken(lines: Line[]): Token | undefined {
   return lines.find(line => !isBlank(line) && line.entries.length === 0)?.token;
 }
@@ -47,7 +62,8 @@ function isTitleParagraph(paragraph: Line[], followingLines: Line[]): boolean {
   if (freeLines.length > 1) {
     const hasSubtitle = /^\(.*\)$/.test(freeLines[1]?.text ?? '');
     const isShort = freeLines.length === 2 || hasSubtitle;
-    return nextToken.kind === 'chords' || (isShort && isOpeningLabel(nextToken));
+    const hasCredits = freeLines.slice(1).every(({ text }) => isCreditLine(text));
+    return hasCredits && (nextToken.kind === 'chords' || (isShort && isOpeningLabel(nextToken)));
   }
   // When every paragraph has one line, the first is a slide like the others.
   return followingLines.some(
@@ -59,10 +75,11 @@ function isTitleParagraph(paragraph: Line[], followingLines: Line[]): boolean {
 
 /** Credits can follow the title in a paragraph of their own. */
 function isCreditParagraph(paragraph: Line[], followingLines: Line[]): boolean {
-  const freeLineCount = paragraph.filter(isFreeText).length;
-  const hasMetadata = freeLineCount < paragraph.length;
+  const freeLines = paragraph.filter(isFreeText);
+  if (!freeLines.every(({ text }) => isCreditLine(text))) return false;
+  const hasMetadata = freeLines.length < paragraph.length;
   if (hasMetadata) return isTitleParagraph(paragraph, followingLines);
-  return freeLineCount === 1 && isOpeningLabel(findNextToken(followingLines));
+  return freeLines.length === 1 && isOpeningLabel(findNextToken(followingLines));
 }
 
 /** The first line is the title. As in OnSong, the second is the artist unless it is a subtitle. */
@@ -89,8 +106,7 @@ export function extractHeader(
 
   /** Skips the paragraph at `startIndex` if `isHeader` accepts it, and then any metadata lines. */
   function skipParagraph(startIndex: number, isHeader: typeof isTitleParagraph): number {
-    const endIndex =
-      startIndex + countLeading(lines.slice(startIndex), line => line.token?.kind === 'lyrics');
+    const endIndex = startIndex + countHeaderCandidates(lines.slice(startIndex));
     const isSkipped = isHeader(lines.slice(startIndex, endIndex), lines.slice(endIndex));
     const index = isSkipped ? endIndex : startIndex;
     return (

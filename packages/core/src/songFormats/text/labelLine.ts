@@ -1,5 +1,6 @@
 import { parseLabel } from '../sectionLabels';
 import { isInlineChord } from './chords';
+import { isBandDirection } from './lineKinds';
 
 export interface LabelLine {
   label: string;
@@ -16,14 +17,21 @@ export interface LabelLine {
 const PLAY_COUNT = /[ ([]+(?:[x×] ?([1-9])|([1-9]) ?[x×])(?=[)\]:]*$)/i;
 const REPEAT_PREFIX = /^(?:repeat|repetir|repete|to) (?:the )?/i;
 const DECORATION = /^[[(<*#=_\s-]+|[\])>*=_:：\s-]+$/g;
+// OpenLP's editor writes "---[Verse:1]---".
+const NUMBER_SEPARATOR = /(?<=\p{L}):(?=\d+$)/u;
 const REMARK = /^(.+?)(?: ?\(| [-–] )([^()]*)$/;
 const LABEL_WITH_TEXT = /^(?:\[([^[\]]{3,25})\]:?|([^:：]{1,25})[:：]) ?(.+)$/;
+// "Verse 1 - Abide with me". Two words after the dash are more often a direction or a singer's name.
+const LABEL_WITH_FIRST_LINE = /^(.{1,25}?) [-–—] ([^\p{Ll}\s(]\S*(?: \S+){2,})$/u;
 const MAX_LABEL_LINE_LENGTH = 60;
 
 function parseWholeLine(line: string, usesAbbreviations: boolean): LabelLine | null {
   if (line.length > MAX_LABEL_LINE_LENGTH) return null;
   const countMatch = PLAY_COUNT.exec(line);
-  const content = line.replace(PLAY_COUNT, '').replace(DECORATION, '');
+  const content = line
+    .replace(PLAY_COUNT, '')
+    .replace(DECORATION, '')
+    .replace(NUMBER_SEPARATOR, ' ');
   const name = content.replace(REPEAT_PREFIX, '');
   const [, labelBeforeRemark, remark = ''] = REMARK.exec(name) ?? [];
   const label = labelBeforeRemark?.replace(DECORATION, '') ?? name;
@@ -45,13 +53,18 @@ function parseWholeLine(line: string, usesAbbreviations: boolean): LabelLine | n
   return isUnambiguous ? labelLine : null;
 }
 
+function parseLabelWithText(label: string, trailingText: string): LabelLine | null {
+  if (label === '' || parseLabel(label)?.isAbbreviated !== false) return null;
+  return { label, playCount: 1, isRepeat: false, remark: '', trailingText };
+}
+
 /** Returns null when `line` is not a section label. */
 export function parseLabelLine(line: string, usesAbbreviations = false): LabelLine | null {
-  const wholeLine = parseWholeLine(line, usesAbbreviations);
-  if (wholeLine) return wholeLine;
-
+  const [, labelBeforeDash = '', firstLine = ''] = LABEL_WITH_FIRST_LINE.exec(line) ?? [];
   const [, bracketedLabel, labelBeforeColon, trailingText = ''] = LABEL_WITH_TEXT.exec(line) ?? [];
-  const label = (bracketedLabel ?? labelBeforeColon ?? '').trim();
-  if (parseLabel(label)?.isAbbreviated !== false) return null;
-  return { label, playCount: 1, isRepeat: false, remark: '', trailingText };
+  return (
+    (isBandDirection(firstLine) ? null : parseLabelWithText(labelBeforeDash, firstLine)) ??
+    parseWholeLine(line, usesAbbreviations) ??
+    parseLabelWithText((bracketedLabel ?? labelBeforeColon ?? '').trim(), trailingText)
+  );
 }

@@ -46,7 +46,9 @@ function parseEntry(text: string): MetadataEntry[] {
   for (const pattern of HEADER_PATTERNS) {
     const [, name, value = ''] = pattern.exec(text) ?? [];
     const field = name && findMetadataField(name);
-    if (field) return [{ field, value }];
+    // "Time: it is in Your hands" is lyrics.
+    const lacksNumber = /^(?:time|number|year)$/i.test(name ?? '') && /^\D+ \D+$/.test(value);
+    if (field && !lacksNumber) return [{ field, value }];
   }
   return [];
 }

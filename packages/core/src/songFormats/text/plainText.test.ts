@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { parseSongText } from '../parseSongFile';
 import { listArrangedLabels, parseSections, parseSong } from '../testing/parseSong';
 
 const verse = 'Abide with me\nFast falls the eventide';
@@ -71,6 +72,8 @@ describe('sections', () => {
     ['1. Strophe', 'verse'],
     ['[Alt Chorus]', 'chorus'],
     ['[Spoken]', 'other'],
+    ['---[Chorus:1]---', 'chorus'],
+    ['[Primeira Parte]', 'verse'],
   ])('the line "%s" labels a section of type %s', (label, type) => {
     expect(parseSong(`${label}\n${verse}`).sections).toMatchObject([{ type, text: verse }]);
   });
@@ -104,8 +107,20 @@ describe('sections', () => {
     ]);
   });
 
-  test('a hymnal’s verse numbers are removed from the lyrics', () => {
-    expect(parseSections(`1. ${verse}\n\n2. ${secondVerse}`)).toEqual([
+  test('a direction after a label and a dash is a note', () => {
+    expect(parseSong(`Chorus - Piano and voices only\n${chorus}`).sections).toMatchObject([
+      { text: chorus, notes: 'Piano and voices only' },
+    ]);
+  });
+
+  test.each([
+    ['1. ', '2. '],
+    ['1 ', '2 '],
+    ['1\n', '2\n'],
+    ['I\n', 'II\n'],
+    ['V1 ', 'V2. '],
+  ])('the verse numbers %j and %j are removed from the lyrics', (first, second) => {
+    expect(parseSections(`${first}${verse}\n\n${second}${secondVerse}`)).toEqual([
       ['1', verse],
       ['2', secondVerse],
     ]);
@@ -121,11 +136,52 @@ describe('sections', () => {
   });
 });
 
+describe('lyrics are kept', () => {
+  test.each([
+    ['above the first labelled verse', `${chorus}\n\nVerse 1\n${verse}`],
+    ['above the first chord line', `${chorus}\n\nG C D\n${verse}`],
+    ['after a label and a dash', `Chorus - ${chorus}`],
+    ['directly below a header', `Eventide\nKey: G\n${chorus}\n\n${verse}`],
+    ['directly below a copyright line', `Eventide\n\nPublic Domain\n${chorus}`],
+    ['between a copyright and a licence line', `Eventide\n© 1847 Lyte\n${chorus}\nCCLI License #9`],
+    ['directly above a footer', `${chorus}\nCCLI Song #43190\n© Public Domain\nCCLI License #9`],
+    [
+      'between directives on one line',
+      `{title: Eventide}\n{soc}${chorus.replace('\n', '{x}')}{eoc}`,
+    ],
+  ])('%s', (_, text) => {
+    expect(parseSong(text).sections[0].text).toBe(chorus);
+  });
+
+  test('when every word is capitalised', () => {
+    const refrain = 'Go Tell It On The Mountain\nThat Jesus Christ Is Born';
+    expect(parseSections(`${refrain}\n\nVerse 1\n${verse}`)[0]).toEqual(['', refrain]);
+  });
+
+  test('in a paragraph of one line below the title', () => {
+    expect(parseSections(`Eventide\n\nO abide with me\n\n1. ${verse}`)[0]).toEqual([
+      '',
+      'O abide with me',
+    ]);
+  });
+
+  test('in brackets that label nothing', () => {
+    expect(parseSections(`${verse}\n[Amen, amen]\n\n[Guitar solo]`)).toEqual([
+      ['', `${verse}\nAmen, amen`],
+    ]);
+  });
+
+  test('in brackets beside inline chords', () => {
+    expect(parseSections('A[G]bide [with me] [drums in]')).toEqual([['', 'Abide (with me)']]);
+  });
+});
+
 describe('chords', () => {
   test.each([
     'G   D/F#  Em7',
     '| Bb . . . | Cm7add2 | N.C.',
     'Sol  Lam  Re7',
+    'Sol  Do',
     '1  6m  5/7',
     'e|--3--2-----|',
   ])('the line "%s" is removed', line => {
@@ -179,6 +235,14 @@ describe('SongSelect', () => {
     ]);
   });
 
+  test('a sheet of songs with their own footers gives one song each', () => {
+    const text = `Eventide\n\n${verse}\n\nCCLI Song # 1\n${terms}\n\nHelper\n\n${chorus}\n\nCCLI Song # 2\n${terms}`;
+    expect(parseSongText(text)).toMatchObject([
+      { title: 'Eventide', ccliNumber: '1', sections: [{ text: verse }] },
+      { title: 'Helper', ccliNumber: '2', sections: [{ text: chorus }] },
+    ]);
+  });
+
   test('a USR file gives its sections and metadata', () => {
     const usr =
       '[File]\n[S A43190]\nTitle=Eventide\nKeys=Eb\nFields=Verse 1/tChorus\nWords=One/nTwo/n/tThree/n/t';
@@ -192,6 +256,11 @@ describe('SongSelect', () => {
       ],
     });
   });
+});
+
+test('UTF-8 with a single accent is not read as a code page', () => {
+  const text = 'Porque Ele vive\nDeus enviou seu Filho amado\nPara que se possa crer no amanhã';
+  expect(parseSections(text)).toEqual([['', text]]);
 });
 
 describe('the same song results', () => {

@@ -18,7 +18,15 @@ export type Token =
 
 type LineTokenizer = (line: string) => Token[];
 
-const NUMBERED_VERSE = /^(\d{1,2})[.)] ?(\D.*)$/;
+interface VerseOpening {
+  verseNumber: string;
+  /** Empty when the number has a line of its own. */
+  firstLine: string;
+}
+
+const NUMBERED_VERSE = /^(?:(\d{1,2})[.)] ?|[Vv](\d{1,2})[.:]? )(\D.*)$/;
+const BARE_VERSE_NUMBER = /^(?:(\d{1,2})(?: (\D.*))?|([IVX]+)\.?)$/;
+const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX', 'X'];
 const COLON_LABEL = /^[\p{L}\d-]+(?: [\p{L}\d-]+)?(?: \d)?:$/u;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const PLAY_COUNT_ONLY = /^[\s|:/.()-]*(?:[x×] ?\d|\d ?[x×])\)?$/i;
@@ -36,6 +44,25 @@ function findCustomLabels(lines: string[]): Set<string> {
   return new Set(candidates.some(line => parseLabelLine(line)) ? candidates : []);
 }
 
+/** "1", "II" and "3 Abide with me" open verses if they open paragraphs and count up from 1. */
+function findVerseOpenings(lines: string[]): Map<string, VerseOpening> {
+  const openings = new Map<string, VerseOpening>();
+  for (const [index, line] of lines.entries()) {
+    const [, digits, firstLine = '', numeral = ''] = BARE_VERSE_NUMBER.exec(line) ?? [];
+    const verseNumber = digits ?? String(ROMAN_NUMERALS.indexOf(numeral) + 1);
+    const opensParagraph = !lines[index - 1] && Boolean(firstLine || lines[index + 1]);
+    if (opensParagraph && Number(verseNumber) === openings.size + 1) {
+      openings.set(line, { verseNumber, firstLine });
+    }
+  }
+  return openings.size > 1 ? openings : new Map();
+}
+
+function parseNumberedVerse(line: string): VerseOpening | undefined {
+  const [, plainNumber, prefixedNumber = '', firstLine] = NUMBERED_VERSE.exec(line) ?? [];
+  return firstLine ? { verseNumber: plainNumber ?? prefixedNumber, firstLine } : undefined;
+}
+
 /** Returns a tokenizer for the members of `lines`, whose meaning depends on the whole song. */
 export function createLineTokenizer(
   lines: string[],
@@ -45,6 +72,7 @@ export function createLineTokenizer(
   const isChart = lines.some(line => isChordLine(line) || removeChords(line) !== line);
   const usesAbbreviations = lines.some(line => /^\[v\d?\]$/i.test(line));
   const customLabels = findCustomLabels(lines);
+  const verseOpenings = findVerseOpenings(lines);
 
   function tokenizeContent(line: string): Token {
     const text = normalizeLine(removeChords(line));
@@ -61,10 +89,9 @@ export function createLineTokenizer(
     if (labelLine) return createLabelTokens(labelLine);
     if (customLabels.has(line)) return [{ kind: 'label', label: line.slice(0, -1), playCount: 1 }];
 
-    const [, verseNumber, firstLine] = NUMBERED_VERSE.exec(line) ?? [];
-    if (verseNumber && firstLine) {
-      return [{ kind: 'label', label: verseNumber, playCount: 1 }, tokenizeContent(firstLine)];
-    }
-    return [tokenizeContent(line)];
+    const opening = verseOpenings.get(line) ?? parseNumberedVerse(line);
+    if (!opening) return [tokenizeContent(line)];
+    const label: Token = { kind: 'label', label: opening.verseNumber, playCount: 1 };
+    return opening.firstLine ? [label, tokenizeContent(opening.firstLine)] : [label];
   };
 }

@@ -26,7 +26,7 @@ function listLines(section: ParsedSection | undefined): string[] {
   return section ? normalizeSlideText(section.slides.join('\n')).split('\n') : [];
 }
 
-/** Pairs lines by index, so a verse whose translation has another line count is left out. */
+/** Pairs lines by index. A translation's surplus lines are joined to its last pair. */
 function readTranslations(verses: XmlElement[], sections: ParsedSection[]): SongTranslation[] {
   const sectionsById = new Map(sections.map(section => [section.id, section]));
   const textsByLanguage = new Map<string, Map<string, string>>();
@@ -35,11 +35,11 @@ function readTranslations(verses: XmlElement[], sections: ParsedSection[]): Song
     const translated = readVerse(verse);
     const lines = listLines(translated);
     const sourceLines = listLines(sectionsById.get(translated.id));
-    if (!language || translit || lines.length !== sourceLines.length) continue;
+    if (!language || translit) continue;
 
     const texts = textsByLanguage.get(language) ?? new Map<string, string>();
     sourceLines.forEach((source, index) => {
-      const text = lines[index];
+      const text = index === sourceLines.length - 1 ? lines.slice(index).join(' ') : lines[index];
       if (text && text !== source) texts.set(source, text);
     });
     textsByLanguage.set(language, texts);

@@ -53,3 +53,11 @@ describe('OpenSong', () => {
     expect(parseSong(buildOpenSong(' Abide', '<title>007</title>')).title).toBe('007');
   });
 });
+
+test('an OpenLyrics translation with more lines than its verse loses none', () => {
+  const song = parseSong(`<song><properties/><lyrics>
+    <verse name="v1" lang="en"><lines>Holy, holy</lines></verse>
+    <verse name="v1" lang="es"><lines>Santo,<br/>santo</lines></verse>
+  </lyrics></song>`);
+  expect(song.translations[0].lines).toEqual([{ source: 'Holy, holy', text: 'Santo, santo' }]);
+});
