@@ -18,6 +18,7 @@ func (a *App) wireTranslation() error {
 	}
 	service := translation.NewService(translation.Dependencies{
 		Translator: translator, DB: a.DB, Clock: a.Clock, Logger: a.Logger, Events: a.Events, Jobs: a.Jobs, Hub: a.live.hub,
+		Redis: a.Redis, RedisNamespace: a.Config.RedisNamespace,
 	})
 	translation.Register(a.API, service, a.CodeGuard)
 	a.RunInBackground(service.Run)

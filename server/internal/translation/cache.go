@@ -58,19 +58,32 @@ func (s *Service) loadCachedLine(ctx context.Context, key lineKey) (string, erro
 	return stored.Text, nil
 }
 
-// translateLine calls the engine unless line is cached. Concurrent callers share one call.
+// translateLine calls the engine unless line is cached. Concurrent callers on all instances share one call.
 func (s *Service) translateLine(ctx context.Context, key lineKey, line string) (string, error) {
 	result, err, _ := s.lineLookups.Do(fmt.Sprint(key), func() (any, error) {
-		text, err := s.loadCachedLine(ctx, key)
-		if err != nil || text != "" {
+		if text, err := s.loadCachedLine(ctx, key); err != nil || text != "" {
 			return text, err
 		}
-		if text, err = s.callTranslator(ctx, Pair{Source: key.SourceLanguage, Target: key.TargetLanguage}, line); err != nil {
-			return "", err
-		}
-		return text, s.DB.WithContext(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&cachedLine{Key: key, Text: text}).Error
+		return s.translateUncachedLine(ctx, key, line)
 	})
 	return result.(string), err
+}
+
+func (s *Service) translateUncachedLine(ctx context.Context, key lineKey, line string) (string, error) {
+	unlock, err := s.lockLine(ctx, key)
+	if err != nil {
+		return "", err
+	}
+	defer unlock()
+	// The lock's previous holder may have stored the line.
+	text, err := s.loadCachedLine(ctx, key)
+	if err != nil || text != "" {
+		return text, err
+	}
+	if text, err = s.callTranslator(ctx, Pair{Source: key.SourceLanguage, Target: key.TargetLanguage}, line); err != nil {
+		return "", err
+	}
+	return text, s.DB.WithContext(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&cachedLine{Key: key, Text: text}).Error
 }
 
 // translateLines returns one text per line, with "" for each line that failed.

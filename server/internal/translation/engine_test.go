@@ -36,9 +36,9 @@ func startFakeEngine(t *testing.T) *fakeEngine {
 		_, _ = io.WriteString(w, `[{"code":"en","name":"English","targets":["en","es"]}]`)
 	})
 	mux.HandleFunc("POST /translate", func(w http.ResponseWriter, r *http.Request) {
+		engine.callCount.Add(1)
 		engine.responseLock.Lock()
 		defer engine.responseLock.Unlock()
-		engine.callCount.Add(1)
 		var fields map[string]string
 		if json.NewDecoder(r.Body).Decode(&fields) != nil || fields["api_key"] != apiKey || engine.isFailing.Load() {
 			http.Error(w, `{"error":"refused"}`, http.StatusInternalServerError)
@@ -52,15 +52,20 @@ func startFakeEngine(t *testing.T) *fakeEngine {
 	return engine
 }
 
+func waitForPairs(t *testing.T, room *livetest.Room) {
+	t.Helper()
+	livetest.WaitUntil(t, "the engine's pairs are loaded", func() bool {
+		return len(apptest.Decode[translation.EngineStatus](room.Owner.Get("/translation/engine")).Pairs) > 0
+	})
+}
+
 // startTranslatedRoom returns a room with translation on, once its server knows the engine's pairs.
 func startTranslatedRoom(t *testing.T) (*livetest.Room, *fakeEngine) {
 	t.Helper()
 	engine := startFakeEngine(t)
 	room := livetest.StartRoom(t, apptest.WithEnv("TRANSLATION_ENGINE", "libretranslate"),
 		apptest.WithEnv("TRANSLATION_URL", engine.url), apptest.WithEnv("TRANSLATION_API_KEY", apiKey))
-	livetest.WaitUntil(t, "the engine's pairs are loaded", func() bool {
-		return len(apptest.Decode[translation.EngineStatus](room.Owner.Get("/translation/engine")).Pairs) > 0
-	})
+	waitForPairs(t, room)
 	enableTranslation(room)
 	return room, engine
 }

@@ -10,6 +10,7 @@ import (
 
 	lru "github.com/hashicorp/golang-lru/v2"
 	"github.com/jonboulle/clockwork"
+	"github.com/redis/go-redis/v9"
 	"golang.org/x/sync/singleflight"
 	"gorm.io/gorm"
 
@@ -34,6 +35,9 @@ type Dependencies struct {
 	Events     *events.Bus
 	Jobs       *jobs.Runner
 	Hub        *realtime.Hub
+	Redis      *redis.Client
+	// RedisNamespace prefixes every Redis key.
+	RedisNamespace string
 }
 
 // Service translates slides without delaying them: a broadcast reads only memory, and lines that

@@ -3,6 +3,7 @@ package translation_test
 import (
 	"net/http"
 	"slices"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -82,17 +83,25 @@ func TestSlide_DoesNotWaitForASlowEngine(t *testing.T) {
 	waitForLines(reader, originalLine)
 }
 
-func TestSlide_IsTranslatedOnceForManyReaders(t *testing.T) {
+func TestSlide_IsTranslatedOnceFor500ReadersOnTwoInstances(t *testing.T) {
 	t.Parallel()
 	room, engine := startTranslatedRoom(t)
+	instances := []*livetest.Room{room, room.WithServer(room.Server.StartPeer())}
+	waitForPairs(t, instances[1])
 	room.ShowSlide(room.AddLyrics("Holy\nHoly"), 0)
 
 	engine.responseLock.Lock()
-	readers := make([]*livetest.Socket, 20)
+	// Either instance can take the readers' jobs, but a draft is always translated where it is requested.
+	var drafts sync.WaitGroup
+	for _, instance := range instances {
+		drafts.Go(func() { requestDraft(instance) })
+	}
+	readers := make([]*livetest.Socket, 500)
 	for index := range readers {
-		readers[index] = room.ConnectReader("es")
+		readers[index] = instances[index%len(instances)].ConnectReader("es")
 	}
 	engine.responseLock.Unlock()
+	drafts.Wait()
 
 	for _, reader := range readers {
 		waitForLines(reader, machineLine, machineLine)
