@@ -1,6 +1,8 @@
+import { addDays } from 'date-fns/addDays';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { deleteRecord } from '../records';
 import { buildMediaSlide, createTestOperator } from '../testing';
+import { retainPickedFile } from './pickedFiles';
 import { STALL_TIMEOUT_MS } from './sendUpload';
 import { startUploadQueue } from './uploadQueue';
 import { queueUpload, selectUploadPercent, uploadsTable } from './uploads';
@@ -119,4 +121,39 @@ it('fails an upload that stops making progress', async () => {
   await vi.advanceTimersByTimeAsync(STALL_TIMEOUT_MS);
 
   expect(getUpload().failure).toBe('interrupted');
+});
+
+/** Starts a second queue on the same store, as a launch at `time` does. */
+function relaunchAt(operator, time) {
+  vi.setSystemTime(time);
+  onTestFinished(() => void vi.useRealTimers());
+  onTestFinished(startUploadQueue(operator));
+}
+
+it('deletes a picked file that a killed app left behind', () => {
+  const operator = setUpQueue();
+  operator.store.dispatch(retainPickedFile(file));
+
+  relaunchAt(operator, addDays(Date.now(), 2));
+
+  expect(operator.deleteFile).toHaveBeenCalledWith(file);
+});
+
+it('keeps a recently picked file, which another tab can hold', () => {
+  const operator = setUpQueue();
+  operator.store.dispatch(retainPickedFile(file));
+
+  relaunchAt(operator, Date.now() + 60_000);
+
+  expect(operator.deleteFile).not.toHaveBeenCalled();
+});
+
+it('keeps a picked file that was queued before the app was killed', () => {
+  const operator = setUpQueue({ liveUpdate: undefined });
+  operator.store.dispatch(retainPickedFile(file));
+  operator.store.dispatch(queueUpload('first', file));
+
+  relaunchAt(operator, addDays(Date.now(), 2));
+
+  expect(operator.deleteFile).not.toHaveBeenCalled();
 });

@@ -2,13 +2,18 @@ import { selectIsConnected } from '../live';
 import type { Unsubscribe } from '../platform';
 import { recordSelectors } from '../records';
 import type { Operator } from '../store';
+import { findAbandonedFile, releasePickedFile } from './pickedFiles';
 import { sendUpload } from './sendUpload';
 import { removeUpload, uploadEnded, uploadProgressed, uploadsTable, type Upload } from './uploads';
 
-/** Sends queued uploads one at a time while connected, until the returned function is called. */
+/**
+ * Sends queued uploads one at a time while connected and deletes unused local copies, until the
+ * returned function is called.
+ */
 export function startUploadQueue({ store, services }: Operator): Unsubscribe {
   let active: { upload: Upload; abortController: AbortController } | null = null;
   let isStopped = false;
+  const launchedAtMs = Date.now();
 
   /** False once the file is replaced, the slide is deleted or another owner is open. */
   function isCurrent({ mediaSlideId, file }: Upload): boolean {
@@ -39,9 +44,12 @@ export function startUploadQueue({ store, services }: Operator): Unsubscribe {
     const orphanedUpload = uploads.find(
       upload => recordSelectors.mediaSlides.selectById(state, upload.mediaSlideId) === undefined,
     );
+    const abandonedFile = findAbandonedFile(state, launchedAtMs);
     const nextUpload = uploads.find(upload => upload.failure === null);
     if (orphanedUpload !== undefined) {
       store.dispatch(removeUpload(orphanedUpload.mediaSlideId));
+    } else if (abandonedFile !== undefined) {
+      store.dispatch(releasePickedFile(abandonedFile));
     } else if (active !== null && !isCurrent(active.upload)) {
       active.abortController.abort();
     } else if (active === null && nextUpload !== undefined && selectIsConnected(state)) {

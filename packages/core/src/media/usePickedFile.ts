@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { usePlatform, type LocalMediaFile } from '../platform';
 import { useAppStore } from '../store';
 import { findFileProblem, type FileProblem } from './fileValidation';
-import { deleteLocalFile, uploadsTable } from './uploads';
+import { releasePickedFile, retainPickedFile } from './pickedFiles';
+import { deleteLocalFile } from './uploads';
 
 interface PickedFile {
   file: LocalMediaFile | undefined;
@@ -25,10 +26,7 @@ export function usePickedFile(): PickedFile {
 
   useEffect(
     () => () => {
-      const uploads = Object.values(uploadsTable.selectEntries(store.getState()));
-      if (file && !uploads.some(upload => upload.file.storageKey === file.storageKey)) {
-        store.dispatch(deleteLocalFile(file));
-      }
+      if (file) store.dispatch(releasePickedFile(file));
     },
     [file, store],
   );
@@ -40,6 +38,7 @@ export function usePickedFile(): PickedFile {
       store.dispatch(deleteLocalFile(candidate));
       return null;
     }
+    store.dispatch(retainPickedFile(candidate));
     setFile(candidate);
     return candidate;
   }
