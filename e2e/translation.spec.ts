@@ -7,6 +7,7 @@ import {
   addSongTranslation,
   APERTIUM_LINE,
   getLanguagePicker,
+  getSpanishSlide,
   getTranslationInput,
   SOURCE_LINE,
   test,
@@ -27,11 +28,19 @@ test('a follower reads labelled Apertium Spanish above the original', async ({
 
   await getLanguagePicker(follower).selectOption({ label: 'Español' });
 
-  await expect(getCurrentSlide(follower).getByRole('paragraph')).toContainText([
+  await expect(getSpanishSlide(follower).getByRole('paragraph')).toContainText([
     APERTIUM_LINE,
     SOURCE_LINE,
   ]);
-  await expect(follower.getByText('Automatic translation')).toBeVisible();
+  await expect(follower.getByText('Traducción automática')).toBeVisible();
+});
+
+test('the section is named in the follower’s language', async ({ liveRoom, openPage }) => {
+  const follower = await openPage(liveRoom.followUrl);
+
+  await getLanguagePicker(follower).selectOption('es');
+
+  await expect(follower.getByText('Coro', { exact: true })).toBeVisible();
 });
 
 test('a follower reads the original while the engine is stopped', async ({
@@ -47,7 +56,7 @@ test('a follower reads the original while the engine is stopped', async ({
   await getLanguagePicker(follower).selectOption('es');
   await expect.poll(() => server.process.getLog()).toContain('slide translation failed');
 
-  await expect(getCurrentSlide(follower).getByRole('paragraph').first()).toHaveText(SOURCE_LINE);
+  await expect(getSpanishSlide(follower).getByRole('paragraph').first()).toHaveText(SOURCE_LINE);
 });
 
 test('the browser’s language is suggested, and remembered once chosen', async ({
@@ -78,7 +87,7 @@ test('a correction made on the phone replaces the machine’s line', async ({
   await getTranslationInput(phone).fill('Esta es mi historia y mi cantar');
   await saveEditor(phone);
 
-  await expect(getCurrentSlide(follower)).toContainText('Esta es mi historia y mi cantar');
+  await expect(getSpanishSlide(follower)).toContainText('Esta es mi historia y mi cantar');
 });
 
 test('a church’s right-to-left wording survives a typo fix in its source line', async ({
@@ -113,7 +122,7 @@ test('switching translation off returns a follower to the original', async ({
 }) => {
   const follower = await openPage(liveRoom.followUrl);
   await getLanguagePicker(follower).selectOption('es');
-  await expect(getCurrentSlide(follower)).toContainText(APERTIUM_LINE);
+  await expect(getSpanishSlide(follower)).toContainText(APERTIUM_LINE);
   const panel = await openPanel(openPage, demoAccount, '/app/displays/share');
 
   await panel.getByRole('switch', { name: 'Translation', checked: true }).click();

@@ -25,7 +25,12 @@ export const test = liveRoomTest.extend<{ apertium: TranslationEngine }>({
 });
 
 export function getLanguagePicker(follower: Page) {
-  return follower.getByRole('combobox', { name: 'Language' });
+  return follower.getByRole('combobox', { name: /^(Language|Idioma)$/ });
+}
+
+/** The follower's interface changes to Spanish together with the lyrics. */
+export function getSpanishSlide(follower: Page) {
+  return follower.getByRole('group', { name: 'Diapositiva actual' });
 }
 
 export function getTranslationInput(page: Page) {

@@ -1,5 +1,5 @@
 import type { CopyrightNotice, LiveSlide, SlideTranslation } from '@versicle/core/api';
-import { formatCopyrightNotice, getSlideLines } from '@versicle/core/output';
+import { formatCopyrightNotice, getSlideLines, translateSectionLabel } from '@versicle/core/output';
 import { sectionColors } from '@versicle/core/theme';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ export function Lyrics({ slide, translation, copyright }: LyricsProps): ReactEle
       <div className={styles.heading}>
         {slide.sectionType && (
           <span className={styles.section} style={{ background: sectionColors[slide.sectionType] }}>
-            {slide.label}
+            {translateSectionLabel(slide, translation?.language ?? '', t)}
           </span>
         )}
         <h2 className={styles.title}>{slide.title}</h2>

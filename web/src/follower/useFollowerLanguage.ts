@@ -1,6 +1,11 @@
 import type { LanguageList } from '@versicle/core/api';
-import { getPrimarySubtag } from '@versicle/core/outputI18n';
+import {
+  findInterfaceLanguage,
+  getPrimarySubtag,
+  matchInterfaceLanguage,
+} from '@versicle/core/outputI18n';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { FollowerFeed } from './useFollowerFeed';
 import { usePreference } from './usePreference';
 
@@ -38,6 +43,17 @@ function useOfferedLanguages(followCode: string, isEnabled: boolean): string[] {
   return languages;
 }
 
+/** Shows the page's own text in `language` if the interface has it, and else in the browser's. */
+function useInterfaceLanguage(language: string): void {
+  const { i18n } = useTranslation('output');
+  const interfaceLanguage =
+    matchInterfaceLanguage(language) ?? findInterfaceLanguage(navigator.language);
+  useEffect(() => {
+    document.documentElement.lang = interfaceLanguage;
+    if (i18n.language !== interfaceLanguage) void i18n.changeLanguage(interfaceLanguage);
+  }, [i18n, interfaceLanguage]);
+}
+
 /** Remembers the follower's language, and requests it whenever the room offers it. */
 export function useFollowerLanguage(
   followCode: string,
@@ -49,6 +65,7 @@ export function useFollowerLanguage(
   const languages = isTranslationOn ? offeredLanguages : [];
   const language = languages.find(each => each === storedLanguage) ?? '';
   useEffect(() => setLanguage(language || null), [language, setLanguage]);
+  useInterfaceLanguage(language);
 
   const browserLanguage = getPrimarySubtag(navigator.language);
   const readsOriginal = getPrimarySubtag(update?.slide?.language ?? '') === browserLanguage;

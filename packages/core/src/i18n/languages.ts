@@ -14,8 +14,13 @@ export function getPrimarySubtag(locale: string): string {
   return locale.toLowerCase().replace(/[-_].*/, '');
 }
 
-/** Returns the interface language with the same primary subtag as `locale`, or English. */
-export function findInterfaceLanguage(locale: string): InterfaceLanguage {
+/** Returns the interface language with the same primary subtag as `locale`, if there is one. */
+export function matchInterfaceLanguage(locale: string): InterfaceLanguage | undefined {
   const primarySubtag = getPrimarySubtag(locale);
-  return interfaceLanguages.find(language => getPrimarySubtag(language) === primarySubtag) ?? 'en';
+  return interfaceLanguages.find(language => getPrimarySubtag(language) === primarySubtag);
+}
+
+/** Returns the interface language that matches `locale`, or English. */
+export function findInterfaceLanguage(locale: string): InterfaceLanguage {
+  return matchInterfaceLanguage(locale) ?? 'en';
 }

@@ -5,6 +5,7 @@ export * from './copyright';
 export * from './defaultStyles';
 export * from './outputState';
 export * from './scene/types';
+export * from './sectionLabel';
 export * from './slideLines';
 export * from './textEffects';
 export * from './timers';

@@ -12,6 +12,16 @@ export default {
     pairing: 'Connect this screen',
     offline: 'Offline',
   },
+  sectionTypes: {
+    verse: 'Verse',
+    chorus: 'Chorus',
+    bridge: 'Bridge',
+    preChorus: 'Pre-Chorus',
+    tag: 'Tag',
+    intro: 'Intro',
+    outro: 'Outro',
+    other: 'Other',
+  },
   copyright: {
     title: '“{{title}}”',
     titleAndAuthor: '“{{title}}” by {{author}}',

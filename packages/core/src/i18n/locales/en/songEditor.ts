@@ -1,3 +1,5 @@
+import output from './output';
+
 export default {
   newTitle: 'New song',
   editTitle: 'Edit song',
@@ -14,16 +16,7 @@ export default {
   ccliNumber: 'CCLI song no.',
   copyright: 'Copyright',
   language: 'Language',
-  sectionTypes: {
-    verse: 'Verse',
-    chorus: 'Chorus',
-    bridge: 'Bridge',
-    preChorus: 'Pre-Chorus',
-    tag: 'Tag',
-    intro: 'Intro',
-    outro: 'Outro',
-    other: 'Other',
-  },
+  sectionTypes: output.sectionTypes,
   sectionType: 'Section type',
   changeTypeOf: 'Change type of {{label}}',
   lyricsOf: '{{label}} lyrics',

@@ -14,6 +14,16 @@ export default {
     pairing: 'Conecta esta pantalla',
     offline: 'Sin conexión',
   },
+  sectionTypes: {
+    verse: 'Estrofa',
+    chorus: 'Coro',
+    bridge: 'Puente',
+    preChorus: 'Precoro',
+    tag: 'Coda',
+    intro: 'Intro',
+    outro: 'Final',
+    other: 'Otra',
+  },
   copyright: {
     title: '«{{title}}»',
     titleAndAuthor: '«{{title}}», de {{author}}',

@@ -1,4 +1,5 @@
 import type english from '../en/songEditor';
+import output from './output';
 
 export default {
   newTitle: 'Nueva canción',
@@ -16,16 +17,7 @@ export default {
   ccliNumber: 'CCLI de canción',
   copyright: 'Copyright',
   language: 'Idioma',
-  sectionTypes: {
-    verse: 'Estrofa',
-    chorus: 'Coro',
-    bridge: 'Puente',
-    preChorus: 'Precoro',
-    tag: 'Coda',
-    intro: 'Intro',
-    outro: 'Final',
-    other: 'Otra',
-  },
+  sectionTypes: output.sectionTypes,
   sectionType: 'Tipo de sección',
   changeTypeOf: 'Cambiar el tipo de {{label}}',
   lyricsOf: 'Letra de {{label}}',

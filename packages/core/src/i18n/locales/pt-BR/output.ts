@@ -14,6 +14,16 @@ export default {
     pairing: 'Conecte esta tela',
     offline: 'Sem conexão',
   },
+  sectionTypes: {
+    verse: 'Estrofe',
+    chorus: 'Refrão',
+    bridge: 'Ponte',
+    preChorus: 'Pré-refrão',
+    tag: 'Coda',
+    intro: 'Intro',
+    outro: 'Final',
+    other: 'Outra',
+  },
   copyright: {
     title: '“{{title}}”',
     titleAndAuthor: '“{{title}}”, de {{author}}',

@@ -1,4 +1,5 @@
 import type english from '../en/songEditor';
+import output from './output';
 
 export default {
   newTitle: 'Nova música',
@@ -16,16 +17,7 @@ export default {
   ccliNumber: 'CCLI da música',
   copyright: 'Copyright',
   language: 'Idioma',
-  sectionTypes: {
-    verse: 'Estrofe',
-    chorus: 'Refrão',
-    bridge: 'Ponte',
-    preChorus: 'Pré-refrão',
-    tag: 'Coda',
-    intro: 'Intro',
-    outro: 'Final',
-    other: 'Outra',
-  },
+  sectionTypes: output.sectionTypes,
   sectionType: 'Tipo de seção',
   changeTypeOf: 'Mudar o tipo de {{label}}',
   lyricsOf: 'Letra de {{label}}',
