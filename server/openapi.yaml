@@ -2199,6 +2199,16 @@ paths:
             format: int64
             minimum: 0
             type: integer
+        - description: The maximum number of changes in the page; 500 if omitted.
+          explode: false
+          in: query
+          name: limit
+          schema:
+            description: The maximum number of changes in the page; 500 if omitted.
+            format: int64
+            maximum: 500
+            minimum: 1
+            type: integer
       responses:
         "200":
           content:

@@ -2,6 +2,7 @@
 package changes
 
 import (
+	"cmp"
 	"context"
 	"database/sql"
 	"fmt"
@@ -48,6 +49,7 @@ func (*Page) SchemaName() string { return "ChangePage" }
 
 type listInput struct {
 	Cursor int64 `query:"cursor" minimum:"0" doc:"The cursor of the last page applied; 0 for everything."`
+	Limit  int   `query:"limit" minimum:"1" maximum:"500" doc:"The maximum number of changes in the page; 500 if omitted."`
 }
 
 // Register adds the change feed operation.
@@ -59,7 +61,7 @@ func Register(api *httpapi.API, db *gorm.DB) {
 		var page Page
 		// Every table is read from one snapshot, so the cursor covers exactly what the page contains.
 		err := db.WithContext(ctx).Transaction(func(snapshot *gorm.DB) error {
-			if err := page.loadHeader(snapshot, auth.GetPrincipal(ctx), input.Cursor); err != nil {
+			if err := page.loadHeader(snapshot, auth.GetPrincipal(ctx), input); err != nil {
 				return err
 			}
 			return page.loadRecords(snapshot, auth.GetPrincipal(ctx), input.Cursor)
@@ -68,7 +70,7 @@ func Register(api *httpapi.API, db *gorm.DB) {
 	})
 }
 
-func (p *Page) loadHeader(db *gorm.DB, principal auth.Principal, cursor int64) error {
+func (p *Page) loadHeader(db *gorm.DB, principal auth.Principal, input *listInput) error {
 	user, err := auth.GetUser(db, principal.OwnerID)
 	if err != nil {
 		return err
@@ -77,7 +79,7 @@ func (p *Page) loadHeader(db *gorm.DB, principal auth.Principal, cursor int64) e
 	if p.SyncEpoch, err = changefeed.GetSyncEpoch(db); err != nil {
 		return fmt.Errorf("load sync epoch: %w", err)
 	}
-	if p.Cursor, p.RemainingCount, err = changefeed.FindPageEnd(db, principal, cursor, PageSize); err != nil {
+	if p.Cursor, p.RemainingCount, err = changefeed.FindPageEnd(db, principal, input.Cursor, cmp.Or(input.Limit, PageSize)); err != nil {
 		return err
 	}
 	p.HasMore = p.RemainingCount > 0

@@ -96,3 +96,16 @@ func TestListChanges_HidesTheOwnersEmailFromAVolunteer(t *testing.T) {
 
 	assert.Empty(t, volunteer.PullChanges(0).User.Email)
 }
+
+func TestListChanges_ReturnsAtMostLimitChanges(t *testing.T) {
+	t.Parallel()
+	guest := apptest.Start(t).CreateGuest()
+	for range 3 {
+		apptest.Save(guest, apptest.NewTimer(60))
+	}
+
+	page := apptest.Decode[changes.Page](guest.Get("/changes?limit=2"))
+
+	assert.Len(t, page.Timers, 2)
+	assert.True(t, page.HasMore)
+}

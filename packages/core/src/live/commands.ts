@@ -6,7 +6,7 @@ import type { AppThunk } from '../store/types';
 import { commandQueued, type BlankMode, type NavigationCommand } from './navigationSlice';
 import { selectBlankMode, selectIsConnected } from './selectors';
 
-const MAX_ATTEMPT_COUNT = 3;
+export const MAX_ATTEMPT_COUNT = 3;
 
 /**
  * Sends `command` and resolves to the resulting rev. It retries with the same id, which the server

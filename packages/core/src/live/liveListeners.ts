@@ -1,11 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { toRequestError, type LiveMove } from '../api';
+import { toRequestError } from '../api';
 import { getErrorMessage } from '../errors';
 import { recordSelectors } from '../records';
 import { serverApi } from '../store/serverApi';
 import type { AppStartListening, AppThunk, RootState } from '../store/types';
 import { writesQueued } from '../sync/outboxSlice';
-import { deliverCommand } from './commands';
+import { deliverCommand, MAX_ATTEMPT_COUNT } from './commands';
 import { socketDisconnected } from './liveSlice';
 import {
   commandAcknowledged,
@@ -27,18 +27,31 @@ function selectCommandToSend(state: RootState): NavigationCommand | undefined {
   return selectIsConnected(state) ? selectNextCommand(state) : undefined;
 }
 
-function selectRequiredRecordIds(state: RootState, move: LiveMove): string[] {
-  const item = recordSelectors.setlistItems.selectById(state, move.itemId);
-  return item === undefined ? [] : [item.id, item.refId];
+/**
+ * Sends the pending writes to a setlist item and its record. After a failure it retries only for an
+ * item that the server lacks, because an outdated slide is better than a frozen screen.
+ */
+function sendItemWrites(itemId: string): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { sync }) => {
+    const item = recordSelectors.setlistItems.selectById(getState(), itemId);
+    if (item === undefined) {
+      return;
+    }
+    for (let attemptCount = 1; attemptCount <= MAX_ATTEMPT_COUNT; attemptCount += 1) {
+      await sync.waitForRecords([item.id, item.refId]).catch(() => {});
+      if (itemId in getState().records.setlistItems) {
+        return;
+      }
+    }
+  };
 }
 
 function sendQueuedCommand(command: NavigationCommand): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { sync, feedback, i18n }) => {
+  return async (dispatch, getState, { feedback, i18n }) => {
     // A disconnection replaces the command with an offline one, which is sent on reconnection.
     const isCurrent = (): boolean => selectCommandToSend(getState()) === command;
     if (command.move) {
-      // If the writes cannot be sent, the server's copy of the item is better than a frozen screen.
-      await sync.waitForRecords(selectRequiredRecordIds(getState(), command.move)).catch(() => {});
+      await dispatch(sendItemWrites(command.move.itemId));
     }
     try {
       if (isCurrent()) {

@@ -1,6 +1,7 @@
+import { AxiosError } from 'axios';
 import { expect } from 'vitest';
 import { test } from '../../../../dev/harness/deviceFixtures';
-import { selectIsConnected } from '../live';
+import { selectIsConnected, selectLiveUpdate, showSlide } from '../live';
 import { deleteRecord, saveRecord, saveRecords } from '../records';
 import { selectCurrentRoomId } from '../session';
 import { buildSetlistItem, buildSong } from '../testing';
@@ -169,4 +170,36 @@ test('replaces a retried write’s outdated result with the later edit', async (
   await phone.goOnline();
 
   expect(listTitles(phone)).toEqual(['Laptop']);
+});
+
+test('sends the outbox on a link that is too slow for a large page', async ({ startAccount }) => {
+  const [phone, laptop] = await startAccount(2);
+  const importedSongs = Array.from({ length: 30 }, () => buildSong());
+  phone.isOffline = true;
+  laptop.dispatch(saveRecords('songs', importedSongs));
+  await laptop.synchronize();
+  phone.operator.services.http.interceptors.response.use(response => {
+    if (response.data.songs?.length >= importedSongs.length) {
+      throw new AxiosError('injected timeout', AxiosError.ETIMEDOUT);
+    }
+    return response;
+  });
+
+  phone.isOffline = false;
+  phone.dispatch(saveRecord('songs', buildSong({ title: 'Queued' })));
+
+  await expect.poll(() => listTitles(laptop)).toContain('Queued');
+});
+
+test('shows a new setlist item whose first request was dropped', async ({ startAccount }) => {
+  const [phone] = await startAccount(1);
+  await expect.poll(() => phone.select(selectIsConnected)).toBe(true);
+  const song = await shareSong([phone]);
+  const item = buildSetlistItem({ roomId: phone.select(selectCurrentRoomId), refId: song.id });
+  phone.nextFaults = ['dropRequest'];
+
+  phone.dispatch(saveRecord('setlistItems', item));
+  phone.dispatch(showSlide(item.id, 0));
+
+  await expect.poll(() => phone.select(selectLiveUpdate).itemId).toBe(item.id);
 });

@@ -11,6 +11,9 @@ const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 15_000;
 /** How often a long outbox is interrupted to pull other devices' changes. */
 const PULL_INTERVAL_MS = 1_000;
+const MAX_PAGE_SIZE = 500;
+/** A full page can exceed the request timeout on a slow link, and would then block the outbox. */
+const RETRY_PAGE_SIZE = 25;
 const STOPPED_ERROR: RequestError = { code: 'network', message: 'sync engine is stopped' };
 
 interface Waiter {
@@ -30,6 +33,7 @@ export class SyncEngine {
   private needsEpochCheck = true;
   private needsPull = true;
   private pushDurationSincePullMs = 0;
+  private pageSize = MAX_PAGE_SIZE;
 
   constructor(
     private readonly store: StoreAccess,
@@ -171,7 +175,8 @@ export class SyncEngine {
       this.needsPull = false;
       this.needsEpochCheck = false;
       this.pushDurationSincePullMs = 0;
-      const hasMore = await pullChanges(context);
+      const hasMore = await pullChanges(context, this.pageSize);
+      this.pageSize = Math.min(MAX_PAGE_SIZE, this.pageSize * 2);
       this.needsPull ||= hasMore;
     } else {
       await this.pushNextWrites(context);
@@ -204,6 +209,7 @@ export class SyncEngine {
     const delayMs = Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** this.failureCount);
     this.abortController = null;
     this.failureCount += 1;
+    this.pageSize = RETRY_PAGE_SIZE;
     this.needsEpochCheck = true;
     this.needsPull = true;
     this.retryTimer = setTimeout(() => this.requestPush(), delayMs * (0.5 + Math.random() / 2));
