@@ -15,11 +15,18 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { usePlatform } from '@versicle/core/platform';
-import { Card, Chip, commonStyles, Field, IconButton, Touchable } from '../../ui';
-import { MenuSheet } from './MenuSheet';
-import { NameSheet } from './NameSheet';
+import {
+  Card,
+  Chip,
+  commonStyles,
+  Field,
+  IconButton,
+  MenuSheet,
+  NameSheet,
+  Touchable,
+  useSheet,
+} from '../../ui';
 import { SectionChipSheet } from './SectionChipSheet';
-import { useSheet } from './useSheet';
 
 const DRAG_DELAY_MS = 220;
 

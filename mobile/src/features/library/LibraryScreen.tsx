@@ -7,13 +7,19 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, IconButton, Screen, SearchField, SegmentedControl } from '../../ui';
+import {
+  Header,
+  IconButton,
+  NameSheet,
+  Screen,
+  SearchField,
+  SegmentedControl,
+  useSheet,
+} from '../../ui';
 import { MediaSegment } from '../media/MediaSegment';
 import { TimersSegment } from '../media/TimersSegment';
-import { NameSheet } from './NameSheet';
 import { PlaylistsSegment } from './PlaylistsSegment';
 import { SongsSegment } from './SongsSegment';
-import { useSheet } from './useSheet';
 
 const segments = ['songs', 'playlists', 'media', 'timers'] as const;
 

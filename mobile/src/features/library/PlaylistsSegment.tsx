@@ -4,9 +4,8 @@ import ListMusic from 'lucide-react-native/icons/list-music';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState } from '../../ui';
+import { Button, EmptyState, RowList } from '../../ui';
 import { PlaylistRow } from './PlaylistRow';
-import { RowList } from './RowList';
 
 interface PlaylistsSegmentProps {
   query: string;

@@ -2,8 +2,7 @@ import type { SectionAction } from '@versicle/core/songEditor';
 import { sectionColors } from '@versicle/core/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { BottomSheet, Chip, commonStyles } from '../../ui';
-import type { SheetState } from './useSheet';
+import { BottomSheet, Chip, commonStyles, type SheetState } from '../../ui';
 
 interface SectionChipSheetProps {
   sheet: SheetState<void>;

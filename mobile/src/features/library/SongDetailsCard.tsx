@@ -10,13 +10,13 @@ import {
   Field,
   fieldStyles,
   FormTextField,
+  MenuSheet,
   SelectField,
   Text,
   Touchable,
+  useSheet,
 } from '../../ui';
 import { KeyOptions } from './KeyOptions';
-import { MenuSheet } from './MenuSheet';
-import { useSheet } from './useSheet';
 
 /** Title, author, key and CCLI number. */
 export function SongDetailsCard({ editor }: { editor: SongFormState }): ReactElement {

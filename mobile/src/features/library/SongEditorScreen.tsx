@@ -4,13 +4,12 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/screenMap';
-import { Button, Notice, useUnsavedChangesGuard } from '../../ui';
+import { Button, Notice, useSheet, useUnsavedChangesGuard } from '../../ui';
 import { ArrangementDock } from './ArrangementDock';
 import { EditorScreen } from './EditorScreen';
 import type { LibraryParamList } from './screens';
 import { SongForm } from './SongForm';
 import { SongMenuSheet } from './SongMenuSheet';
-import { useSheet } from './useSheet';
 
 export function SongEditorScreen({
   route,

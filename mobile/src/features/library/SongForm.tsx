@@ -2,13 +2,12 @@ import { useAddSection, type SongFormState } from '@versicle/core/songEditor';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, useIsShortWindow } from '../../ui';
+import { Button, Notice, useIsShortWindow, useSheet } from '../../ui';
 import { TranslationsCard } from '../translation/TranslationsCard';
 import { ArrangementCard } from './ArrangementCard';
 import { SectionCard } from './SectionCard';
 import { SectionChipSheet } from './SectionChipSheet';
 import { SongCopyrightCard, SongDetailsCard } from './SongDetailsCard';
-import { useSheet } from './useSheet';
 
 /** The fields of a song, as blocks for the body of a Screen whose footer is an ArrangementDock. */
 export function SongForm({ editor }: { editor: SongFormState }): ReactElement {

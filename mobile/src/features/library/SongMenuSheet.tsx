@@ -1,8 +1,7 @@
 import type { Song } from '@versicle/core/api';
 import { useSongActions, type SongActionCallbacks } from '@versicle/core/library';
 import type { ReactElement } from 'react';
-import { MenuSheet } from './MenuSheet';
-import type { SheetState } from './useSheet';
+import { MenuSheet, type SheetState } from '../../ui';
 
 interface SongMenuSheetProps extends SongActionCallbacks {
   sheet: SheetState<Song>;

@@ -5,11 +5,9 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, IconButton } from '../../ui';
-import { RowList } from './RowList';
+import { Button, EmptyState, IconButton, RowList, useSheet } from '../../ui';
 import { SongMenuSheet } from './SongMenuSheet';
 import { SongRow } from './SongRow';
-import { useSheet } from './useSheet';
 
 export function SongsSegment({ query }: { query: string }): ReactElement {
   const { t } = useTranslation('library');

@@ -7,8 +7,7 @@ import Type from 'lucide-react-native/icons/type';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, commonStyles, IconButton, IconTile, ListRow, Text } from '../../ui';
-import { RowList } from '../library/RowList';
+import { Button, commonStyles, IconButton, IconTile, ListRow, RowList, Text } from '../../ui';
 import { MediaTile } from './MediaThumbnail';
 
 type Row = MediaLibraryRow | TimerLibraryRow;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/screenMap';
 import { Card, FormTextField, Notice, SegmentedControl } from '../../ui';
-import { EditorFrame } from './EditorFrame';
+import { RecordEditorScreen } from '../library/RecordEditorScreen';
 import { FilePreview } from './FilePreview';
 import type { MediaParamList } from './screens';
 import { UploadNotice } from './UploadNotice';
@@ -15,7 +15,7 @@ export function MediaEditorScreen({
   const editor = useMediaEditor(route.params.mediaSlideId);
   const { control, fileError } = editor;
   return (
-    <EditorFrame editor={editor}>
+    <RecordEditorScreen editor={editor}>
       <FilePreview editor={editor} />
       {fileError ? (
         <Notice tone="error" message={fileError} />
@@ -46,6 +46,6 @@ export function MediaEditorScreen({
           multiline
         />
       </Card>
-    </EditorFrame>
+    </RecordEditorScreen>
   );
 }

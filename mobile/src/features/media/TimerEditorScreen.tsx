@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../navigation/screenMap';
 import { Card, Chip, commonStyles, FormTextField, SegmentedControl, Text } from '../../ui';
-import { EditorFrame } from './EditorFrame';
+import { RecordEditorScreen } from '../library/RecordEditorScreen';
 import { previewStyles } from './previewStyles';
 import type { MediaParamList } from './screens';
 import { TimerFace } from './TimerFace';
@@ -17,7 +17,7 @@ export function TimerEditorScreen({
   const editor = useTimerEditor(route.params.timerId);
   const { control, presets } = editor;
   return (
-    <EditorFrame editor={editor}>
+    <RecordEditorScreen editor={editor}>
       <View style={previewStyles.frame}>
         <TimerFace {...editor.preview} />
       </View>
@@ -53,7 +53,7 @@ export function TimerEditorScreen({
           {editor.hint}
         </Text>
       </Card>
-    </EditorFrame>
+    </RecordEditorScreen>
   );
 }
 

@@ -4,8 +4,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BAR_MAX_FONT_SCALE, BottomSheet, Text, textStyles, Touchable } from '../../ui';
-import { useSheet } from '../library/useSheet';
+import { BAR_MAX_FONT_SCALE, BottomSheet, Text, textStyles, Touchable, useSheet } from '../../ui';
 import { RehearsalSwitchRow } from './RehearsalSwitchRow';
 
 /** Follows the title of Live Control's header: a chevron, or a badge while rehearsal mode is on. */

@@ -5,8 +5,16 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionSheet, Button, Chip, commonStyles, Header, IconButton, Screen } from '../../ui';
-import { useSheet } from '../library/useSheet';
+import {
+  ActionSheet,
+  Button,
+  Chip,
+  commonStyles,
+  Header,
+  IconButton,
+  Screen,
+  useSheet,
+} from '../../ui';
 import { DateRangeSheet } from './DateRangeSheet';
 import { ReportContent } from './ReportContent';
 

@@ -14,10 +14,10 @@ import {
   ListRow,
   LoadingState,
   Notice,
+  RowList,
   Screen,
   SectionLabel,
 } from '../../ui';
-import { RowList } from '../library/RowList';
 import type { ReportParamList } from './screens';
 import { UnnumberedNotice } from './UnnumberedNotice';
 

@@ -2,8 +2,16 @@ import type { Song } from '@versicle/core/api';
 import { useCcliNumberForm, useSongStep, type SongStep } from '@versicle/core/report';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, FormTextField, ListRow, Notice, SongTile, Text } from '../../ui';
-import { useSheet } from '../library/useSheet';
+import {
+  BottomSheet,
+  Button,
+  FormTextField,
+  ListRow,
+  Notice,
+  SongTile,
+  Text,
+  useSheet,
+} from '../../ui';
 
 function CcliNumberForm({ step }: { step: SongStep }): ReactElement {
   const { t } = useTranslation(['report', 'common']);

@@ -14,12 +14,12 @@ import {
   EmptyState,
   Header,
   IconButton,
+  RowList,
   Screen,
   SearchField,
   SegmentedControl,
   type ListRowProps,
 } from '../../ui';
-import { RowList } from '../library/RowList';
 import { SongRow } from '../library/SongRow';
 import { EntryRow } from './EntryRow';
 import type { SetlistParamList } from './screens';

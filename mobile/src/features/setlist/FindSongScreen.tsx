@@ -5,8 +5,7 @@ import Play from 'lucide-react-native/icons/play';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, EmptyState, Header, Screen, SearchField } from '../../ui';
-import { RowList } from '../library/RowList';
+import { Chip, EmptyState, Header, RowList, Screen, SearchField } from '../../ui';
 import { SongRow } from '../library/SongRow';
 
 /** Finds an unplanned song from Live Control. A tap on a result makes its slide live. */

@@ -8,9 +8,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BottomSheet, Button, Chip, commonStyles, Field, SelectField, SwitchRow } from '../../ui';
+import {
+  BottomSheet,
+  Button,
+  Chip,
+  commonStyles,
+  Field,
+  SelectField,
+  SwitchRow,
+  type SheetState,
+} from '../../ui';
 import { KeyOptions } from '../library/KeyOptions';
-import type { SheetState } from '../library/useSheet';
 import { useOpenEditor } from './useOpenEditor';
 
 interface ItemOptionsProps {

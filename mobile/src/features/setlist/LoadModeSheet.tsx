@@ -1,6 +1,6 @@
 import type { PlaylistLoader } from '@versicle/core/playlists';
 import type { ReactElement } from 'react';
-import { MenuSheet } from '../library/MenuSheet';
+import { MenuSheet } from '../../ui';
 
 /** Asks whether a playlist is appended to the setlist or replaces it. */
 export function LoadModeSheet({ loader }: { loader: PlaylistLoader }): ReactElement {

@@ -2,9 +2,8 @@ import { useCanEditPlaylists, useLoadPlaylist, usePlaylists } from '@versicle/co
 import ListMusic from 'lucide-react-native/icons/list-music';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, EmptyState } from '../../ui';
+import { BottomSheet, EmptyState, type SheetState } from '../../ui';
 import { PlaylistRow } from '../library/PlaylistRow';
-import type { SheetState } from '../library/useSheet';
 import { LoadModeSheet } from './LoadModeSheet';
 
 export function LoadPlaylistSheet({ sheet }: { sheet: SheetState<void> }): ReactElement {

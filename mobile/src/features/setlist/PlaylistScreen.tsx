@@ -14,10 +14,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../navigation/screenMap';
-import { Button, commonStyles, EmptyState, Header, IconButton, Screen } from '../../ui';
-import { MenuSheet } from '../library/MenuSheet';
-import { NameSheet } from '../library/NameSheet';
-import { useSheet } from '../library/useSheet';
+import {
+  Button,
+  commonStyles,
+  EmptyState,
+  Header,
+  IconButton,
+  MenuSheet,
+  NameSheet,
+  Screen,
+  useSheet,
+} from '../../ui';
 import { EntryRow } from './EntryRow';
 import { LoadModeSheet } from './LoadModeSheet';
 import type { SetlistParamList } from './screens';

@@ -9,10 +9,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, commonStyles, EmptyState, Header, IconButton, Screen } from '../../ui';
-import { MenuSheet } from '../library/MenuSheet';
-import { NameSheet } from '../library/NameSheet';
-import { useSheet } from '../library/useSheet';
+import {
+  Button,
+  commonStyles,
+  EmptyState,
+  Header,
+  IconButton,
+  MenuSheet,
+  NameSheet,
+  Screen,
+  useSheet,
+} from '../../ui';
 import { LoadPlaylistSheet } from './LoadPlaylistSheet';
 import { SortableItemList } from './SortableItemList';
 

@@ -8,8 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import { BOTTOM_FADE_HEIGHT, BottomFade, commonStyles, type ListRowProps } from '../../ui';
-import { useSheet } from '../library/useSheet';
+import {
+  BOTTOM_FADE_HEIGHT,
+  BottomFade,
+  commonStyles,
+  useSheet,
+  type ListRowProps,
+} from '../../ui';
 import { EntryRow } from './EntryRow';
 import { ItemOptionsSheet } from './ItemOptionsSheet';
 

@@ -1,8 +1,7 @@
 import type { StyleEditor } from '@versicle/core/styles';
 import { useSecondLanguage } from '@versicle/core/translation';
 import type { ReactElement } from 'react';
-import { ActionSheet, Notice, SelectField } from '../../ui';
-import { useSheet } from '../library/useSheet';
+import { ActionSheet, Notice, SelectField, useSheet } from '../../ui';
 
 export function SecondLanguageField({ editor }: { editor: StyleEditor }): ReactElement | null {
   const { isAvailable, label, value, options, notice } = useSecondLanguage(editor);

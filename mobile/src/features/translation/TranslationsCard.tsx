@@ -4,9 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Chip, commonStyles, Text } from '../../ui';
-import { MenuSheet } from '../library/MenuSheet';
-import { useSheet } from '../library/useSheet';
+import { Card, Chip, commonStyles, MenuSheet, Text, useSheet } from '../../ui';
 import { TranslationLines } from './TranslationLines';
 
 export function TranslationsCard({ editor }: { editor: SongFormState }): ReactElement {

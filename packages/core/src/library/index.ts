@@ -1,3 +1,4 @@
+export * from './recordEditor';
 export * from './useDeleteContent';
 export * from './useItemPicker';
 export * from './useMatchDescription';

@@ -1,5 +1,4 @@
 export * from './posterPosition';
-export type * from './recordEditor';
 export * from './useMediaEditor';
 export * from './useMediaLibrary';
 export * from './useMediaPlayback';

@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { MediaSlide } from '../api';
-import { useDeleteContent } from '../library';
+import { useStoredRecord, type RecordEditor } from '../library';
 import { createId, recordSelectors, saveRecord } from '../records';
-import { selectLiveEntry } from '../setlistEditor';
 import { useAppDispatch, useAppSelector } from '../store';
 import {
   createMediaSchema,
@@ -13,7 +12,6 @@ import {
   suggestTitle,
   type MediaFormValues,
 } from './mediaForm';
-import type { RecordEditor } from './recordEditor';
 import { queueUpload } from './uploads';
 import { useMediaUri } from './useMediaUri';
 import { usePickedFile } from './usePickedFile';
@@ -37,11 +35,10 @@ export interface MediaEditor extends RecordEditor {
 export function useMediaEditor(mediaSlideId = ''): MediaEditor {
   const { t } = useTranslation('media');
   const dispatch = useAppDispatch();
-  const deleteContent = useDeleteContent();
-  const isLive = useAppSelector(state => selectLiveEntry(state)?.item.refId === mediaSlideId);
   const stored = useAppSelector(state =>
     recordSelectors.mediaSlides.selectById(state, mediaSlideId),
   );
+  const storedRecord = useStoredRecord('media', stored);
   const picked = usePickedFile();
   const uri = useMediaUri(stored, picked.file);
   const { control, formState, getValues, handleSubmit, setValue, watch } = useForm({
@@ -74,13 +71,8 @@ export function useMediaEditor(mediaSlideId = ''): MediaEditor {
     })();
   }
 
-  async function deleteMediaSlide(onDeleted: () => void): Promise<void> {
-    if (stored && (await deleteContent?.('media', stored.id, stored.title))) {
-      onDeleted();
-    }
-  }
-
   return {
+    ...storedRecord,
     heading: stored ? t(`editor.editTitle.${stored.kind}`) : t('editor.newTitle'),
     mediaSlide: stored,
     control,
@@ -96,11 +88,8 @@ export function useMediaEditor(mediaSlideId = ''): MediaEditor {
       onChange: fit => setValue('fit', fit, { shouldDirty: true }),
     },
     isPicking: picked.isPicking,
-    isNew: stored === undefined,
-    isLive,
     isDirty: formState.isDirty || picked.file !== undefined,
     pickFile,
     saveChanges,
-    deleteRecord: stored && deleteContent ? deleteMediaSlide : null,
   };
 }

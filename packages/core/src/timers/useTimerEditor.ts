@@ -3,11 +3,9 @@ import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '../feedback';
-import { useDeleteContent } from '../library';
-import type { RecordEditor } from '../media';
+import { useStoredRecord, type RecordEditor } from '../library';
 import { formatDuration } from '../output';
 import { createId, recordSelectors, saveRecord } from '../records';
-import { selectLiveEntry } from '../setlistEditor';
 import { useAppDispatch, useAppSelector } from '../store';
 import {
   buildTimerRecord,
@@ -41,9 +39,8 @@ export interface TimerEditor extends RecordEditor {
 export function useTimerEditor(timerId = ''): TimerEditor {
   const { t } = useTranslation(['timers', 'media']);
   const dispatch = useAppDispatch();
-  const deleteContent = useDeleteContent();
-  const isLive = useAppSelector(state => selectLiveEntry(state)?.item.refId === timerId);
   const stored = useAppSelector(state => recordSelectors.timers.selectById(state, timerId));
+  const storedRecord = useStoredRecord('timer', stored && { id: stored.id, title: stored.label });
   const [id] = useState(() => stored?.id ?? createId());
   const { control, formState, handleSubmit, setValue, watch } = useForm({
     resolver: zodResolver(createTimerSchema(t)),
@@ -65,13 +62,8 @@ export function useTimerEditor(timerId = ''): TimerEditor {
     };
   }
 
-  async function deleteTimer(onDeleted: () => void): Promise<void> {
-    if (stored && (await deleteContent?.('timer', id, stored.label))) {
-      onDeleted();
-    }
-  }
-
   return {
+    ...storedRecord,
     heading: t(stored ? 'editTimer' : 'newTimer'),
     control,
     preview: {
@@ -86,14 +78,11 @@ export function useTimerEditor(timerId = ''): TimerEditor {
     hint: t(`hints.${values.type}`),
     numberFields: getNumberFields(values.type),
     presets: values.type === 'target' ? [] : PRESET_MINUTES.map(createPreset),
-    isNew: stored === undefined,
-    isLive,
     isDirty: formState.isDirty,
     saveChanges: onSaved =>
       handleSubmit(validValues => {
         dispatch(saveRecord('timers', buildTimerRecord(id, validValues)));
         onSaved();
       })(),
-    deleteRecord: stored && deleteContent ? deleteTimer : null,
   };
 }

@@ -2,7 +2,6 @@ import { Search } from 'lucide-react';
 import type { ComponentProps, ReactElement } from 'react';
 import { Field, type FieldProps } from './Field';
 
-/** Takes the props of `input`, so react-hook-form's `register(name)` can be spread onto it. */
 export function TextField({
   label,
   isLabelHidden,

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation, useNavigate } from 'react-router';
 import { paths } from '../../paths';
-import { Form } from './Form';
-import { FormTextField } from './FormFields';
+import { Form, FormTextField } from '../../ui';
 import { NavigationButton, OnboardingPage } from './OnboardingPage';
 
 export function JoinRoomPage(): ReactElement {

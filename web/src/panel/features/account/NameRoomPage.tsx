@@ -1,8 +1,7 @@
 import { useRoomNameForm } from '@versicle/core/rooms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Form } from './Form';
-import { FormTextField } from './FormFields';
+import { Form, FormTextField } from '../../ui';
 import { OnboardingPage } from './OnboardingPage';
 
 export function NameRoomPage(): ReactElement {

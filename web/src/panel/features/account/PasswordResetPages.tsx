@@ -2,9 +2,9 @@ import { useForgotPasswordForm, useResetPasswordForm } from '@versicle/core/acco
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation } from 'react-router';
-import { accountPaths } from './accountPaths';
-import { Form } from './Form';
-import { EmailField, PasswordField } from './FormFields';
+import { paths } from '../../paths';
+import { Form } from '../../ui';
+import { EmailField, PasswordField } from './CredentialFields';
 import { NavigationButton, OnboardingPage } from './OnboardingPage';
 
 export function ForgotPasswordPage(): ReactElement {
@@ -16,7 +16,7 @@ export function ForgotPasswordPage(): ReactElement {
         title={t('resetSentTitle')}
         message={t('resetSentMessage', { email: form.requestedEmail })}
       >
-        <NavigationButton size="large" to={accountPaths.signIn}>
+        <NavigationButton size="large" to={paths.signIn}>
           {t('backToSignIn')}
         </NavigationButton>
       </OnboardingPage>
@@ -27,7 +27,7 @@ export function ForgotPasswordPage(): ReactElement {
       <Form form={form} submitLabel={t('sendResetLink')}>
         <EmailField control={form.control} name="email" />
       </Form>
-      <NavigationButton variant="text" to={accountPaths.signIn}>
+      <NavigationButton variant="text" to={paths.signIn}>
         {t('backToSignIn')}
       </NavigationButton>
     </OnboardingPage>
@@ -40,7 +40,7 @@ export function ResetPasswordPage(): ReactElement {
   if (form.status === 'invalidLink') {
     return (
       <OnboardingPage title={t('resetInvalidTitle')} message={t('resetInvalidMessage')}>
-        <NavigationButton variant="primary" size="large" to={accountPaths.forgotPassword}>
+        <NavigationButton variant="primary" size="large" to={paths.forgotPassword}>
           {t('requestNewLink')}
         </NavigationButton>
       </OnboardingPage>
@@ -49,7 +49,7 @@ export function ResetPasswordPage(): ReactElement {
   if (form.status === 'done') {
     return (
       <OnboardingPage title={t('passwordChanged')} message={t('resetDoneMessage')}>
-        <NavigationButton variant="primary" size="large" to={accountPaths.signIn}>
+        <NavigationButton variant="primary" size="large" to={paths.signIn}>
           {t('signIn')}
         </NavigationButton>
       </OnboardingPage>

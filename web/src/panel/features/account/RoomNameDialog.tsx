@@ -1,9 +1,7 @@
 import { useRoomNameForm, type RoomNameFormOptions } from '@versicle/core/rooms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../ui';
-import { Form } from './Form';
-import { FormTextField } from './FormFields';
+import { Dialog, Form, FormTextField } from '../../ui';
 
 export function RoomNameDialog({
   room,

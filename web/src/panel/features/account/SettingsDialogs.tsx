@@ -2,9 +2,8 @@ import { useChangePasswordForm, useDeleteAccountForm, useSignUpForm } from '@ver
 import { useLicenceForm } from '@versicle/core/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../ui';
-import { Form } from './Form';
-import { EmailField, FormTextField, PasswordField } from './FormFields';
+import { Dialog, Form, FormTextField } from '../../ui';
+import { EmailField, PasswordField } from './CredentialFields';
 
 interface SettingsDialogProps {
   onClose: () => void;

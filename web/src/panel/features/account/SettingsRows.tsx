@@ -24,7 +24,6 @@ import { useNavigate } from 'react-router';
 import { paths } from '../../paths';
 import { ActionMenu, Button, IconTile, ListRow } from '../../ui';
 import { ExportLibraryRow } from '../import/ExportLibraryRow';
-import { accountPaths } from './accountPaths';
 import { RoomNameDialog } from './RoomNameDialog';
 import {
   ChangePasswordDialog,
@@ -70,7 +69,7 @@ export function AccountRows(): ReactElement {
             icon={LogIn}
             title={t('signIn')}
             subtitle={t('haveAccount')}
-            onClick={() => navigate(accountPaths.signIn)}
+            onClick={() => navigate(paths.signIn)}
           />
         </>
       )}
@@ -159,13 +158,13 @@ export function DeviceRows(): ReactElement {
         icon={CloudUpload}
         title={t('sync:title')}
         subtitle={syncSummary.text}
-        onClick={() => navigate(accountPaths.unsentChanges)}
+        onClick={() => navigate(paths.unsentChanges)}
       />
       <SettingsRow
         icon={Ticket}
         title={t('team:joinTitle')}
         subtitle={t('team:joinSummary')}
-        onClick={() => navigate(accountPaths.join)}
+        onClick={() => navigate(paths.join)}
       />
     </>
   );

@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation, useNavigate } from 'react-router';
 import { paths } from '../../paths';
-import { Row } from '../../ui';
-import { accountPaths } from './accountPaths';
-import { Form } from './Form';
-import { EmailField, PasswordField } from './FormFields';
+import { Form, Row } from '../../ui';
+import { EmailField, PasswordField } from './CredentialFields';
 import { NavigationButton, OnboardingPage } from './OnboardingPage';
 
 export interface SignInState {
@@ -29,7 +27,7 @@ export function SignInPage(): ReactElement {
         <NavigationButton variant="text" to={returnPath}>
           {t('common:back')}
         </NavigationButton>
-        <NavigationButton variant="text" to={accountPaths.forgotPassword}>
+        <NavigationButton variant="text" to={paths.forgotPassword}>
           {t('forgotPassword')}
         </NavigationButton>
       </Row>

@@ -13,10 +13,10 @@ import {
   ListRow,
   LoadingState,
   Page,
+  QrCard,
   Stack,
   Text,
 } from '../../ui';
-import { QrCard } from '../../ui/QrCard';
 
 function VolunteerList({ team: { rows, loadError, reload } }: { team: Team }): ReactElement {
   const { t } = useTranslation('team');

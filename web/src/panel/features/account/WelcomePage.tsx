@@ -3,8 +3,8 @@ import { useAppDispatch, useAppSelector } from '@versicle/core/store';
 import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { useLocation, useNavigate } from 'react-router';
+import { paths } from '../../paths';
 import { Button, Notice, Stack, Text } from '../../ui';
-import { accountPaths } from './accountPaths';
 import { NavigationButton, OnboardingPage } from './OnboardingPage';
 import type { SignInState } from './SignInPage';
 
@@ -32,10 +32,10 @@ export function WelcomePage(): ReactElement {
         <Button variant="primary" size="large" onClick={() => dispatch(startGuestSession())}>
           {t('getStarted')}
         </Button>
-        <Button size="large" onClick={() => navigate(accountPaths.signIn, { state: signInState })}>
+        <Button size="large" onClick={() => navigate(paths.signIn, { state: signInState })}>
           {t('signIn')}
         </Button>
-        <NavigationButton variant="text" to={accountPaths.join}>
+        <NavigationButton variant="text" to={paths.join}>
           {t('joinRoom')}
         </NavigationButton>
       </Stack>

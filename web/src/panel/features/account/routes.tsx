@@ -2,7 +2,6 @@ import { useAccount } from '@versicle/core/account';
 import type { ReactElement } from 'react';
 import { Navigate, Outlet, type RouteObject } from 'react-router';
 import { paths } from '../../paths';
-import { accountPaths } from './accountPaths';
 import { JoinRoomPage } from './JoinRoomPage';
 import { PublicLayout } from './Onboarding';
 import { ForgotPasswordPage, ResetPasswordPage } from './PasswordResetPages';
@@ -18,7 +17,7 @@ function AccountHolderLayout(): ReactElement {
 
 export const accountRoutes: RouteObject[] = [
   { path: paths.settings, Component: SettingsPage },
-  { path: accountPaths.unsentChanges, Component: UnsentChangesPage },
+  { path: paths.unsentChanges, Component: UnsentChangesPage },
   {
     Component: AccountHolderLayout,
     children: [
@@ -33,10 +32,10 @@ export const publicRoutes: RouteObject[] = [
   {
     Component: PublicLayout,
     children: [
-      { path: accountPaths.signIn, Component: SignInPage },
-      { path: accountPaths.forgotPassword, Component: ForgotPasswordPage },
-      { path: accountPaths.resetPassword, Component: ResetPasswordPage },
-      { path: accountPaths.join, Component: JoinRoomPage },
+      { path: paths.signIn, Component: SignInPage },
+      { path: paths.forgotPassword, Component: ForgotPasswordPage },
+      { path: paths.resetPassword, Component: ResetPasswordPage },
+      { path: paths.join, Component: JoinRoomPage },
     ],
   },
 ];

@@ -3,9 +3,7 @@ import { useBrowserLinkForm } from '@versicle/core/displays';
 import { displayRoles } from '@versicle/core/output';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, SegmentedControl, Stack, Text } from '../../ui';
-import { Form } from '../account/Form';
-import { FormTextField } from '../account/FormFields';
+import { Dialog, Form, FormTextField, SegmentedControl, Stack, Text } from '../../ui';
 import { LinkDetailsDialog } from './LinkDetailsDialog';
 import { openDisplayWindow } from './openDisplayWindow';
 

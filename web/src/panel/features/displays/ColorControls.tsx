@@ -7,9 +7,7 @@ import {
 import { Plus } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../ui';
-import { Form } from '../account/Form';
-import { FormTextField } from '../account/FormFields';
+import { Dialog, Form, FormTextField } from '../../ui';
 import { MediaBackgroundSwatch } from './MediaBackgroundSwatch';
 import { OptionGroup } from './OptionGroup';
 import { Swatch } from './Swatch';

@@ -11,14 +11,14 @@ import {
   ActionMenu,
   Button,
   Dialog,
+  Form,
+  FormTextField,
   IconTile,
   ListRow,
   OverflowMenu,
   StatusDot,
   Text,
 } from '../../ui';
-import { Form } from '../account/Form';
-import { FormTextField } from '../account/FormFields';
 import { LinkDetailsDialog } from './LinkDetailsDialog';
 
 const roleIcons = { main: Monitor, stage: Laptop, stream: Cast };

@@ -9,7 +9,6 @@ import { Button, Card, EmptyState, IconTile, ListRow, Notice, Page, Stack } from
 import { CaptionsRow } from '../captions/CaptionsRow';
 import { BrowserLinkDialog, type LinkTarget } from './BrowserLinkDialog';
 import { DisplayRow } from './DisplayRow';
-import { PAIR_PATH } from './PairDialog';
 
 export function DisplaysPage(): ReactElement {
   const { t } = useTranslation(['displays', 'share']);
@@ -23,7 +22,7 @@ export function DisplaysPage(): ReactElement {
       <Button icon={Link} onClick={() => setLinkTarget('otherDevice')}>
         {t('link.title')}
       </Button>
-      <Button variant="primary" icon={Keyboard} onClick={() => navigate(PAIR_PATH)}>
+      <Button variant="primary" icon={Keyboard} onClick={() => navigate(paths.pair)}>
         {t('pair.enterCode')}
       </Button>
     </>

@@ -5,14 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation, useNavigate } from 'react-router';
 import { paths } from '../../paths';
-import { Dialog } from '../../ui';
-import { Form } from '../account/Form';
-import { FormTextField } from '../account/FormFields';
+import { Dialog, Form, FormTextField } from '../../ui';
 
-/** A display's QR code opens this path, with the pairing code as the fragment. */
-export const PAIR_PATH = '/app/pair';
-
-/** It never submits by itself: a link from a stranger must not attach their screen to a room. */
+/**
+ * A display's QR code opens this dialog, with the pairing code as the URL fragment. It never
+ * submits by itself: an untrusted link must not attach a display to a room.
+ */
 export function PairDialog(): ReactElement {
   const { t } = useTranslation('displays');
   const navigate = useNavigate();

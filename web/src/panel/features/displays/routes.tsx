@@ -1,7 +1,7 @@
 import type { RouteObject } from 'react-router';
 import { paths } from '../../paths';
 import { DisplaysPage } from './DisplaysPage';
-import { PAIR_PATH, PairDialog } from './PairDialog';
+import { PairDialog } from './PairDialog';
 import { SharePage } from './SharePage';
 import { StylesPage } from './StylesPage';
 
@@ -10,7 +10,7 @@ export const displaysRoutes: RouteObject[] = [
     Component: DisplaysPage,
     children: [
       { path: paths.displays, element: null },
-      { path: PAIR_PATH, Component: PairDialog },
+      { path: paths.pair, Component: PairDialog },
     ],
   },
   { path: paths.share, Component: SharePage },

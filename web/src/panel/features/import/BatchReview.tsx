@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { paths } from '../../paths';
-import { Button, Notice, Row, Text } from '../../ui';
-import { VirtualRows } from '../library/RowList';
+import { Button, Notice, Row, Text, VirtualRows } from '../../ui';
 import { SongEntryRow } from './SongEntryRow';
 
 export function BatchReview({ onPreview }: { onPreview: (entryId: string) => void }): ReactElement {

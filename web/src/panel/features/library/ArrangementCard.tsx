@@ -9,10 +9,19 @@ import { sectionColors } from '@versicle/core/theme';
 import { ChevronDown, Plus } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionMenu, Button, Card, IconButton, Notice, Row, Text } from '../../ui';
+import {
+  ActionMenu,
+  Button,
+  Card,
+  IconButton,
+  NameDialog,
+  Notice,
+  Row,
+  SortableItem,
+  SortableList,
+  Text,
+} from '../../ui';
 import styles from './ArrangementCard.module.css';
-import { NameDialog } from './NameDialog';
-import { SortableItem, SortableList } from './SortableList';
 
 export function ArrangementCard({ editor }: { editor: SongFormState }): ReactElement {
   const { t } = useTranslation('songEditor');

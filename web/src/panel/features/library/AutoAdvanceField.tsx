@@ -2,7 +2,7 @@ import type { TextBinding } from '@versicle/core/songEditor';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../ui';
-import { toInputProps } from './formFields';
+import { toInputProps } from './toInputProps';
 
 export function AutoAdvanceField({ binding }: { binding: TextBinding }): ReactElement {
   const { t } = useTranslation('songEditor');

@@ -3,13 +3,14 @@ import { useAppSelector } from '@versicle/core/store';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
+import { paths } from '../../paths';
 import { Columns, Page, SearchField, SegmentedControl } from '../../ui';
 import { MediaSegment } from '../media/MediaSegment';
 import { TimersSegment } from '../media/TimersSegment';
-import { segmentPaths } from './libraryPaths';
 import { CreateSongButtons, SongsSegment } from './SongsSegment';
 
 const segments = ['songs', 'media', 'timers'] as const;
+const pathsBySegment = { songs: paths.library, media: paths.media, timers: paths.timers };
 
 type Segment = (typeof segments)[number];
 
@@ -21,7 +22,7 @@ export function LibraryPage({ segment }: { segment: Segment }): ReactElement {
 
   function selectSegment(nextSegment: Segment): void {
     setQuery('');
-    void navigate(segmentPaths[nextSegment]);
+    void navigate(pathsBySegment[nextSegment]);
   }
 
   return (

@@ -6,10 +6,10 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu, Card, OverflowMenu, Row, Text, TextArea, TextField } from '../../ui';
 import { AutoAdvanceField } from './AutoAdvanceField';
-import { toInputProps } from './formFields';
 import { LongSlideNotice } from './LongSlideNotice';
 import { getSlideIndexAtCaret } from './SlidePreview';
 import styles from './SongForm.module.css';
+import { toInputProps } from './toInputProps';
 
 interface SectionCardProps {
   editor: SongFormState;

@@ -1,8 +1,7 @@
 import { listLanguageOptions, type SongFormState } from '@versicle/core/songEditor';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, SelectField, TextField } from '../../ui';
-import { useInputProps } from './formFields';
+import { Card, FormTextField, SelectField } from '../../ui';
 import { KeyField } from './KeyField';
 import styles from './SongForm.module.css';
 
@@ -11,9 +10,9 @@ export function SongDetailsCard({ editor }: { editor: SongFormState }): ReactEle
   const { control, song, editSong } = editor;
   return (
     <Card>
-      <TextField label={t('title')} {...useInputProps(control, 'title')} />
+      <FormTextField control={control} name="title" label={t('title')} />
       <div className={styles.fieldRow}>
-        <TextField label={t('author')} {...useInputProps(control, 'author')} />
+        <FormTextField control={control} name="author" label={t('author')} />
         <div className={styles.keyRow}>
           <KeyField
             label={t('key')}
@@ -21,13 +20,14 @@ export function SongDetailsCard({ editor }: { editor: SongFormState }): ReactEle
             emptyLabel={t('noKeyShort')}
             onChange={key => editSong(current => ({ ...current, key }))}
           />
-          <TextField
+          <FormTextField
+            control={control}
+            name="ccliNumber"
             label={t('ccliNumber')}
             inputMode="numeric"
-            {...useInputProps(control, 'ccliNumber')}
           />
         </div>
-        <TextField label={t('copyright')} {...useInputProps(control, 'copyright')} />
+        <FormTextField control={control} name="copyright" label={t('copyright')} />
         <SelectField label={t('language')} options={listLanguageOptions(editor)} />
       </div>
     </Card>

@@ -5,10 +5,8 @@ import { FileUp, Music, Plus } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
-import { paths } from '../../paths';
-import { Button, EmptyState, IconTile, KeyBadge, Row } from '../../ui';
-import { getEditorPath } from './libraryPaths';
-import { RowList } from './RowList';
+import { getEditorPath, paths } from '../../paths';
+import { Button, EmptyState, IconTile, KeyBadge, Row, RowList } from '../../ui';
 import { SongMenu } from './SongMenu';
 import { AddSongButton, SongRow } from './SongRow';
 

@@ -1,54 +1,37 @@
 import { buildTextSlides } from '@versicle/core/slides';
 import { useTextSlideEditor, type TextSlideEditor } from '@versicle/core/textSlides';
-import { Trash } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
-import { Card, IconButton, TextArea, TextField } from '../../ui';
+import { paths } from '../../paths';
+import { Card, FormTextArea, FormTextField } from '../../ui';
 import { AutoAdvanceField } from './AutoAdvanceField';
-import { EditorColumns, EditorPage } from './EditorPage';
-import { useInputProps } from './formFields';
-import { segmentPaths } from './libraryPaths';
+import { EditorColumns } from './EditorPage';
 import { LongSlideNotice } from './LongSlideNotice';
-import { MissingRecordPage } from './MissingRecordPage';
+import { RecordEditorPage } from './RecordEditorPage';
 import { getSlideIndexAtCaret, SlidePreview } from './SlidePreview';
-import { useLeaveEditor } from './useLeaveEditor';
 
 export function TextSlideEditorPage(): ReactElement {
-  const { textSlideId } = useParams();
-  return (
-    <TextSlideFrame
-      key={textSlideId}
-      textSlideId={textSlideId === 'new' ? undefined : textSlideId}
-    />
-  );
+  const { id } = useParams();
+  return <TextSlideFrame key={id} textSlideId={id} />;
 }
 
 function TextSlideFrame({ textSlideId }: { textSlideId: string | undefined }): ReactElement {
   const { t } = useTranslation('library');
   const editor = useTextSlideEditor(textSlideId);
-  const { isNew, isDirty, deleteTextSlide } = editor;
-  const leaveEditor = useLeaveEditor(segmentPaths.media, isDirty);
-  if (textSlideId && isNew && !isDirty) return <MissingRecordPage />;
-
   return (
-    <EditorPage
-      title={t(isNew ? 'textSlide.newTitle' : 'textSlide.editTitle')}
-      parentPath={segmentPaths.media}
-      isLive={editor.isLive}
-      actions={
-        deleteTextSlide && (
-          <IconButton
-            icon={Trash}
-            label={t('textSlide.delete')}
-            onClick={() => deleteTextSlide(leaveEditor)}
-          />
-        )
-      }
-      onSave={() => editor.saveTextSlide(leaveEditor)}
+    <RecordEditorPage
+      editor={{
+        ...editor,
+        heading: t(editor.isNew ? 'textSlide.newTitle' : 'textSlide.editTitle'),
+        saveChanges: editor.saveTextSlide,
+        deleteRecord: editor.deleteTextSlide,
+      }}
+      parentPath={paths.media}
+      deleteLabel={t('textSlide.delete')}
     >
       <TextSlideForm editor={editor} />
-    </EditorPage>
+    </RecordEditorPage>
   );
 }
 
@@ -66,22 +49,24 @@ function TextSlideForm({ editor }: { editor: TextSlideEditor }): ReactElement {
       }
     >
       <Card>
-        <TextField
+        <FormTextField
+          control={control}
+          name="title"
           label={t('title')}
           placeholder={t('library:textSlide.titlePlaceholder')}
-          {...useInputProps(control, 'title')}
         />
-        <TextArea
+        <FormTextArea
+          control={control}
+          name="text"
           label={t('library:textSlide.text')}
           hint={t('library:textSlide.textHint')}
           rows={10}
           onSelect={event => setCaretSlideIndex(getSlideIndexAtCaret(event.currentTarget))}
-          {...useInputProps(control, 'text')}
         />
         <LongSlideNotice text={textSlide.text} onSplit={editor.setText} />
       </Card>
       <Card>
-        <TextArea label={t('notes')} hint={t('notesHint')} {...useInputProps(control, 'notes')} />
+        <FormTextArea control={control} name="notes" label={t('notes')} hint={t('notesHint')} />
         <AutoAdvanceField binding={editor.autoAdvance} />
       </Card>
     </EditorColumns>

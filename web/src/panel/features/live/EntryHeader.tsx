@@ -4,8 +4,8 @@ import { Pencil, Radio } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
+import { getEditorPath } from '../../paths';
 import { Button, Text } from '../../ui';
-import { getEditorPath } from '../library/libraryPaths';
 import { ArrangementMenu } from '../setlist/ArrangementMenu';
 import styles from './EntryHeader.module.css';
 

@@ -5,9 +5,9 @@ import { Plus, Search } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
+import { getEditorPath } from '../../paths';
 import { Button, EmptyState, IconButton, IconTile, Row, Text } from '../../ui';
 import styles from './ContentGrid.module.css';
-import { getEditorPath } from '../library/libraryPaths';
 import { MediaThumbnail } from './MediaThumbnail';
 import { TimerFace } from './TimerFace';
 

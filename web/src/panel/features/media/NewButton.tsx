@@ -2,8 +2,8 @@ import type { ItemKind } from '@versicle/core/setlist';
 import { Plus } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useNavigate } from 'react-router';
+import { getEditorPath } from '../../paths';
 import { Button } from '../../ui';
-import { getEditorPath } from '../library/libraryPaths';
 
 export function NewButton({ kind, children }: { kind: ItemKind; children: string }): ReactElement {
   const navigate = useNavigate();

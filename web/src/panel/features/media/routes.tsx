@@ -1,6 +1,6 @@
 import type { RouteObject } from 'react-router';
+import { getEditorPath } from '../../paths';
 import { MediaEditorPage } from './MediaEditorPage';
-import { getEditorPath } from '../library/libraryPaths';
 import { TimerEditorPage } from './TimerEditorPage';
 
 export const mediaRoutes: RouteObject[] = [

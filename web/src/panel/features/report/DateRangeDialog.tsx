@@ -1,9 +1,7 @@
 import { useDateRangeForm, type DateRange } from '@versicle/core/report';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../ui';
-import { Form } from '../account/Form';
-import { FormTextField } from '../account/FormFields';
+import { Dialog, Form, FormTextField } from '../../ui';
 
 interface DateRangeDialogProps {
   initialRange: DateRange;

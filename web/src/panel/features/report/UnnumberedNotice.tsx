@@ -2,9 +2,7 @@ import type { Song } from '@versicle/core/api';
 import { useCcliNumberForm, useSongStep, type SongStep } from '@versicle/core/report';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog, ListRow, Notice, SongTile } from '../../ui';
-import { Form } from '../account/Form';
-import { FormTextField } from '../account/FormFields';
+import { Button, Dialog, Form, FormTextField, ListRow, Notice, SongTile } from '../../ui';
 
 function CcliNumberForm({ step }: { step: SongStep }): ReactElement {
   const { t } = useTranslation(['report', 'common']);

@@ -5,17 +5,17 @@ import { Image, Music, Plus, Timer, Type } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
+import { getEditorPath } from '../../paths';
 import {
   Button,
   Dialog,
   EmptyState,
   IconTile,
+  RowList,
   SearchField,
   SegmentedControl,
   Stack,
 } from '../../ui';
-import { getEditorPath } from '../library/libraryPaths';
-import { RowList } from '../library/RowList';
 import { SongRow, type RowProps } from '../library/SongRow';
 import styles from './AddItemsDialog.module.css';
 import { EntryRow } from './EntryRow';

@@ -4,8 +4,8 @@ import { ArrowDown, ArrowUp, Pencil, Trash } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
+import { getEditorPath } from '../../paths';
 import { Button, Dialog, IconButton, Row, SelectField, SwitchRow } from '../../ui';
-import { getEditorPath } from '../library/libraryPaths';
 import { KeyField } from '../library/KeyField';
 
 interface ItemOptionsDialogProps {

@@ -8,11 +8,8 @@ import { ListMusic, Plus } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
-import { paths } from '../../paths';
-import { Button, EmptyState, IconTile, Page, SearchField } from '../../ui';
-import { getPlaylistPath } from '../library/libraryPaths';
-import { NameDialog } from '../library/NameDialog';
-import { RowList } from '../library/RowList';
+import { getPlaylistPath, paths } from '../../paths';
+import { Button, EmptyState, IconTile, NameDialog, Page, RowList, SearchField } from '../../ui';
 import { LoadModeDialog } from './LoadPlaylistDialog';
 import { PlaylistRow } from './PlaylistRow';
 

@@ -9,8 +9,7 @@ import {
   type RefObject,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyBadge, Row, SearchField, Stack, Text } from '../../ui';
-import { NoMatches } from '../library/RowList';
+import { KeyBadge, NoMatches, Row, SearchField, Stack, Text } from '../../ui';
 import { AddSongButton, SongRow } from '../library/SongRow';
 
 const MAX_RESULT_COUNT = 30;

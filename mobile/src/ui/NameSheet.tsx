@@ -1,7 +1,9 @@
 import { useNameForm, type NamePrompt } from '@versicle/core/songEditor';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, FormTextField } from '../../ui';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { FormTextField } from './FormTextField';
 import type { SheetState } from './useSheet';
 
 export function NameSheet({ sheet }: { sheet: SheetState<NamePrompt> }): ReactElement {

@@ -3,14 +3,10 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import {
-  BOTTOM_FADE_HEIGHT,
-  BottomFade,
-  commonStyles,
-  EmptyState,
-  ListSeparator,
-  LoadingState,
-} from '../../ui';
+import { BOTTOM_FADE_HEIGHT, BottomFade } from './BottomFade';
+import { commonStyles } from './commonStyles';
+import { ListSeparator } from './ListRow';
+import { EmptyState, LoadingState } from './ScreenStates';
 
 interface RowListProps<Row> extends Pick<FlashListProps<Row>, 'renderItem' | 'keyExtractor'> {
   rows: Row[];

@@ -1,8 +1,10 @@
 import { useNameForm, type NamePrompt } from '@versicle/core/songEditor';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog, Stack, TextField } from '../../ui';
-import { useInputProps } from './formFields';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { FormTextField } from './FormTextField';
+import { Stack } from './Layout';
 
 interface NameDialogProps {
   prompt: NamePrompt;
@@ -15,7 +17,7 @@ export function NameDialog({ prompt, onClose }: NameDialogProps): ReactElement {
   return (
     <Dialog title={prompt.title} onClose={onClose}>
       <Stack as="form" gap="lg" onSubmit={submit}>
-        <TextField label={t('name')} {...useInputProps(control, 'name')} />
+        <FormTextField control={control} name="name" label={t('name')} />
         <Button type="submit" variant="primary" size="large">
           {t('common:save')}
         </Button>

@@ -1,27 +1,16 @@
 import { MIN_PASSWORD_LENGTH } from '@versicle/core/account';
 import { Eye, EyeOff } from 'lucide-react';
-import { useState, type ComponentProps, type ReactElement } from 'react';
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { IconButton, TextField } from '../../ui';
+import { FormTextField, IconButton, type FormFieldProps } from '../../ui';
 
-interface BoundFieldProps<Values extends FieldValues> {
-  control: Control<Values>;
-  name: FieldPath<Values>;
+interface CredentialFieldProps<Values extends FieldValues> extends FormFieldProps<Values> {
   autoFocus?: boolean;
 }
 
-export function FormTextField<Values extends FieldValues>({
-  control,
-  name,
-  ...textFieldProps
-}: BoundFieldProps<Values> & ComponentProps<typeof TextField>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return <TextField {...textFieldProps} {...field} error={fieldState.error?.message} />;
-}
-
 export function EmailField<Values extends FieldValues>(
-  props: BoundFieldProps<Values>,
+  props: CredentialFieldProps<Values>,
 ): ReactElement {
   const { t } = useTranslation('account');
   return (
@@ -37,7 +26,7 @@ export function EmailField<Values extends FieldValues>(
   );
 }
 
-interface PasswordFieldProps<Values extends FieldValues> extends BoundFieldProps<Values> {
+interface PasswordFieldProps<Values extends FieldValues> extends CredentialFieldProps<Values> {
   label?: string;
   /** Shows the length rule, and lets a password manager suggest a password. */
   isNew?: boolean;

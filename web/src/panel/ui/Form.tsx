@@ -1,6 +1,8 @@
 import type { FormSubmission } from '@versicle/core/forms';
 import type { ReactElement, ReactNode } from 'react';
-import { Button, Notice, Stack } from '../../ui';
+import { Button } from './Button';
+import { Stack } from './Layout';
+import { Notice } from './Notice';
 
 interface FormProps {
   form: FormSubmission;

@@ -3,8 +3,9 @@ import { spacing } from '@versicle/core/theme';
 import { SearchX } from 'lucide-react';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, IconTile, LoadingState } from '../../ui';
 import styles from './RowList.module.css';
+import { EmptyState, LoadingState } from './States';
+import { IconTile } from './Tile';
 
 const ESTIMATED_ROW_HEIGHT = 72;
 

@@ -1,27 +1,27 @@
-import type { RecordEditor } from '@versicle/core/media';
+import type { RecordEditor } from '@versicle/core/library';
 import { Trash } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
-import { Card, IconButton } from '../../ui';
-import { EditorColumns, EditorPage } from '../library/EditorPage';
-import { MissingRecordPage } from '../library/MissingRecordPage';
-import { useLeaveEditor } from '../library/useLeaveEditor';
+import { IconButton } from '../../ui';
+import { EditorPage } from './EditorPage';
+import { MissingRecordPage } from './MissingRecordPage';
+import { useLeaveEditor } from './useLeaveEditor';
 
-interface EditorFrameProps {
+interface RecordEditorPageProps {
   editor: RecordEditor;
   parentPath: string;
-  preview: ReactNode;
+  deleteLabel?: string;
   children: ReactNode;
 }
 
-/** Lays out the media and timer editors: the form's fields beside a preview. */
-export function EditorFrame({
+/** An EditorPage with Delete and an unsaved-changes guard, for the record in the route's `id`. */
+export function RecordEditorPage({
   editor,
   parentPath,
-  preview,
+  deleteLabel,
   children,
-}: EditorFrameProps): ReactElement {
+}: RecordEditorPageProps): ReactElement {
   const { t } = useTranslation();
   const { id } = useParams();
   const { isDirty, deleteRecord } = editor;
@@ -36,14 +36,16 @@ export function EditorFrame({
       isLive={editor.isLive}
       actions={
         deleteRecord && (
-          <IconButton icon={Trash} label={t('delete')} onClick={() => deleteRecord(leaveEditor)} />
+          <IconButton
+            icon={Trash}
+            label={deleteLabel ?? t('delete')}
+            onClick={() => deleteRecord(leaveEditor)}
+          />
         )
       }
       onSave={() => editor.saveChanges(leaveEditor)}
     >
-      <EditorColumns aside={preview}>
-        <Card gap="lg">{children}</Card>
-      </EditorColumns>
+      {children}
     </EditorPage>
   );
 }

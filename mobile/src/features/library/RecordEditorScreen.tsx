@@ -1,18 +1,22 @@
-import type { RecordEditor } from '@versicle/core/media';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { RecordEditor } from '@versicle/core/library';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, useUnsavedChangesGuard } from '../../ui';
-import { EditorScreen } from '../library/EditorScreen';
+import { EditorScreen } from './EditorScreen';
 
-/** The header, Save, Delete and unsaved-changes guard of the media and timer editors. */
-export function EditorFrame({
-  editor,
-  children,
-}: {
+interface RecordEditorScreenProps {
   editor: RecordEditor;
+  deleteLabel?: string;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** An EditorScreen with Delete and an unsaved-changes guard. */
+export function RecordEditorScreen({
+  editor,
+  deleteLabel,
+  children,
+}: RecordEditorScreenProps): ReactElement {
   const { t } = useTranslation();
   const { heading, isLive, isDirty, saveChanges, deleteRecord } = editor;
   const { leaveScreen } = useUnsavedChangesGuard(isDirty);
@@ -22,8 +26,8 @@ export function EditorFrame({
       {deleteRecord && (
         <Button
           variant="destructive"
-          icon={Trash2}
-          label={t('delete')}
+          icon={Trash}
+          label={deleteLabel ?? t('delete')}
           onPress={() => deleteRecord(leaveScreen)}
         />
       )}
