@@ -64,7 +64,7 @@ var templates = []map[Kind]template{
 	},
 }
 
-func (m Message) render() (subject, body string) {
+func (m Message) renderText() (subject, body string) {
 	_, languageIndex := language.MatchStrings(languageMatcher, m.AcceptLanguage)
 	selected := templates[languageIndex][m.Kind]
 	return selected.subject, strings.ReplaceAll(selected.body, "{url}", m.URL)

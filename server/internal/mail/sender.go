@@ -81,7 +81,7 @@ func selectEncryption(smtpURL *url.URL) gomail.Option {
 
 // Send renders message and delivers it.
 func (s *Sender) Send(ctx context.Context, message Message) error {
-	subject, body := message.render()
+	subject, body := message.renderText()
 	encoded := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
 	encoded.FromMailAddress(s.from)
 	encoded.ToMailAddress(&netmail.Address{Address: message.Recipient})

@@ -33,7 +33,7 @@ func (s span) measureGap(other span) float64 {
 	return max(other.left-s.right, s.left-other.right)
 }
 
-func (s span) join(next span, hasSpace bool) span {
+func (s span) appendSpan(next span, hasSpace bool) span {
 	if hasSpace || s.measureGap(next) > minWordGapEm*s.fontSize {
 		s.text += " "
 	}
@@ -56,7 +56,7 @@ func mergeNeighbours(glyphs []span) []span {
 			continue
 		}
 		if last := len(spans) - 1; last >= 0 && isAdjacent(spans[last], glyph) {
-			spans[last] = spans[last].join(glyph, hasSpace)
+			spans[last] = spans[last].appendSpan(glyph, hasSpace)
 		} else {
 			spans = append(spans, glyph)
 		}
@@ -114,7 +114,7 @@ func mergeRows(spans []span) []span {
 				next.text = line.text + "\n" + next.text
 				line = next
 			} else {
-				line = line.join(next, false)
+				line = line.appendSpan(next, false)
 			}
 		}
 		lines = append(lines, line)

@@ -36,14 +36,18 @@ function VolunteerList({ team: { rows, loadError, reload } }: { team: Team }): R
   }
   return (
     <>
-      {rows.map(({ id, name, subtitle, remove }) => (
+      {rows.map(({ id, name, subtitle, removeVolunteer }) => (
         <ListRow
           key={id}
           title={name}
           subtitle={subtitle}
           leading={<IconTile icon={User} />}
           trailing={
-            <IconButton icon={UserMinus} label={t('removeVolunteer', { name })} onPress={remove} />
+            <IconButton
+              icon={UserMinus}
+              label={t('removeVolunteer', { name })}
+              onPress={removeVolunteer}
+            />
           }
         />
       ))}
@@ -66,7 +70,7 @@ export function TeamScreen(): ReactElement {
             label={t('invite')}
             icon={UserPlus}
             isLoading={team.isInviting}
-            onPress={team.invite}
+            onPress={team.inviteVolunteer}
           />
         )
       }

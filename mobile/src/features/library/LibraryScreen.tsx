@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { selectSongCount } from '@versicle/core/library';
 import { useCanEditPlaylists, useCreatePlaylist, usePlaylists } from '@versicle/core/playlists';
-import { recordSelectors } from '@versicle/core/records';
 import type { NamePrompt } from '@versicle/core/songEditor';
 import { useAppSelector } from '@versicle/core/store';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -30,7 +30,7 @@ export function LibraryScreen(): ReactElement {
   const navigation = useNavigation();
   const [segment, setSegment] = useState<Segment>('songs');
   const [query, setQuery] = useState('');
-  const songCount = useAppSelector(state => recordSelectors.songs.selectAll(state).length);
+  const songCount = useAppSelector(selectSongCount);
   const playlistCount = usePlaylists().length;
   const canEditPlaylists = useCanEditPlaylists();
   const createPlaylist = useCreatePlaylist();

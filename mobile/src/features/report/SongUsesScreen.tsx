@@ -45,7 +45,7 @@ function DateList({ uses, loadError, reload }: SongUses): ReactElement {
               icon={Trash2}
               label={use.removeLabel}
               variant="muted"
-              onPress={use.remove}
+              onPress={use.removeUse}
             />
           }
         />

@@ -40,7 +40,7 @@ function CcliNumberForm({ step }: { step: SongStep }): ReactElement {
       />
       <Button label={t('common:save')} onPress={submit} />
       {progress !== undefined && (
-        <Button label={t('skip')} variant="muted" onPress={step.advance} />
+        <Button label={t('skip')} variant="muted" onPress={step.openNextSong} />
       )}
     </>
   );

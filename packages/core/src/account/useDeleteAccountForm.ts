@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useFeedback } from '../feedback';
 import { useValidatedForm, type ValidatedForm } from '../forms';
+import { selectSongCount } from '../library';
 import { recordSelectors } from '../records';
 import { useAppDispatch, useAppSelector } from '../store';
 import { createCurrentPasswordSchema } from './credentialSchemas';
@@ -21,7 +22,7 @@ export function useDeleteAccountForm(): DeleteAccountForm {
   const dispatch = useAppDispatch();
   const { role, deleteLabel } = useAccount();
   const needsPassword = role !== 'guest';
-  const songCount = useAppSelector(state => recordSelectors.songs.selectAll(state).length);
+  const songCount = useAppSelector(selectSongCount);
   const roomCount = useAppSelector(state => recordSelectors.rooms.selectAll(state).length);
 
   const form = useValidatedForm({

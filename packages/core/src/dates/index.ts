@@ -1,1 +1,2 @@
+export * from './formatTimeOfDay';
 export * from './useDateFormatter';

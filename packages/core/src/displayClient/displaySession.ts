@@ -15,7 +15,7 @@ export interface DisplaySession {
   update: LiveUpdate | null;
 }
 
-/** A stage message has expired by the next start, and a stream must not air an old slide. */
+/** A stage message has expired by the next start, and a stream must not show a stale slide. */
 function removeTransientState(update: LiveUpdate): LiveUpdate {
   const blanked = update.blanked || update.role === 'stream';
   return { ...update, stageMessage: null, playsSound: false, blanked };

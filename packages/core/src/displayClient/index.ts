@@ -1,5 +1,4 @@
 export { DisplayApiError } from './displayApi';
 export * from './displayClient';
-export type { DisplayStorage } from './displaySession';
 export * from './liveFeed';
 export * from './useDisplayState';

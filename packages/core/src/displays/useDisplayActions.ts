@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { DisplayLink } from '../api';
-import { useErrorMessage } from '../errors';
+import { useErrorToast } from '../errors';
 import { useFeedback, type MenuAction } from '../feedback';
 import { sendLiveCommand } from '../live';
 import { displayRoles } from '../output';
@@ -19,15 +19,11 @@ export function useDisplayActions(
 ): { roleActions: MenuAction[]; menuActions: MenuAction[] } {
   const { t } = useTranslation(['displays', 'common']);
   const dispatch = useAppDispatch();
-  const { confirm, showToast } = useFeedback();
-  const getErrorMessage = useErrorMessage();
+  const { confirm } = useFeedback();
+  const showError = useErrorToast();
   const [updateDisplay] = displaysApi.useUpdateDisplayMutation();
   const [replaceDisplayLink] = displaysApi.useReplaceDisplayLinkMutation();
   const [unpairDisplay] = displaysApi.useUnpairDisplayMutation();
-
-  function showError(error: unknown): void {
-    showToast({ tone: 'error', message: getErrorMessage(error) });
-  }
 
   function confirmAction(action: 'newLink' | 'unpair'): Promise<boolean> {
     return confirm({

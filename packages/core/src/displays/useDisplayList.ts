@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
 import type { Display } from '../api';
-import { useFormatLocale } from '../dates';
+import { formatTimeOfDay, useFormatLocale } from '../dates';
 import { selectIsConnected, selectLiveUpdate, selectPresence } from '../live';
 import { selectCurrentRoom, selectIsVolunteer } from '../session';
 import { useAppSelector } from '../store';
@@ -28,7 +28,7 @@ function formatLastSeen(lastSeen: string, locale: string): string {
   const date = new Date(lastSeen);
   const dayCount = differenceInCalendarDays(new Date(), date);
   if (dayCount === 0) {
-    return date.toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' });
+    return formatTimeOfDay(date, locale);
   }
   return date.toLocaleDateString(
     locale,

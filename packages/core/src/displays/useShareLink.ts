@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../errors';
+import { useErrorToast } from '../errors';
 import { useFeedback } from '../feedback';
 import { usePlatform } from '../platform';
 
@@ -8,7 +8,7 @@ export function useShareLink(): (url: string) => Promise<void> {
   const { t } = useTranslation();
   const { shareSheet } = usePlatform();
   const { showToast } = useFeedback();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
 
   return async url => {
     try {
@@ -16,7 +16,7 @@ export function useShareLink(): (url: string) => Promise<void> {
         showToast({ message: t('linkCopied') });
       }
     } catch (error) {
-      showToast({ tone: 'error', message: getErrorMessage(error) });
+      showError(error);
     }
   };
 }

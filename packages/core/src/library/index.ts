@@ -1,4 +1,5 @@
 export * from './recordEditor';
+export * from './selectors';
 export * from './useDeleteContent';
 export * from './useItemPicker';
 export * from './useMatchDescription';

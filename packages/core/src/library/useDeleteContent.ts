@@ -1,20 +1,13 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../feedback';
-import { deleteRecord, recordSelectors } from '../records';
+import { collectionsByItemKind, deleteRecord, recordSelectors } from '../records';
 import { selectIsVolunteer } from '../session';
 import type { ItemKind } from '../setlist';
 import { selectLiveEntry } from '../setlistEditor';
 import { useAppSelector, useAppStore, type RootState } from '../store';
 
-const collectionsByKind = {
-  song: 'songs',
-  text: 'textSlides',
-  media: 'mediaSlides',
-  timer: 'timers',
-} as const;
-
-const maxListedNameCount = 6;
+const MAX_LISTED_NAME_COUNT = 6;
 
 /** Deletes a library record after a confirmation, and reports whether it did. */
 export type DeleteContent = (kind: ItemKind, id: string, title: string) => Promise<boolean>;
@@ -23,10 +16,10 @@ type Translate = TFunction<['library', 'common']>;
 
 function listNames(records: { name: string }[], t: Translate): { count: number; names: string } {
   const names = records
-    .slice(0, maxListedNameCount)
+    .slice(0, MAX_LISTED_NAME_COUNT)
     .map(record => record.name)
     .join(', ');
-  const remainingCount = records.length - maxListedNameCount;
+  const remainingCount = records.length - MAX_LISTED_NAME_COUNT;
   return {
     count: records.length,
     names: remainingCount > 0 ? t('namesAndMore', { names, remainingCount }) : names,
@@ -68,7 +61,7 @@ export function useDeleteContent(): DeleteContent | null {
       isDestructive: true,
     });
     if (isConfirmed)
-      store.dispatch(deleteRecord(collectionsByKind[kind], id, { confirmedLiveItemId }));
+      store.dispatch(deleteRecord(collectionsByItemKind[kind], id, { confirmedLiveItemId }));
     return isConfirmed;
   };
 }

@@ -1,7 +1,6 @@
 export { sendLiveCommand, toggleBlank } from './commands';
 export {
   liveUpdateReceived,
-  presenceReceived,
   reconnectionTimedOut,
   socketDisconnected,
   type ConnectionStatus,

@@ -11,8 +11,8 @@ import {
 } from './liveSlice';
 import { selectIsConnected, selectLiveUpdate } from './selectors';
 
-export const OFFLINE_TIMEOUT_MS = 10_000;
-export const COMMAND_TIMEOUT_MS = 3_000;
+const OFFLINE_TIMEOUT_MS = 10_000;
+const COMMAND_TIMEOUT_MS = 3_000;
 const CONNECT_TIMEOUT_MS = 5_000;
 const MAX_RECONNECT_DELAY_MS = 3_000;
 /** Longer than the server's ping interval, so that a healthy link never looks stale. */
@@ -141,6 +141,7 @@ export class RoomSocket {
     this.lastPacketAtMs = Date.now();
     for (const subscription of this.subscriptions) {
       if (subscription.event === event) {
+        // Each subscriber declares the payload type of its own event.
         subscription.listener(payload as never);
       }
     }

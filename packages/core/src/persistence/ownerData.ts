@@ -26,6 +26,7 @@ export function splitIntoTables(data: OwnerData): Record<string, Table> {
 }
 
 function sortWrites<Entry extends QueuedWrite>(table: Record<string, unknown> = {}): Entry[] {
+  // Storage holds only what this module wrote, so its values are not validated again.
   return (Object.values(table) as Entry[]).sort(
     (first, second) => first.sequence - second.sequence,
   );

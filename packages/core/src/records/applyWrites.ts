@@ -71,5 +71,6 @@ export function applyWrites<Name extends Collection>(
       cascadeDeletion(result, write);
     }
   }
+  // Only writes to `collection` add records, so every record has its type.
   return result as Entities<Name>;
 }

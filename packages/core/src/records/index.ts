@@ -2,4 +2,3 @@ export * from './collections';
 export * from './createId';
 export * from './selectors';
 export * from './thunks';
-export type { QueuedRequest, WriteOptions } from './writes';

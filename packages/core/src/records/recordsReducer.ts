@@ -15,6 +15,7 @@ import type { RecordWrite } from './writes';
 function mapCollections(
   mapEntities: (collection: Collection) => Entities<Collection>,
 ): RecordsState {
+  // Object.fromEntries loses the relation between each key and its record type.
   return Object.fromEntries(
     collections.map(collection => [collection, mapEntities(collection)]),
   ) as RecordsState;

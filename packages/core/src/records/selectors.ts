@@ -21,6 +21,7 @@ function createCollectionSelectors<Name extends Collection>(
     { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
   );
   const selectEntities = createSelector(
+    // TypeScript does not narrow an access by a generic key.
     (state: RootState) => state.records[collection] as Entities<Name>,
     selectWrites,
     (confirmedEntities, writes) => applyWrites(collection, confirmedEntities, writes),

@@ -11,6 +11,7 @@ export const reportApi = serverApi.enhanceEndpoints({ addTagTypes: ['Usage'] }).
   endpoints: build => ({
     getUsageReport: build.query<UsageReport, ReportFilter>({
       async queryFn(params, { extra, signal }) {
+        // RTK Query types `extra` as unknown.
         const { http, sync } = extra as Services;
         try {
           // The outbox can hold offline uses and CCLI numbers that belong in the report.

@@ -13,7 +13,7 @@ export interface SongStep {
   /** Such as "Song 1 of 3". Undefined if there is only one. */
   progress: string | undefined;
   /** Moves to the next song, or finishes. */
-  advance: () => void;
+  openNextSong: () => void;
 }
 
 /** Steps through the `songs` of the first render, and calls `onFinished` after the last. */
@@ -27,7 +27,7 @@ export function useSongStep(songs: Song[], onFinished: () => void): SongStep | u
     song && {
       song,
       progress: total > 1 ? t('fixProgress', { position: index + 1, total }) : undefined,
-      advance: () => (index + 1 < total ? setIndex(index + 1) : onFinished()),
+      openNextSong: () => (index + 1 < total ? setIndex(index + 1) : onFinished()),
     }
   );
 }
@@ -44,7 +44,7 @@ function saveCcliNumber(songId: string, ccliNumber: string): AppThunk {
 
 export function useCcliNumberForm({
   song,
-  advance,
+  openNextSong,
 }: SongStep): ValidatedForm<{ ccliNumber: string }> {
   const { t } = useTranslation('report');
   const dispatch = useAppDispatch();
@@ -60,7 +60,7 @@ export function useCcliNumberForm({
     defaultValues: { ccliNumber: '' },
     onSubmit({ ccliNumber }) {
       dispatch(saveCcliNumber(song.id, ccliNumber));
-      advance();
+      openNextSong();
     },
   });
 }

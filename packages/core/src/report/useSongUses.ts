@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Song, UsageLog } from '../api';
 import { useFormatLocale } from '../dates';
-import { useErrorMessage } from '../errors';
+import { useErrorMessage, useErrorToast } from '../errors';
 import { useFeedback } from '../feedback';
 import { recordSelectors } from '../records';
 import { useAppSelector } from '../store';
@@ -14,7 +14,7 @@ export interface SongUseRow {
   date: string;
   roomName: string;
   removeLabel: string;
-  remove: () => Promise<void>;
+  removeUse: () => Promise<void>;
 }
 
 export interface SongUses {
@@ -33,8 +33,9 @@ export interface SongUses {
 /** Lists the uses that `row` counts. */
 export function useSongUses(row: ReportRow, filter: ReportFilter): SongUses {
   const { t } = useTranslation(['report', 'common']);
-  const { confirm, showToast } = useFeedback();
+  const { confirm } = useFeedback();
   const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const locale = useFormatLocale();
   const song = useAppSelector(state => recordSelectors.songs.selectById(state, row.id));
   const roomsById = useAppSelector(recordSelectors.rooms.selectEntities);
@@ -46,7 +47,7 @@ export function useSongUses(row: ReportRow, filter: ReportFilter): SongUses {
   function describeLog(log: UsageLog): SongUseRow {
     const date = formatDay(log.usedOn, locale, { weekday: 'short' });
     const roomName = roomsById[log.roomId]?.name ?? log.roomName;
-    async function remove(): Promise<void> {
+    async function removeUse(): Promise<void> {
       const isConfirmed = await confirm({
         title: t('removeTitle'),
         message: t('removeMessage', { title: row.title, date, roomName }),
@@ -54,12 +55,16 @@ export function useSongUses(row: ReportRow, filter: ReportFilter): SongUses {
         isDestructive: true,
       });
       if (isConfirmed) {
-        await deleteUsageLog(log.id)
-          .unwrap()
-          .catch(error => showToast({ tone: 'error', message: getErrorMessage(error) }));
+        await deleteUsageLog(log.id).unwrap().catch(showError);
       }
     }
-    return { id: log.id, date, roomName, removeLabel: t('removeUse', { date, roomName }), remove };
+    return {
+      id: log.id,
+      date,
+      roomName,
+      removeLabel: t('removeUse', { date, roomName }),
+      removeUse,
+    };
   }
 
   return {

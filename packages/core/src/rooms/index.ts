@@ -1,4 +1,3 @@
-export { roomOpened } from './roomSelectionSlice';
 export * from './selectors';
 export * from './thunks';
 export * from './useRoomNameForm';

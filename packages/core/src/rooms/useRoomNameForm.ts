@@ -6,7 +6,7 @@ import { saveRecord } from '../records';
 import { useAppDispatch } from '../store/hooks';
 import { createRoom } from './thunks';
 
-export const MAX_ROOM_NAME_LENGTH = 60;
+const MAX_ROOM_NAME_LENGTH = 60;
 
 export interface RoomNameFormOptions {
   /** The room to rename. Without it, the form creates a room and opens it. */

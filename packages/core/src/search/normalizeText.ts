@@ -11,28 +11,28 @@ const letterReplacements: Record<string, string> = {
   ı: 'i',
   ς: 'σ',
 };
-const replaceableLetters = new RegExp(`[${Object.keys(letterReplacements).join('')}]`, 'g');
+const REPLACEABLE_LETTER_PATTERN = new RegExp(`[${Object.keys(letterReplacements).join('')}]`, 'g');
 
 // Latin, Greek and Cyrillic accents, Hebrew points and Arabic vowel signs. Other combining marks,
 // such as Indic vowels, distinguish words and are kept.
-const accents = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u05bf-\u05c7]|[\u064b-\u065f]/g;
-const apostrophes = /['`‘’ʻʼ]/g;
-const separators = /[^\p{L}\p{N}\p{M}\n]+/gu;
-const asciiSeparators = /[^a-z0-9\n]+/g;
+const ACCENT_PATTERN = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u05bf-\u05c7]|[\u064b-\u065f]/g;
+const APOSTROPHE_PATTERN = /['`‘’ʻʼ]/g;
+const SEPARATOR_PATTERN = /[^\p{L}\p{N}\p{M}\n]+/gu;
+const ASCII_SEPARATOR_PATTERN = /[^a-z0-9\n]+/g;
 
 /** Removes case, accents and apostrophes, and turns other punctuation into spaces. Keeps newlines. */
 export function normalizeText(text: string): string {
-  const withoutApostrophes = text.replace(apostrophes, '');
+  const withoutApostrophes = text.replace(APOSTROPHE_PATTERN, '');
   // Hermes calls into the operating system for `normalize`, which is slow on Android.
   if (/^[\n -~]*$/.test(withoutApostrophes)) {
-    return withoutApostrophes.toLowerCase().replace(asciiSeparators, ' ');
+    return withoutApostrophes.toLowerCase().replace(ASCII_SEPARATOR_PATTERN, ' ');
   }
   return withoutApostrophes
     .normalize('NFKD')
     .toLowerCase()
-    .replace(accents, '')
-    .replace(replaceableLetters, letter => letterReplacements[letter] ?? letter)
-    .replace(separators, ' ');
+    .replace(ACCENT_PATTERN, '')
+    .replace(REPLACEABLE_LETTER_PATTERN, letter => letterReplacements[letter] ?? letter)
+    .replace(SEPARATOR_PATTERN, ' ');
 }
 
 /** Splits `text` into normalised words. */

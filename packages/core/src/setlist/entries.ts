@@ -52,7 +52,7 @@ const buildTimerEntry = weakMapMemoize((item: SetlistItem, timer: Timer): Setlis
 });
 
 /** Returns undefined if the record that `item` refers to is not on the device. */
-export function resolveEntry(item: SetlistItem, library: LibraryRecords): SetlistEntry | undefined {
+function resolveEntry(item: SetlistItem, library: LibraryRecords): SetlistEntry | undefined {
   switch (item.kind) {
     case 'song': {
       const song = library.songs[item.refId];

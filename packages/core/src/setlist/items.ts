@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import type { SetlistItem } from '../api';
 
 /** The server's limit on the items of one setlist or playlist. */
-export const maxItemCount = 500;
+export const MAX_ITEM_COUNT = 500;
 
 export type ItemKind = SetlistItem['kind'];
 

@@ -1,7 +1,7 @@
 import type { SetlistItem } from '../api';
 
 /** The gap between positions, which lets a move or an insertion write only the affected items. */
-const positionStep = 1024;
+const POSITION_STEP = 1024;
 
 /** Orders items as the server does: by position, then by id. */
 export function sortItems(items: readonly SetlistItem[]): SetlistItem[] {
@@ -12,7 +12,7 @@ export function sortItems(items: readonly SetlistItem[]): SetlistItem[] {
 
 /** Gives `items` evenly spaced positions in their array order. */
 export function renumberItems(items: readonly SetlistItem[]): SetlistItem[] {
-  return items.map((item, index) => ({ ...item, position: (index + 1) * positionStep }));
+  return items.map((item, index) => ({ ...item, position: (index + 1) * POSITION_STEP }));
 }
 
 /**
@@ -28,7 +28,7 @@ export function planInsertion(
   const upperBound = items[index]?.position ?? Infinity;
   const step = Math.min(
     Math.floor((upperBound - lowerBound) / (newItems.length + 1)),
-    positionStep,
+    POSITION_STEP,
   );
   if (step < 1)
     return renumberItems([...items.slice(0, index), ...newItems, ...items.slice(index)]);

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import type { SetlistItem } from '../api';
 import { useFeedback } from '../feedback';
-import { maxItemCount, type ItemTemplate, type SetlistEntry } from '../setlist';
+import { MAX_ITEM_COUNT, type ItemTemplate, type SetlistEntry } from '../setlist';
 
 /** The editing operations that the setlist and a playlist have in common. */
 export interface ItemList {
   entries: SetlistEntry[];
-  /** Appends items. Returns false, after telling the user, if they would exceed `maxItemCount`. */
+  /** Appends items. Returns false, after telling the user, if they would exceed `MAX_ITEM_COUNT`. */
   addItems: (templates: ItemTemplate[]) => boolean;
   moveItem: (itemId: string, toIndex: number) => void;
   updateItem: (item: SetlistItem) => void;
@@ -14,7 +14,7 @@ export interface ItemList {
 }
 
 interface ItemListFeedback {
-  /** Returns false and shows an error if `itemCount` exceeds `maxItemCount`. */
+  /** Returns false and shows an error if `itemCount` exceeds `MAX_ITEM_COUNT`. */
   checkItemCount: (itemCount: number) => boolean;
   offerUndo: (removedEntry: SetlistEntry, restoreItem: () => void) => void;
 }
@@ -24,8 +24,8 @@ export function useItemListFeedback(): ItemListFeedback {
   const { showToast } = useFeedback();
   return {
     checkItemCount(itemCount) {
-      if (itemCount <= maxItemCount) return true;
-      showToast({ message: t('tooManyItems', { maxItemCount }), tone: 'error' });
+      if (itemCount <= MAX_ITEM_COUNT) return true;
+      showToast({ message: t('tooManyItems', { maxItemCount: MAX_ITEM_COUNT }), tone: 'error' });
       return false;
     },
     offerUndo({ title }, restoreItem) {

@@ -1,7 +1,7 @@
 // @vitest-environment jsdom
 import { act } from '@testing-library/react';
 import { describe, expect, it } from 'vitest';
-import { maxItemCount } from '../setlist';
+import { MAX_ITEM_COUNT } from '../setlist';
 import { renderWithSetlist } from './testing/renderWithSetlist';
 import { useSetlist } from './useSetlist';
 
@@ -41,7 +41,7 @@ describe('useSetlist', () => {
 
   it('refuses items beyond the limit', () => {
     const { result, feedback, getSetlistTitles } = renderWithSetlist(useSetlist);
-    result.current.addItems(Array(maxItemCount - 2).fill({ kind: 'song', refId: 'A' }));
+    result.current.addItems(Array(MAX_ITEM_COUNT - 2).fill({ kind: 'song', refId: 'A' }));
     expect(getSetlistTitles()).toHaveLength(3);
     expect(feedback.getState().toast?.message).toContain('up to 500 items');
   });

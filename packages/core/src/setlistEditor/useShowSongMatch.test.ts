@@ -9,7 +9,7 @@ import { selectLiveEntry } from './liveEntry';
 import { renderWithSetlist } from './testing/renderWithSetlist';
 import { useShowSongMatch } from './useShowSongMatch';
 
-const chorusLineIndex = 4;
+const CHORUS_LINE_INDEX = 4;
 
 async function showChorus(
   songId: string,
@@ -17,7 +17,7 @@ async function showChorus(
 ) {
   const { result, store, getSetlistTitles } = renderWithSetlist(useShowSongMatch, options);
   const song = recordSelectors.songs.selectById(store.getState(), songId)!;
-  await act(async () => result.current({ song, lineIndex: chorusLineIndex }));
+  await act(async () => result.current({ song, lineIndex: CHORUS_LINE_INDEX }));
   const { title, slides } = selectLiveEntry(store.getState())!;
   const { label } = slides[selectLivePosition(store.getState())!.slideIndex]!;
   return { liveSlide: `${title}: ${label}`, titles: getSetlistTitles() };

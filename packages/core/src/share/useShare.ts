@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Room } from '../api';
 import { usePublicUrl } from '../displays';
-import { useErrorMessage } from '../errors';
+import { useErrorToast } from '../errors';
 import { useFeedback } from '../feedback';
 import { selectIsConnected, selectLiveUpdate, selectPresence, sendLiveCommand } from '../live';
 import { formatAddress } from '../output';
@@ -40,8 +40,8 @@ interface Share {
 export function useShare(): Share {
   const { t } = useTranslation('share');
   const dispatch = useAppDispatch();
-  const { confirm, showToast } = useFeedback();
-  const getErrorMessage = useErrorMessage();
+  const { confirm } = useFeedback();
+  const showError = useErrorToast();
   const room = useAppSelector(selectCurrentRoom);
   const isCodeOnScreen = useAppSelector(
     state => selectLiveUpdate(state)?.followCodeVisible ?? false,
@@ -59,7 +59,7 @@ export function useShare(): Share {
     if (isConfirmed && room) {
       const { error } = await replaceFollowCode(room.id);
       if (error) {
-        showToast({ tone: 'error', message: getErrorMessage(error) });
+        showError(error);
       }
     }
   }

@@ -16,7 +16,7 @@ interface SongDraft {
 }
 
 const songDrafts = defineLocalTable<SongDraft>('songDrafts');
-const newSongDraftKey = 'new';
+const NEW_SONG_DRAFT_KEY = 'new';
 
 export interface SongEditor extends SongFormState {
   /** Undefined until a new song is saved. */
@@ -44,7 +44,7 @@ function useBlankSong(): Song {
 }
 
 /** Edits the library song with `songId`, or a new song, and persists a draft of every change. */
-export function useSongEditor(songId = newSongDraftKey): SongEditor {
+export function useSongEditor(songId = NEW_SONG_DRAFT_KEY): SongEditor {
   const { dispatch, getState } = useAppStore();
   const storedSong = useAppSelector(state => recordSelectors.songs.selectById(state, songId));
   const isLive = useAppSelector(state => selectLiveEntry(state)?.item.refId === songId);

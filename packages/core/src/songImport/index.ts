@@ -1,5 +1,4 @@
-export type { FailureEntry, ImportEntry, SongEntry } from './entries';
-export { collectEntries } from './entries';
+export { collectEntries, type SongEntry } from './entries';
 export * from './useImportPreview';
 export * from './useImportReview';
 export * from './useImportSources';

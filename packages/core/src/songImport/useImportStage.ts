@@ -33,7 +33,7 @@ export function useImportStage(openPreview: (entryId: string) => void): ImportSt
     if (pendingPreviewId !== null) openPendingPreview(pendingPreviewId);
   }, [pendingPreviewId]);
 
-  // An old failure must not be the first thing that the next visit shows.
+  // The next mount must not start with a stale failure.
   useEffect(() => () => void dispatch(importActions.screenClosed()), [dispatch]);
 
   if (reading) {

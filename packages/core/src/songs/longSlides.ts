@@ -1,15 +1,15 @@
 import { splitSlides } from '../slides';
 
-const maxLineCount = 6;
-const maxCharacterCount = 280;
-const preferredLineCount = 4;
-const preferredCharacterCount = 200;
+const MAX_LINE_COUNT = 6;
+const MAX_CHARACTER_COUNT = 280;
+const PREFERRED_LINE_COUNT = 4;
+const PREFERRED_CHARACTER_COUNT = 200;
 
 function countParts(slideText: string): number {
   const lineCount = slideText.split('\n').length;
-  if (lineCount <= maxLineCount && slideText.length <= maxCharacterCount) return 1;
+  if (lineCount <= MAX_LINE_COUNT && slideText.length <= MAX_CHARACTER_COUNT) return 1;
   return Math.ceil(
-    Math.max(lineCount / preferredLineCount, slideText.length / preferredCharacterCount),
+    Math.max(lineCount / PREFERRED_LINE_COUNT, slideText.length / PREFERRED_CHARACTER_COUNT),
   );
 }
 

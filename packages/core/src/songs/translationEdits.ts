@@ -41,7 +41,7 @@ function alignLines(lines: SongTranslationLine[], sources: Set<string>): SongTra
 }
 
 /** Moves the translation of a line that was slightly edited, as by a typo fix, to its new text. */
-export function alignTranslations(song: Song): Song {
+function alignTranslations(song: Song): Song {
   const sources = new Set(listSourceLines(song));
   const translations = song.translations.map(({ language, lines }) => ({
     language,

@@ -17,6 +17,7 @@ const EMPTY_TABLE = {};
  */
 export function defineLocalTable<Value>(tableName: string): LocalTable<Value> {
   function selectEntries(state: RootState): Record<string, Value> {
+    // Only this table's actions, which take a Value, write to `tableName`.
     return (state.localTables[tableName] ?? EMPTY_TABLE) as Record<string, Value>;
   }
   return {

@@ -42,5 +42,6 @@ function replaceSlices(state: Partial<RootState>, action: UnknownAction): Partia
 
 /** Wraps `rootReducer` so that no state of one owner outlives a switch to another. */
 export function appReducer(state: Partial<RootState> = {}, action: UnknownAction): RootState {
+  // `rootReducer` gives each missing slice its initial state.
   return rootReducer(replaceSlices(state, action) as RootState, action);
 }

@@ -7,6 +7,7 @@ const sendRequest: BaseQueryFn<AxiosRequestConfig, unknown, RequestError> = asyn
   request,
   { extra, getState, signal },
 ) => {
+  // RTK Query types `extra` and the state as unknown.
   const { http, sync } = extra as Services;
   const { session, roomSelection } = getState() as RootState;
   try {

@@ -12,8 +12,8 @@ export const idleUpdate: OutputUpdate = {
   captionsOn: false,
 };
 
-const specimenSlide: LiveSlide = {
-  itemId: 'specimen',
+const sampleSlide: LiveSlide = {
+  itemId: 'sample',
   kind: 'song',
   title: 'Blessed Assurance',
   text: 'This is my story, this is my song\nPraising my Saviour all the day long',
@@ -26,11 +26,11 @@ const specimenSlide: LiveSlide = {
 };
 
 /** Public-domain words that show a style while no lyrics are live. */
-export const specimenUpdate: OutputUpdate = {
+export const sampleUpdate: OutputUpdate = {
   ...idleUpdate,
-  slide: specimenSlide,
+  slide: sampleSlide,
   nextSlide: {
-    ...specimenSlide,
+    ...sampleSlide,
     text: 'Perfect submission, perfect delight\nVisions of rapture now burst on my sight',
     label: 'Verse 2',
     sectionType: 'verse',

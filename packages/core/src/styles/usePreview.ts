@@ -6,7 +6,7 @@ import { parseBackground, type DisplayRole, type OutputState, type OutputUpdate 
 import { recordSelectors } from '../records';
 import { selectServerUrl } from '../session';
 import { useAppSelector } from '../store';
-import { idleUpdate, specimenUpdate } from './previewUpdates';
+import { idleUpdate, sampleUpdate } from './previewUpdates';
 import { useRoomStyle } from './useRoomStyle';
 
 /** An operator's update carries only the main style's media, so previews look theirs up. */
@@ -45,11 +45,11 @@ export function useRoomPreview(role: DisplayRole): OutputState {
   return usePreviewState(update, useRoomStyle(role), !useAppSelector(selectIsConnected));
 }
 
-/** Returns the live words in `style`, or a specimen while the screens show no words. */
+/** Returns the live words in `style`, or a sample while the screens show no words. */
 export function useStylePreview(style: Style): OutputState {
   const update = useAppSelector(selectLiveUpdate);
   const showsWords = update?.slide?.text && !update.blanked && !update.followCodeVisible;
-  return usePreviewState(showsWords ? update : specimenUpdate, style, false);
+  return usePreviewState(showsWords ? update : sampleUpdate, style, false);
 }
 
 /** Returns how `slide` would look on the main display, sized with the rest of its item. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../errors';
+import { useErrorMessage, useErrorToast } from '../errors';
 import { createId } from '../records';
 import { useAppSelector, useOperator } from '../store/hooks';
 import { describeWrite, type WriteDescription } from './describeWrite';
@@ -50,6 +50,7 @@ export function useUnsentChanges(): UnsentChanges {
   const { store, services } = useOperator();
   const { feedback, i18n, sync } = services;
   const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const pendingWrites = useAppSelector(selectPendingWrites);
   const failedWrites = useAppSelector(selectFailedWrites);
   const [isSending, setIsSending] = useState(false);
@@ -57,9 +58,7 @@ export function useUnsentChanges(): UnsentChanges {
 
   async function sendNow(): Promise<void> {
     setIsSending(true);
-    await sync
-      .waitForSync()
-      .catch(error => feedback.showToast({ tone: 'error', message: getErrorMessage(error) }));
+    await sync.waitForSync().catch(showError);
     setIsSending(false);
   }
 

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Invitation, Volunteer } from '../api';
 import { useDateFormatter, useFormatLocale } from '../dates';
-import { useErrorMessage } from '../errors';
+import { useErrorMessage, useErrorToast } from '../errors';
 import { useFeedback } from '../feedback';
 import { formatPairingCode } from '../output';
 import { selectCurrentRoom } from '../session';
@@ -17,7 +17,7 @@ export interface VolunteerRow {
   id: string;
   name: string;
   subtitle: string;
-  remove: () => Promise<void>;
+  removeVolunteer: () => Promise<void>;
 }
 
 export interface Team {
@@ -29,7 +29,7 @@ export interface Team {
   /** The invitation on show. It closes by itself when someone joins. */
   invitation: { url: string; code: string; caption: string; share: () => Promise<void> } | null;
   isInviting: boolean;
-  invite: () => Promise<void>;
+  inviteVolunteer: () => Promise<void>;
   closeInvitation: () => void;
 }
 
@@ -41,6 +41,7 @@ export function useTeam(): Team {
   const { t } = useTranslation(['team', 'common']);
   const { confirm, showToast } = useFeedback();
   const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const shareLink = useShareLink();
   const formatDate = useDateFormatter();
   const locale = useFormatLocale();
@@ -65,11 +66,7 @@ export function useTeam(): Team {
     }
   }, [newVolunteer, showToast, t]);
 
-  function showError(cause: unknown): void {
-    showToast({ tone: 'error', message: getErrorMessage(cause) });
-  }
-
-  async function invite(): Promise<void> {
+  async function inviteVolunteer(): Promise<void> {
     if (room !== null && volunteers !== undefined) {
       const previousVolunteerIds = volunteers.map(({ id }) => id);
       await createInvitation(room.id)
@@ -96,7 +93,7 @@ export function useTeam(): Team {
       id: volunteer.id,
       name: volunteer.name,
       subtitle: t('lastActive', { date: formatDate(volunteer.lastSeenAt) }),
-      remove: () => confirmRemoval(volunteer),
+      removeVolunteer: () => confirmRemoval(volunteer),
     })),
     loadError: error && !isFetching ? getErrorMessage(error) : undefined,
     reload: () => void refetch(),
@@ -114,7 +111,7 @@ export function useTeam(): Team {
       }),
     },
     isInviting,
-    invite,
+    inviteVolunteer,
     closeInvitation: () => setInvitation(null),
   };
 }

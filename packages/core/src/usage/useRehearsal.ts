@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatLocale } from '../dates';
+import { formatTimeOfDay, useFormatLocale } from '../dates';
 import { selectCurrentRoomId } from '../session';
 import { useAppDispatch, useAppSelector } from '../store';
 import { isRehearsalOn, selectRehearsalUntil, switchRehearsal } from './rehearsal';
@@ -35,10 +35,7 @@ export function useRehearsal(): RehearsalControl {
       endTime === null
         ? t('rehearsal.offDescription')
         : t('rehearsal.onDescription', {
-            time: new Date(endTime).toLocaleTimeString(locale, {
-              hour: 'numeric',
-              minute: '2-digit',
-            }),
+            time: formatTimeOfDay(new Date(endTime), locale),
           }),
     setIsOn(isOn) {
       if (roomId !== null) {

@@ -25,14 +25,14 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { t } = useTranslation();
   // Radix restores the focus only to its own Trigger component.
-  const [opener] = useState(document.activeElement as HTMLElement | null);
+  const [opener] = useState(document.activeElement);
   return (
     <RadixDialog.Root open onOpenChange={onClose}>
       <RadixDialog.Portal>
         <RadixDialog.Overlay className={styles.overlay}>
           <RadixDialog.Content
             className={clsx(styles.dialog, isWide && styles.wide)}
-            onCloseAutoFocus={() => opener?.focus()}
+            onCloseAutoFocus={() => opener instanceof HTMLElement && opener.focus()}
             {...(description === undefined && { 'aria-describedby': undefined })}
           >
             <RadixDialog.Title asChild>

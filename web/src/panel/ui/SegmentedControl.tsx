@@ -21,6 +21,7 @@ export function SegmentedControl<Value extends string>({
       orientation="horizontal"
       className={styles.control}
       value={value}
+      // Radix reports the value of one of `options`, typed as a string.
       onValueChange={selectedValue => onChange(selectedValue as Value)}
     >
       {options.map(option => (

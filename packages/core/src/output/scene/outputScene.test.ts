@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createOutputI18n } from '../../outputI18n';
-import { specimenUpdate } from '../../styles/previewUpdates';
+import { sampleUpdate } from '../../styles/previewUpdates';
 import { CHROMA_KEY_COLOR } from '../backgrounds';
 import { defaultStyles } from '../defaultStyles';
 import { createSceneContext } from './context';
@@ -8,12 +8,12 @@ import { buildOutputScene } from './outputScene';
 
 const canvas = { width: 1920, height: 1080, measureText: text => text.length * 0.5 };
 const context = createSceneContext(canvas, createOutputI18n('en').getFixedT(null, 'output'), 0);
-const { slide } = specimenUpdate;
+const { slide } = sampleUpdate;
 const video = { kind: 'video', url: '/media/1', fit: 'contain' };
 
 function buildLayers(update, state = {}) {
   const layers = buildOutputScene(context, {
-    update: { ...specimenUpdate, ...update },
+    update: { ...sampleUpdate, ...update },
     serverUrl: 'https://versicle.test',
     clockOffsetMs: 0,
     caption: null,

@@ -50,10 +50,14 @@ export function measurePeak(channels: Float32Array[]): number {
 
 /** The fourth difference suppresses the pad's low frequencies and amplifies a discontinuity. */
 export function measureDiscontinuity(channels: Float32Array[]): number {
-  const differentiate = (samples: Float32Array) =>
+  const differentiateSamples = (samples: Float32Array) =>
     samples.subarray(1).map((sample, index) => sample - (samples[index] ?? 0));
   return measurePeak(
-    channels.map(samples => differentiate(differentiate(differentiate(differentiate(samples))))),
+    channels.map(samples =>
+      differentiateSamples(
+        differentiateSamples(differentiateSamples(differentiateSamples(samples))),
+      ),
+    ),
   );
 }
 

@@ -34,14 +34,18 @@ function VolunteerList({ team: { rows, loadError, reload } }: { team: Team }): R
   }
   return (
     <Stack gap="sm">
-      {rows.map(({ id, name, subtitle, remove }) => (
+      {rows.map(({ id, name, subtitle, removeVolunteer }) => (
         <ListRow
           key={id}
           title={name}
           subtitle={subtitle}
           leading={<IconTile icon={User} />}
           trailing={
-            <IconButton icon={UserMinus} label={t('removeVolunteer', { name })} onClick={remove} />
+            <IconButton
+              icon={UserMinus}
+              label={t('removeVolunteer', { name })}
+              onClick={removeVolunteer}
+            />
           }
         />
       ))}
@@ -65,7 +69,7 @@ export function TeamPage(): ReactElement {
             variant="primary"
             icon={UserPlus}
             isLoading={team.isInviting}
-            onClick={team.invite}
+            onClick={team.inviteVolunteer}
           >
             {t('invite')}
           </Button>

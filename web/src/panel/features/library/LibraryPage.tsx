@@ -1,4 +1,4 @@
-import { recordSelectors } from '@versicle/core/records';
+import { selectSongCount } from '@versicle/core/library';
 import { useAppSelector } from '@versicle/core/store';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ export function LibraryPage({ segment }: { segment: Segment }): ReactElement {
   const { t } = useTranslation('library');
   const navigate = useNavigate();
   const [query, setQuery] = useState('');
-  const songCount = useAppSelector(state => recordSelectors.songs.selectAll(state).length);
+  const songCount = useAppSelector(selectSongCount);
 
   function selectSegment(nextSegment: Segment): void {
     setQuery('');

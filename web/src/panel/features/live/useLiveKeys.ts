@@ -45,7 +45,7 @@ export function useLiveKeys({ viewedEntry, onSearch, onHelp }: LiveKeyOptions): 
     if (event.key === 'F5') {
       event.preventDefault();
     }
-    if ((event.target as Element).closest(KEY_CONSUMER_SELECTOR)) {
+    if (event.target instanceof Element && event.target.closest(KEY_CONSUMER_SELECTOR)) {
       return;
     }
     const name = findShortcut(event.key);

@@ -37,13 +37,13 @@ function DateList({ uses, loadError, reload }: SongUses): ReactElement {
   }
   return (
     <Stack gap="sm">
-      {uses.map(({ id, date, roomName, removeLabel, remove }) => (
+      {uses.map(({ id, date, roomName, removeLabel, removeUse }) => (
         <ListRow
           key={id}
           title={date}
           subtitle={roomName}
           trailing={
-            <IconButton variant="plain" icon={Trash2} label={removeLabel} onClick={remove} />
+            <IconButton variant="plain" icon={Trash2} label={removeLabel} onClick={removeUse} />
           }
         />
       ))}

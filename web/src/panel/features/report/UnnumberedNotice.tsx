@@ -36,7 +36,7 @@ function CcliNumberDialog({
     <Dialog title={t('fixTitle')} description={step?.progress} onClose={onClose}>
       {step && <CcliNumberForm key={step.song.id} step={step} />}
       {step?.progress && (
-        <Button variant="text" onClick={step.advance}>
+        <Button variant="text" onClick={step.openNextSong}>
           {t('skip')}
         </Button>
       )}
