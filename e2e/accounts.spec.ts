@@ -46,7 +46,7 @@ async function createSongs(phone, titles) {
   }
 }
 
-async function disconnect(phone) {
+async function disconnectPhone(phone) {
   await phone.context().setOffline(true);
   await expect(phone.getByRole('banner')).toContainText(/Reconnecting|offline/);
 }
@@ -56,7 +56,7 @@ test('three offline moves turn the banner red and reach the display as the last 
   display,
 }) => {
   await showSlide(owner, 1);
-  await disconnect(owner);
+  await disconnectPhone(owner);
   for (let moveCount = 0; moveCount < 3; moveCount += 1) {
     await pressForward(owner);
   }
@@ -104,7 +104,7 @@ test('an operator who reconnects does not override a colleague', async ({
 }) => {
   const colleague = await openPhone();
   await signIn(colleague, demoAccount);
-  await disconnect(owner);
+  await disconnectPhone(owner);
   await getSlideCard(owner, 2).click();
   await showSlide(colleague, 3);
 

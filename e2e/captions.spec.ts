@@ -1,8 +1,8 @@
 import { startPocketSphinx } from '../dev/engines/pocketSphinx';
 import { openCaptions, startCaptions } from './pages/captions';
 import { getLayer } from './pages/displays';
-import { getButton } from './pages/media';
 import { openPanel } from './pages/panel';
+import { getButton } from './pages/planning';
 import { demoAccount, expect, findAccessibilityViolations } from './support';
 import { RECORDED_WORDS, test } from './support/captionRoom';
 import { test as testWithoutEngine } from './support/mediaRoom';

@@ -16,10 +16,14 @@ test.beforeEach(async ({ phone }) => {
   await openImportScreen(phone);
 });
 
-test('previews a text file as one slide per block, and saving adds the song', async ({ phone }) => {
+test('previews a text file as one slide per block', async ({ phone }) => {
   await chooseFiles(phone, songFiles.text);
   await expect(getPreviewSlides(phone)).toHaveCount(textBlocks.length);
   await expect(getPreviewSlides(phone)).toContainText(textBlocks);
+});
+
+test('saving a preview adds the song to the library', async ({ phone }) => {
+  await chooseFiles(phone, songFiles.text);
 
   await saveEditor(phone);
 

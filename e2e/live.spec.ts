@@ -1,4 +1,3 @@
-import { io } from 'socket.io-client';
 import { signIn, waitUntilConnected } from './pages/account';
 import { createBrowserLink, getCurrentSlide } from './pages/displays';
 import {
@@ -9,18 +8,10 @@ import {
   pressForward,
   showSlide,
   startAsGuest,
-  submitRoomName,
   toggleBlank,
   waitUntilLive,
 } from './pages/live';
-import {
-  createSong,
-  getButton,
-  getLyricsInput,
-  getTextbox,
-  pickItems,
-  saveEditor,
-} from './pages/planning';
+import { createSong, getButton, getLyricsInput, pickItems, saveEditor } from './pages/planning';
 import { createHymn, demoAccount, expect, seedRoom, test, viewports } from './support';
 
 const hymn = {
@@ -247,79 +238,5 @@ test.describe('Live Control', () => {
       CHORUS_LINE,
       CHORUS_LINE,
     ]);
-  });
-});
-
-test.describe('invalid input', () => {
-  for (const [description, roomName, expectedMessage] of [
-    ['an empty', '', 'Give your room a name.'],
-    ['a 61-character', 'a'.repeat(61), 'Use 60 characters or fewer.'],
-  ]) {
-    test(`${description} room name gets a message and stays in the field`, async ({ phone }) => {
-      await getButton(phone, 'Get Started').click();
-
-      await submitRoomName(phone, roomName);
-
-      await expect(phone.getByRole('alert')).toHaveText(expectedMessage);
-      await expect(getTextbox(phone, 'Room name')).toHaveValue(roomName);
-    });
-  }
-
-  for (const [description, title, lyrics, expectedMessage] of [
-    ['without a title', '', hymn.verse, 'Give it a title.'],
-    ['with an empty section', hymn.title, '', 'Add some lyrics, or delete this section.'],
-  ]) {
-    test(`a song ${description} gets a message and keeps what was typed`, async ({ phone }) => {
-      await startAsGuest(phone);
-      await openTab(phone, 'Library');
-      await getButton(phone, 'New song').click();
-      await getTextbox(phone, 'Title').fill(title);
-      await getLyricsInput(phone, 'Verse 1').fill(lyrics);
-
-      await getButton(phone, 'Save').click();
-
-      await expect(phone.getByRole('alert')).toHaveText(expectedMessage);
-      await expect(getTextbox(phone, 'Title')).toHaveValue(title);
-      await expect(getLyricsInput(phone, 'Verse 1')).toHaveValue(lyrics);
-    });
-  }
-});
-
-test.describe('authorisation', () => {
-  test('another user’s ids give 404', async ({ server }) => {
-    const song = createHymn('Amazing Grace');
-    const { room, items } = await seedRoom(server.url, [song]);
-    const otherUser = await seedRoom(server.url, []);
-
-    for (const path of [
-      `/rooms/${room.id}`,
-      `/rooms/${room.id}/live`,
-      `/songs/${song.id}`,
-      `/setlist-items/${items[0].id}`,
-    ]) {
-      await expect(otherUser.sendRequest('GET', path)).rejects.toThrow('status 404');
-    }
-  });
-
-  test('a display’s token cannot command its room', async ({ server }) => {
-    const { room, items, sendRequest } = await seedRoom(server.url, [createHymn('Amazing Grace')]);
-    const link = await sendRequest('POST', `/rooms/${room.id}/displays`, {
-      role: 'main',
-      name: 'Projector',
-    });
-    const socket = io(server.url, {
-      auth: { displayToken: link.url.split('#token=')[1] },
-      reconnection: false,
-    });
-    await new Promise(resolve => socket.once('live:update', resolve));
-
-    const acknowledgement = await socket.emitWithAck('live:command', {
-      id: crypto.randomUUID(),
-      move: { itemId: items[0].id, slideIndex: 0 },
-    });
-    socket.close();
-
-    expect(acknowledgement.error.code).toBe('forbidden');
-    expect(await sendRequest('GET', `/rooms/${room.id}/live`)).toMatchObject({ itemId: null });
   });
 });

@@ -7,11 +7,11 @@ import { getCurrentSlide } from './pages/displays';
 import { openItem, openTab, pressForward, showSlide } from './pages/live';
 import {
   createMediaSlide,
-  getButton,
   monitorAudioOutput,
   openLibrarySegment,
   readVideoPositionSec,
 } from './pages/media';
+import { getButton } from './pages/planning';
 import { demoAccount, expect } from './support';
 import { IMAGE_WIDTH, imageFile, test, videoFile } from './support/mediaRoom';
 
@@ -23,7 +23,7 @@ async function addAndShowItem(phone: Page, title: string) {
 }
 
 /** Lets the phone's next upload reach the server's disk in part, and then drops its connection. */
-async function cutOffNextUpload(phone: Page, mediaDirectory: string) {
+async function interruptNextUpload(phone: Page, mediaDirectory: string) {
   await phone.route(
     '**/media?*',
     async route => {
@@ -70,7 +70,7 @@ test('uploads a video and plays it on a display', async ({ phone, openDisplay })
 });
 
 test('retries a cut-off upload after a restart of the app', async ({ phone, server }) => {
-  await cutOffNextUpload(phone, server.mediaDirectory);
+  await interruptNextUpload(phone, server.mediaDirectory);
   await openLibrarySegment(phone, 'Media');
   await createMediaSlide(phone, imageFile);
   await expect(getButton(phone, /Notices.*Upload failed/)).toBeVisible();

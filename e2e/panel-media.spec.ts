@@ -1,7 +1,8 @@
 import { readdir } from 'node:fs/promises';
 import { getCurrentSlide } from './pages/displays';
-import { chooseFile, createMediaSlide, getButton, monitorAudioOutput } from './pages/media';
+import { chooseFile, createMediaSlide, monitorAudioOutput } from './pages/media';
 import { openPanel } from './pages/panel';
+import { getButton } from './pages/planning';
 import { demoAccount, expect, findAccessibilityViolations } from './support';
 import { imageFile, test, videoFile } from './support/mediaRoom';
 

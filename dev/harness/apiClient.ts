@@ -1,4 +1,12 @@
-import type { AuthSession, Room, SetlistItem, Song, SongWriteResult } from '@versicle/core/api';
+import type {
+  AuthSession,
+  Display,
+  DisplayLink,
+  Room,
+  SetlistItem,
+  Song,
+  SongWriteResult,
+} from '@versicle/core/api';
 import { randomUUID } from 'node:crypto';
 
 export type SendRequest = <Result>(method: string, path: string, body?: unknown) => Promise<Result>;
@@ -33,6 +41,9 @@ export interface SeededRoom {
   sendRequest: SendRequest;
   room: Room;
   items: SetlistItem[];
+  /** Saves `fields` under a new id in the collection at `path`, and resolves to the id. */
+  createRecord(path: string, fields: object): Promise<string>;
+  createDisplayLink(role: Display['role'], name?: string): Promise<DisplayLink>;
 }
 
 /** Creates an owner with the room "Sunday AM" and `songs` in its library and its setlist. */
@@ -72,5 +83,17 @@ export async function seedRoom(
     };
     items.push(await sendRequest<SetlistItem>('PUT', `/setlist-items/${item.id}`, item));
   }
-  return { session, sendRequest, room, items };
+  return {
+    session,
+    sendRequest,
+    room,
+    items,
+    async createRecord(path, fields) {
+      const id = randomUUID();
+      await sendRequest('PUT', `${path}/${id}`, { ...fields, id });
+      return id;
+    },
+    createDisplayLink: (role, name = role) =>
+      sendRequest('POST', `/rooms/${roomId}/displays`, { role, name }),
+  };
 }

@@ -1,4 +1,4 @@
-import type { CommandAck, DisplayLink, LiveCommand, Song, Style } from '@versicle/core/api';
+import type { CommandAck, LiveCommand, Song, Style } from '@versicle/core/api';
 import { defaultStyles, type DisplayRole, type StyleSettings } from '@versicle/core/output';
 import { randomUUID } from 'node:crypto';
 import { io, type Socket } from 'socket.io-client';
@@ -26,7 +26,6 @@ export interface LiveRoom extends SeededRoom {
   followUrl: string;
   sendCommand(fields: Omit<LiveCommand, 'id'>): Promise<void>;
   showSlide(itemIndex: number, slideIndex: number): Promise<void>;
-  createDisplayLink(role: DisplayRole, name?: string): Promise<DisplayLink>;
   saveStyle(role: DisplayRole, changes: Partial<StyleSettings>): Promise<Style>;
 }
 
@@ -54,8 +53,6 @@ export async function openLiveRoom(
     sendCommand,
     showSlide: (itemIndex, slideIndex) =>
       sendCommand({ move: { itemId: items[itemIndex]?.id ?? '', slideIndex }, blank: 'none' }),
-    createDisplayLink: (role, name = role) =>
-      sendRequest('POST', `/rooms/${room.id}/displays`, { role, name }),
     saveStyle(role, changes) {
       const id = `${room.id}_${role}`;
       const style: Style = { ...defaultStyles[role], ...changes, id, roomId: room.id, role };

@@ -1,10 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { MediaFile } from '../support/mediaRoom';
 import { openTab } from './live';
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './planning';
 
 export async function openLibrarySegment(phone: Page, name: 'Media' | 'Timers'): Promise<void> {
   await openTab(phone, 'Library');

@@ -7,14 +7,8 @@ import { createHymn, demoAccount, hymnTitles, seedRoom } from '../support';
  * and the playlist "Communion". `setlistTitles` names the records that start in the setlist.
  */
 export async function seedLibrary(serverUrl: string, setlistTitles: string[] = []) {
-  const { room, sendRequest } = await seedRoom(serverUrl, [], demoAccount);
+  const { room, createRecord, createDisplayLink } = await seedRoom(serverUrl, [], demoAccount);
   const references = new Map<string, Pick<SetlistItem, 'kind' | 'refId'>>();
-
-  async function putRecord(path: string, fields: object) {
-    const id = randomUUID();
-    await sendRequest('PUT', `${path}/${id}`, { ...fields, id });
-    return id;
-  }
 
   function buildItems(titles: string[], roomId: string | null) {
     const settings = { roomId, arrangementId: null, keyOverride: null, loop: false };
@@ -36,7 +30,7 @@ export async function seedLibrary(serverUrl: string, setlistTitles: string[] = [
         isDefault: false,
       });
     }
-    references.set(song.title, { kind: 'song', refId: await putRecord('/songs', song) });
+    references.set(song.title, { kind: 'song', refId: await createRecord('/songs', song) });
   }
   const reading = {
     title: 'Psalm 23',
@@ -45,21 +39,23 @@ export async function seedLibrary(serverUrl: string, setlistTitles: string[] = [
     autoAdvanceSec: null,
   };
   const timer = { label: 'Service starts', mode: 'down', durationSec: 300, targetTime: null };
-  references.set(reading.title, { kind: 'text', refId: await putRecord('/text-slides', reading) });
-  references.set(timer.label, { kind: 'timer', refId: await putRecord('/timers', timer) });
+  references.set(reading.title, {
+    kind: 'text',
+    refId: await createRecord('/text-slides', reading),
+  });
+  references.set(timer.label, { kind: 'timer', refId: await createRecord('/timers', timer) });
 
-  await putRecord('/playlists', {
+  await createRecord('/playlists', {
     name: 'Communion',
     items: buildItems(['Be Thou My Vision', 'Come, Thou Fount'], null),
   });
   for (const item of buildItems(setlistTitles, room.id)) {
-    await putRecord('/setlist-items', item);
+    await createRecord('/setlist-items', item);
   }
 
   async function createDisplayUrl(role: 'main' | 'stage') {
-    const path = `/rooms/${room.id}/displays`;
-    return (await sendRequest<{ url: string }>('POST', path, { role, name: role })).url;
+    return (await createDisplayLink(role)).url;
   }
 
-  return { createDisplayUrl, putRecord };
+  return { createDisplayUrl, createRecord };
 }

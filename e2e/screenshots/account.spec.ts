@@ -10,7 +10,14 @@ import {
 import { openTab, startAsGuest, submitRoomName } from '../pages/live';
 import { openPanel } from '../pages/panel';
 import { createSong, getButton } from '../pages/planning';
-import { createHymn, demoAccount, saveScreenshot, seedRoom, test, viewports } from '../support';
+import {
+  createHymn,
+  createScreenshotSaver,
+  demoAccount,
+  seedRoom,
+  test,
+  viewports,
+} from '../support';
 
 const LONG_ROOM_NAME = 'Wednesday evening prayer and praise in the small hall';
 
@@ -26,14 +33,6 @@ async function seedAccount(server, volunteerNames = []) {
   }
 }
 
-/** Returns a function that saves a screenshot of `page` once `expectedText` is visible. */
-function createScreenshotter(page, directory) {
-  return async (name, expectedText) => {
-    await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
-    await saveScreenshot(page, `${directory}/account-${name}`);
-  };
-}
-
 function refuseRequests(page, urlPattern) {
   return page.route(urlPattern, route =>
     route.fulfill({ status: 422, json: { code: 'limit_exceeded', message: '' } }),
@@ -41,7 +40,7 @@ function refuseRequests(page, urlPattern) {
 }
 
 test('phone, signed out', async ({ server, phone }) => {
-  const captureScreen = createScreenshotter(phone, 'phone');
+  const captureScreen = createScreenshotSaver(phone, 'phone/account-');
   await seedAccount(server);
   await pressRow(phone, 'Server address');
   await captureScreen('server', 'its own Versicle server');
@@ -69,7 +68,7 @@ test('phone, signed out', async ({ server, phone }) => {
 
 test('small phone, guest', async ({ server, openPhone }) => {
   const phone = await openPhone({ viewport: viewports.smallPhone });
-  const captureScreen = createScreenshotter(phone, 'phone');
+  const captureScreen = createScreenshotSaver(phone, 'phone/account-');
   await seedAccount(server);
   await startAsGuest(phone);
   await openTab(phone, 'More');
@@ -85,7 +84,7 @@ test('small phone, guest', async ({ server, openPhone }) => {
 });
 
 test('phone, account', async ({ server, phone }) => {
-  const captureScreen = createScreenshotter(phone, 'phone');
+  const captureScreen = createScreenshotSaver(phone, 'phone/account-');
   await seedAccount(server, ['Sound desk', 'Youth leader']);
   await signIn(phone, demoAccount);
   await openFromMore(phone, 'Team');
@@ -118,7 +117,7 @@ test('phone, account', async ({ server, phone }) => {
 });
 
 test('phone, unsent changes', async ({ phone }) => {
-  const captureScreen = createScreenshotter(phone, 'phone');
+  const captureScreen = createScreenshotSaver(phone, 'phone/account-');
   const lyrics = { verse: 'Praise God, from whom all blessings flow', chorus: 'Amen' };
   await startAsGuest(phone);
   await openTab(phone, 'Library');
@@ -135,7 +134,7 @@ test('phone, unsent changes', async ({ phone }) => {
 
 test('panel, guest', async ({ server, openPage }) => {
   const panel = await openPage('/app/reset-password#token', { viewport: viewports.smallPhone });
-  const captureScreen = createScreenshotter(panel, 'panel');
+  const captureScreen = createScreenshotSaver(panel, 'panel/account-');
   await captureScreen('reset-password-phone', 'Save password');
   await panel.goto('/app/join#H4TR9WKD');
   await captureScreen('join-phone', 'Join room');
@@ -159,7 +158,7 @@ test('panel, guest', async ({ server, openPage }) => {
 test('panel, account', async ({ server, openPage }) => {
   await seedAccount(server, ['Sound desk', 'Youth leader']);
   const panel = await openPanel(openPage, demoAccount, '/app/rooms');
-  const captureScreen = createScreenshotter(panel, 'panel');
+  const captureScreen = createScreenshotSaver(panel, 'panel/account-');
   await captureScreen('rooms', 'Open now');
   await getButton(panel, 'Settings').click();
   await captureScreen('settings', 'Sign out');

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { openCaptions, startCaptions } from '../pages/captions';
 import { openTab } from '../pages/live';
-import { getButton } from '../pages/media';
 import { openPanel } from '../pages/panel';
+import { getButton } from '../pages/planning';
 import { demoAccount, saveScreenshot, viewports } from '../support';
 import { test } from '../support/captionRoom';
 

@@ -1,15 +1,11 @@
-import type { Page } from '@playwright/test';
 import { signIn } from '../pages/account';
 import { openTab } from '../pages/live';
 import { openPanel } from '../pages/panel';
+import { getButton } from '../pages/planning';
 import { demoAccount, saveScreenshot, viewports } from '../support';
 import { test } from '../support/liveRoom';
 
 const LONG_NAME = 'Crèche and parents’ room, upstairs beside the kitchen';
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 for (const device of ['phone', 'smallPhone', 'tabletLandscape'] as const) {
   test(`Displays, Share and Styles on a ${device}`, async ({
@@ -26,18 +22,18 @@ for (const device of ['phone', 'smallPhone', 'tabletLandscape'] as const) {
     await openTab(phone, 'Displays');
     await saveState('displays-empty');
 
-    await pressButton(phone, 'Scan QR');
-    await pressButton(phone, 'Connect');
+    await getButton(phone, 'Scan QR').click();
+    await getButton(phone, 'Connect').click();
     await saveState('displays-pair');
-    await pressButton(phone, 'Go back');
+    await getButton(phone, 'Go back').click();
 
-    await pressButton(phone, 'Browser link');
+    await getButton(phone, 'Browser link').click();
     await phone.getByRole('radio', { name: /^Stream/ }).click();
     await saveState('displays-link-form');
-    await pressButton(phone, 'Create link');
+    await getButton(phone, 'Create link').click();
     await phone.getByText('/display#token=').waitFor();
     await saveState('displays-link');
-    await pressButton(phone, 'Done');
+    await getButton(phone, 'Done').click();
 
     await openPage((await liveRoom.createDisplayLink('main', 'Sanctuary')).url);
     await openPage((await liveRoom.createDisplayLink('stage', 'Band monitor')).url);
@@ -45,17 +41,17 @@ for (const device of ['phone', 'smallPhone', 'tabletLandscape'] as const) {
     await phone.getByText('2 of 4 online').waitFor();
     await saveState('displays');
 
-    await pressButton(phone, /^Share/);
+    await getButton(phone, /^Share/).click();
     await saveState('share');
-    await pressButton(phone, 'Go back');
+    await getButton(phone, 'Go back').click();
 
-    await pressButton(phone, /^Styles/);
+    await getButton(phone, /^Styles/).click();
     for (const role of ['Main', 'Stage', 'Stream']) {
       await phone.getByRole('tab', { name: role }).click();
       await saveState(`styles-${role.toLowerCase()}`);
       await phone.getByRole('button', { name: 'Reset to default' }).scrollIntoViewIfNeeded();
     }
-    await pressButton(phone, 'Go back');
+    await getButton(phone, 'Go back').click();
 
     await server.process.kill();
     await phone.getByText('this list may be out of date').waitFor();
@@ -68,12 +64,12 @@ test('Displays, Share and Styles in the panel', async ({ liveRoom, openPage }) =
   await saveScreenshot(panel, 'panel/displays-empty');
   await openPage((await liveRoom.createDisplayLink('stage', 'Band monitor')).url);
 
-  await pressButton(panel, 'Browser link');
+  await getButton(panel, 'Browser link').click();
   await saveScreenshot(panel, 'panel/displays-link-form');
-  await pressButton(panel, 'Create link');
+  await getButton(panel, 'Create link').click();
   await panel.getByLabel('Open this link').waitFor();
   await saveScreenshot(panel, 'panel/displays-link');
-  await pressButton(panel, 'Close');
+  await getButton(panel, 'Close').click();
   await saveScreenshot(panel, 'panel/displays');
 
   await panel.getByRole('link', { name: 'Styles' }).click();
@@ -81,7 +77,7 @@ test('Displays, Share and Styles in the panel', async ({ liveRoom, openPage }) =
   await saveScreenshot(panel, 'panel/styles');
 
   await panel.goBack();
-  await pressButton(panel, /^Share/);
+  await getButton(panel, /^Share/).click();
   await panel.getByRole('img', { name: 'Follower QR code' }).waitFor();
   await saveScreenshot(panel, 'panel/share');
   await panel.emulateMedia({ media: 'print' });

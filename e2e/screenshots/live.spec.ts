@@ -48,7 +48,7 @@ async function seedService(server, openPage) {
   ];
   songs[1].title = 'It Is Well with My Soul (When Peace like a River Attendeth My Way)';
   songs[1].sections[0].notes = 'Piano only, then the band joins';
-  const { room, sendRequest } = await seedRoom(server.url, songs, demoAccount);
+  const { room, sendRequest, createDisplayLink } = await seedRoom(server.url, songs, demoAccount);
   const timer = {
     id: crypto.randomUUID(),
     mode: 'down',
@@ -68,10 +68,7 @@ async function seedService(server, openPage) {
   };
   await sendRequest('PUT', `/timers/${timer.id}`, timer);
   await sendRequest('PUT', `/setlist-items/${item.id}`, item);
-  const link = await sendRequest('POST', `/rooms/${room.id}/displays`, {
-    role: 'stage',
-    name: 'Band monitor',
-  });
+  const link = await createDisplayLink('stage', 'Band monitor');
   await openPage(link.url);
 }
 

@@ -1,7 +1,8 @@
 import { signIn } from '../pages/account';
 import { openTab } from '../pages/live';
-import { chooseFile, getButton, openLibrarySegment } from '../pages/media';
+import { chooseFile, openLibrarySegment } from '../pages/media';
 import { openPanel } from '../pages/panel';
+import { getButton } from '../pages/planning';
 import { demoAccount, saveScreenshot, viewports } from '../support';
 import { imageFile, test, videoFile } from '../support/mediaRoom';
 

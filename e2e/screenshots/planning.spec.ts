@@ -15,13 +15,13 @@ const setlistTitles = [
 const longTitle = 'O for a Thousand Tongues to Sing My Great Redeemer’s Praise';
 
 /** Waits until the button `buttonName` has stopped moving, then saves the screenshot. */
-async function capture(phone: Page, name: string, buttonName: string | RegExp) {
+async function captureScreen(phone: Page, name: string, buttonName: string | RegExp) {
   await getButton(phone, buttonName).last().click({ trial: true });
   await saveScreenshot(phone, `phone/${name}`);
 }
 
 async function captureSheet(phone: Page, name: string) {
-  await capture(phone, name, 'Close');
+  await captureScreen(phone, name, 'Close');
   await getButton(phone.getByRole('dialog'), 'Close').click();
 }
 
@@ -31,15 +31,15 @@ test('setlist', async ({ server, phone }) => {
   await openItem(phone, 'Blessed Assurance');
   await showSlide(phone, 3);
   await getButton(phone, 'Find a song').click();
-  await capture(phone, 'find-song-empty', 'Go back');
+  await captureScreen(phone, 'find-song-empty', 'Go back');
   await phone.getByRole('searchbox').fill('grace');
-  await capture(phone, 'find-song', /^Amazing Grace/);
+  await captureScreen(phone, 'find-song', /^Amazing Grace/);
   await getButton(phone, 'Go back').click();
 
   await openTab(phone, 'Setlist');
-  await capture(phone, 'setlist', /^It Is Well/);
+  await captureScreen(phone, 'setlist', /^It Is Well/);
   await getButton(phone, /^It Is Well/).click();
-  await capture(phone, 'setlist-song-options', 'Close');
+  await captureScreen(phone, 'setlist-song-options', 'Close');
   await getButton(phone, /^Key this week/).click();
   await captureSheet(phone, 'setlist-key');
   await getButton(phone, /^Psalm 23/).click();
@@ -49,16 +49,16 @@ test('setlist', async ({ server, phone }) => {
   await getButton(phone, 'Add item').click();
   await phone.getByRole('checkbox', { name: 'Come, Thou Fount' }).click();
   await phone.getByRole('checkbox', { name: 'Be Thou My Vision' }).click();
-  await capture(phone, 'setlist-add-items', 'Add 2 items');
+  await captureScreen(phone, 'setlist-add-items', 'Add 2 items');
   await getButton(phone, 'Go back').click();
   await getButton(phone, /^Psalm 23/).click();
   await getButton(phone, 'Edit').click();
-  await capture(phone, 'text-slide-editor', 'Save');
+  await captureScreen(phone, 'text-slide-editor', 'Save');
 });
 
 test('library and song editor', async ({ server, phone }) => {
-  const { putRecord } = await seedLibrary(server.url, ['Blessed Assurance']);
-  await putRecord('/songs', {
+  const { createRecord } = await seedLibrary(server.url, ['Blessed Assurance']);
+  await createRecord('/songs', {
     ...createHymn('It Is Well'),
     title: longTitle,
     author: 'Charles Wesley',
@@ -66,48 +66,48 @@ test('library and song editor', async ({ server, phone }) => {
   await signIn(phone, demoAccount);
   await showSlide(phone, 3);
   await openTab(phone, 'Library');
-  await capture(phone, 'library', /^Amazing Grace/);
+  await captureScreen(phone, 'library', /^Amazing Grace/);
   await phone.getByRole('searchbox').fill('bless');
-  await capture(phone, 'library-search', /^Come, Thou Fount/);
+  await captureScreen(phone, 'library-search', /^Come, Thou Fount/);
   await getButton(phone, /^Blessed Assurance/).click();
-  await capture(phone, 'song-editor', 'Save');
-  await capture(phone, 'song-editor-arrangement', 'More options');
+  await captureScreen(phone, 'song-editor', 'Save');
+  await captureScreen(phone, 'song-editor-arrangement', 'More options');
   await getButton(phone, /^Arrangement: /).click();
   await captureSheet(phone, 'song-editor-arrangements');
   await getButton(phone, 'More options').click();
   await getButton(phone, 'Delete').click();
-  await capture(phone, 'song-editor-delete', 'Cancel');
+  await captureScreen(phone, 'song-editor-delete', 'Cancel');
   await getButton(phone, 'Cancel').click();
   await getButton(phone, 'Go back').click();
   await phone.getByRole('tab', { name: 'Playlists' }).click();
-  await capture(phone, 'playlists', /^Communion/);
+  await captureScreen(phone, 'playlists', /^Communion/);
   await getButton(phone, /^Communion/).click();
-  await capture(phone, 'playlist', /^Be Thou My Vision/);
+  await captureScreen(phone, 'playlist', /^Be Thou My Vision/);
 });
 
 test('empty and error states on a small phone', async ({ openPhone }) => {
   const phone = await openPhone({ viewport: viewports.smallPhone });
   await startAsGuest(phone);
   await openTab(phone, 'Setlist');
-  await capture(phone, 'setlist-empty', 'Load playlist');
+  await captureScreen(phone, 'setlist-empty', 'Load playlist');
   await getButton(phone, 'Add from Library').click();
-  await capture(phone, 'setlist-add-items-empty', 'Import songs');
+  await captureScreen(phone, 'setlist-add-items-empty', 'Import songs');
   await getButton(phone, 'Go back').click();
   await openTab(phone, 'Library');
   await phone.getByRole('tab', { name: 'Playlists' }).click();
-  await capture(phone, 'playlists-empty', 'Create a playlist');
+  await captureScreen(phone, 'playlists-empty', 'Create a playlist');
   await phone.getByRole('tab', { name: 'Songs' }).click();
-  await capture(phone, 'library-empty', 'Add a song');
+  await captureScreen(phone, 'library-empty', 'Add a song');
   await phone.getByRole('searchbox').fill('zzz');
-  await capture(phone, 'library-no-matches', 'New song');
+  await captureScreen(phone, 'library-no-matches', 'New song');
   await getButton(phone, 'New song').click();
-  await capture(phone, 'song-editor-new', 'Save');
+  await captureScreen(phone, 'song-editor-new', 'Save');
   await getButton(phone, 'Save').click();
-  await capture(phone, 'song-editor-errors', 'Save');
+  await captureScreen(phone, 'song-editor-errors', 'Save');
   await getButton(phone, 'Add section').click();
   await captureSheet(phone, 'song-editor-add-section');
   await getLyricsInput(phone, 'Verse 1').fill('Alleluia, alleluia\n'.repeat(7).trim());
   await getButton(phone, 'Options for Verse 1').click();
   await getButton(phone, 'Label, notes and auto-advance').click();
-  await capture(phone, 'song-editor-section-options', 'Add section');
+  await captureScreen(phone, 'song-editor-section-options', 'Add section');
 });

@@ -10,6 +10,7 @@ import {
 } from '../pages/report';
 import {
   createHymn,
+  createScreenshotSaver,
   demoAccount,
   expect,
   hymnTitles,
@@ -38,15 +39,12 @@ test.beforeEach(async ({ server }) => {
 
 /** Saves the states that the phone and the panel share. `dismissName` leaves a song's dates. */
 async function saveReportStates(page, directory, dismissName) {
-  const press = name => page.getByRole('button', { name }).first().click();
-  const save = async (name, text) => {
-    await page.getByText(text).first().waitFor();
-    await saveScreenshot(page, `${directory}/${name}`);
-  };
-  await save('report', 'No number');
-  await press('Fix');
+  const pressButton = name => page.getByRole('button', { name }).first().click();
+  const captureScreen = createScreenshotSaver(page, `${directory}/`);
+  await captureScreen('report', 'No number');
+  await pressButton('Fix');
   await submitCcliNumber(page, '12a');
-  await save('report-fix', 'Enter a number');
+  await captureScreen('report-fix', 'Enter a number');
   await answerDialog(page, 'Close');
   await getReportRows(page).nth(2).click();
   await page
@@ -54,18 +52,18 @@ async function saveReportStates(page, directory, dismissName) {
     .first()
     .waitFor();
   await saveScreenshot(page, `${directory}/report-dates`);
-  await press(/^Remove /);
-  await save('report-remove', 'Remove this use?');
+  await pressButton(/^Remove /);
+  await captureScreen('report-remove', 'Remove this use?');
   await answerDialog(page, 'Cancel');
-  await press(dismissName);
+  await pressButton(dismissName);
   await page.getByText('Custom', { exact: true }).click();
-  await save('report-range', 'Show report');
+  await captureScreen('report-range', 'Show report');
   await answerDialog(page, 'Show report');
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.setViewportSize(
     directory === 'phone' ? viewports.smallPhone : { width: 768, height: 900 },
   );
-  await save('report-narrow', 'No number');
+  await captureScreen('report-narrow', 'No number');
 
   const pendingRoute = new Promise(
     resolve => void page.route('**/usage-report?*', resolve, { times: 1 }),
@@ -74,7 +72,7 @@ async function saveReportStates(page, directory, dismissName) {
   const route = await pendingRoute;
   await saveScreenshot(page, `${directory}/report-loading`);
   await route.abort();
-  await save('report-offline', 'Retry');
+  await captureScreen('report-offline', 'Retry');
 }
 
 async function saveEmptyReport(page, server, name) {

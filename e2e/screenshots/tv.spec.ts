@@ -46,7 +46,7 @@ test('TV outputs beside the browser’s at 1080p', async ({
   const pagesByName = { tv, browser: await openPage(link.url, options) };
   const displays = [await pairTv(tv, liveRoom), link.display];
 
-  async function saveBoth(name, layerName, expectedText) {
+  async function saveScreenshotPair(name, layerName, expectedText) {
     for (const [pageName, page] of Object.entries(pagesByName)) {
       await expect(getLayer(page, layerName)).toContainText(expectedText);
       await saveScreenshot(page, `tv/${name}-${pageName}`);
@@ -54,16 +54,16 @@ test('TV outputs beside the browser’s at 1080p', async ({
   }
 
   await liveRoom.showSlide(0, 0);
-  await saveBoth('main', 'Copyright notice', 'Fanny Crosby');
+  await saveScreenshotPair('main', 'Copyright notice', 'Fanny Crosby');
   await liveRoom.sendCommand({ followCodeVisible: true });
-  await saveBoth('follow-code', 'Follow along', 'No app');
+  await saveScreenshotPair('follow-code', 'Follow along', 'No app');
   await (await setlist.addTimer()).showItem();
-  await saveBoth('timer', 'Current slide', 'Service starts in');
+  await saveScreenshotPair('timer', 'Current slide', 'Service starts in');
 
   await liveRoom.showSlide(0, CHORUS_SLIDE_INDEX);
   await liveRoom.sendCommand({ stageMessage: 'Repeat chorus' });
   for (const { id } of displays) {
     await liveRoom.sendRequest('PATCH', `/displays/${id}`, { role: 'stage' });
   }
-  await saveBoth('stage', 'Stage message', 'Repeat chorus');
+  await saveScreenshotPair('stage', 'Stage message', 'Repeat chorus');
 });

@@ -1,5 +1,4 @@
 import type { MediaSlide, SetlistItem, TextSlide, Timer } from '@versicle/core/api';
-import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
 import { demoAccount } from '.';
@@ -50,13 +49,7 @@ export const test = base.extend<{ setlist: SetlistBuilder }>({
   },
 
   setlist: async ({ liveRoom, server }, use) => {
-    const { items, sendRequest } = liveRoom;
-
-    async function saveRecord(path: string, fields: object): Promise<string> {
-      const id = randomUUID();
-      await sendRequest('PUT', `${path}/${id}`, { ...fields, id });
-      return id;
-    }
+    const { items, createRecord } = liveRoom;
 
     async function addItem(
       kind: SetlistItem['kind'],
@@ -65,7 +58,7 @@ export const test = base.extend<{ setlist: SetlistBuilder }>({
     ): Promise<AddedItem> {
       const itemIndex = items.length;
       const item = { ...items[0], kind, refId, position: (itemIndex + 1) * 2 ** 20, ...fields };
-      items.push({ ...item, id: await saveRecord('/setlist-items', item) });
+      items.push({ ...item, id: await createRecord('/setlist-items', item) });
       return { refId, showItem: () => liveRoom.showSlide(itemIndex, 0) };
     }
 
@@ -81,9 +74,13 @@ export const test = base.extend<{ setlist: SetlistBuilder }>({
         return addItem('media', slide.id);
       },
       addTimer: async fields =>
-        addItem('timer', await saveRecord('/timers', { ...timer, ...fields })),
+        addItem('timer', await createRecord('/timers', { ...timer, ...fields })),
       addText: async (fields, itemFields) =>
-        addItem('text', await saveRecord('/text-slides', { ...textSlide, ...fields }), itemFields),
+        addItem(
+          'text',
+          await createRecord('/text-slides', { ...textSlide, ...fields }),
+          itemFields,
+        ),
     });
   },
 });

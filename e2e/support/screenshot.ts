@@ -9,3 +9,11 @@ export async function saveScreenshot(page: Page, name: string): Promise<void> {
     animations: 'disabled',
   });
 }
+
+/** Returns a function that saves a screenshot of `page` once `expectedText` is visible. */
+export function createScreenshotSaver(page: Page, namePrefix: string) {
+  return async (name: string, expectedText: string | RegExp): Promise<void> => {
+    await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
+    await saveScreenshot(page, namePrefix + name);
+  };
+}
