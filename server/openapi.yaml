@@ -1433,6 +1433,9 @@ components:
         copyright:
           maxLength: 1000
           type: string
+        room:
+          $ref: "#/components/schemas/SongUseRoom"
+          description: Needed to log the use if the room has since been deleted.
         songId:
           pattern: ^[A-Za-z0-9_-]{1,80}$
           type: string
@@ -1450,6 +1453,21 @@ components:
         - author
         - copyright
         - ccliNumber
+      type: object
+    SongUseRoom:
+      additionalProperties: false
+      properties:
+        name:
+          maxLength: 60
+          minLength: 1
+          type: string
+        timeZone:
+          maxLength: 64
+          minLength: 1
+          type: string
+      required:
+        - name
+        - timeZone
       type: object
     SongWriteResult:
       additionalProperties: false

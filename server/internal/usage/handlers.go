@@ -86,10 +86,6 @@ func (h handlers) deleteLog(ctx context.Context, input *httpapi.IDParam) (*httpa
 // logOfflineUse bypasses the change feed's writer: the insert is idempotent, and the writer would lock
 // the live state after the log's row, which is the reverse of a live command's order.
 func (h handlers) logOfflineUse(ctx context.Context, input *offlineUseInput) (*httpapi.Empty, error) {
-	usedRoom, err := h.getRoom(ctx, input.ID)
-	if err != nil {
-		return nil, err
-	}
 	use := input.Body
 	if use.UsedAt.UTC().Year() < minUseYear {
 		return nil, apierror.Validation("usedAt", "usedAt %s is before the year %d", use.UsedAt, minUseYear)
@@ -98,18 +94,20 @@ func (h handlers) logOfflineUse(ctx context.Context, input *offlineUseInput) (*h
 	if now := h.clock.Now(); use.UsedAt.After(now) {
 		use.UsedAt = now
 	}
-	return nil, insertLog(h.db.WithContext(ctx), usedRoom.ID, usedRoom.TimeZone, use)
-}
 
-// getRoom gives `record_deleted` for a deleted room, which makes the device drop its queued request.
-func (h handlers) getRoom(ctx context.Context, roomID string) (*room.Room, error) {
-	tombstone, err := database.FindOne[changefeed.Deletion](h.db.WithContext(ctx).
-		Where("owner_id = ? AND id = ? AND collection = ?", auth.GetPrincipal(ctx).OwnerID, roomID, changefeed.Rooms))
+	db, ownerID := h.db.WithContext(ctx), auth.GetPrincipal(ctx).OwnerID
+	tombstone, err := database.FindOne[changefeed.Deletion](
+		db.Where("owner_id = ? AND id = ? AND collection = ?", ownerID, input.ID, changefeed.Rooms))
 	if err != nil {
 		return nil, err
 	}
-	if tombstone != nil {
-		return nil, apierror.RecordDeleted(string(changefeed.Rooms), roomID)
+	// A volunteer's session ends with their room, so a deleted room is never theirs.
+	if tombstone != nil && !auth.GetPrincipal(ctx).IsVolunteer() {
+		return nil, insertDeletedRoomLog(db, ownerID, input.ID, use)
 	}
-	return room.GetVisible(ctx, h.db, roomID)
+	usedRoom, err := room.GetVisible(ctx, h.db, input.ID)
+	if err != nil {
+		return nil, err
+	}
+	return nil, insertLog(db, usedRoom.ID, usedRoom.TimeZone, use)
 }

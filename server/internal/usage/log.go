@@ -8,7 +8,9 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
+	"versicle/server/internal/apierror"
 	"versicle/server/internal/changefeed"
 	"versicle/server/internal/live"
 	"versicle/server/internal/room"
@@ -27,8 +29,18 @@ type SongDetails struct {
 type SongUse struct {
 	SongID string `json:"songId" pattern:"^[A-Za-z0-9_-]{1,80}$"`
 	SongDetails
-	UsedAt time.Time `json:"usedAt"`
+	UsedAt time.Time    `json:"usedAt"`
+	Room   *RoomDetails `json:"room,omitempty" doc:"Needed to log the use if the room has since been deleted."`
 }
+
+// RoomDetails holds the fields of a room that a log needs.
+type RoomDetails struct {
+	Name     string `json:"name" minLength:"1" maxLength:"60"`
+	TimeZone string `json:"timeZone" minLength:"1" maxLength:"64"`
+}
+
+// SchemaName is the type's name in the OpenAPI file.
+func (RoomDetails) SchemaName() string { return "SongUseRoom" }
 
 // Log is one song's use in one room on one day. RoomName and SongDetails are as at the time of use.
 type Log struct {
@@ -73,6 +85,22 @@ func insertLog(db *gorm.DB, roomID, timeZone string, use SongUse) error {
 		return fmt.Errorf("log use of song %q: %w", use.SongID, err)
 	}
 	return nil
+}
+
+// insertDeletedRoomLog stores use with the room's details as the device knew them.
+func insertDeletedRoomLog(db *gorm.DB, ownerID, roomID string, use SongUse) error {
+	if use.Room == nil {
+		return apierror.RecordDeleted(string(changefeed.Rooms), roomID)
+	}
+	location, err := time.LoadLocation(use.Room.TimeZone)
+	if err != nil {
+		return apierror.Validation("room.timeZone", "timeZone %q is not an IANA time zone", use.Room.TimeZone)
+	}
+	return db.Clauses(clause.OnConflict{DoNothing: true}).Create(&Log{
+		ID: uuid.NewString(), OwnerID: ownerID, RoomID: roomID, RoomName: use.Room.Name,
+		SongID: use.SongID, SongDetails: use.SongDetails,
+		UsedAt: use.UsedAt, UsedOn: use.UsedAt.In(location).Format(time.DateOnly),
+	}).Error
 }
 
 // LogLiveSong is a live.SongObserver.

@@ -13,6 +13,7 @@ import (
 	"versicle/server/internal/live"
 	"versicle/server/internal/livetest"
 	"versicle/server/internal/setlist"
+	"versicle/server/internal/usage"
 )
 
 func TestLiveSong_IsLoggedOnceADayAtItsFirstUse(t *testing.T) {
@@ -151,7 +152,19 @@ func TestOfflineUse_OfAVolunteerIsLoggedForTheOwner(t *testing.T) {
 	assert.Len(t, f.listLogs(), 1)
 }
 
-func TestOfflineUse_InADeletedRoomIsObsolete(t *testing.T) {
+func TestOfflineUse_IsLoggedAfterItsRoomWasDeleted(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, sundayMorning)
+	use := f.newUse(f.song, "2026-05-30T23:30:00Z")
+	use.Room = &usage.RoomDetails{Name: f.Name, TimeZone: f.TimeZone}
+	f.Owner.DeleteRecord(f.Room.Room)
+
+	f.Owner.Post("/rooms/"+f.ID+"/usage-logs", use).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, []string{"2026-05-31"}, f.listDates())
+}
+
+func TestOfflineUse_InADeletedRoomNeedsTheRoomsDetails(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, sundayMorning)
 	f.Owner.DeleteRecord(f.Room.Room)

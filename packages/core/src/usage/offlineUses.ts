@@ -26,7 +26,15 @@ export function queueOfflineUse({ roomId, songId, shownAt }: OfflineSongUse): Ap
     );
     if (!isQueued) {
       const { title, author, copyright, ccliNumber } = song;
-      const body: SongUse = { songId, title, author, copyright, ccliNumber, usedAt: shownAt };
+      const body: SongUse = {
+        songId,
+        title,
+        author,
+        copyright,
+        ccliNumber,
+        usedAt: shownAt,
+        room: { name: room.name, timeZone: room.timeZone },
+      };
       dispatch(enqueueRequest({ method: 'POST', path, body, isAutomatic: true }));
     }
   };

@@ -2,7 +2,7 @@
 import { act, renderHook } from '@testing-library/react';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { selectPendingCount, showSlide } from '../live';
-import { collections } from '../records';
+import { collections, deleteRecord } from '../records';
 import { changesPulled, selectPendingWrites, writesAcknowledged } from '../sync';
 import { buildSetlistItem, buildSong, createTestOperator, testRoom } from '../testing';
 import { selectQueuedBodies } from './queuedBodies';
@@ -47,6 +47,17 @@ test('queues one use a day, with the time of the first tap', () => {
   tapSlide(1);
 
   expect(listUses()).toMatchObject([{ songId: song.id, usedAt: '2026-06-07T18:30:00.000Z' }]);
+});
+
+test('keeps a queued use, with its room’s details, when the room is deleted', () => {
+  const { store, tapSlide, listUses } = renderOfflineOperator();
+  tapSlide(0);
+
+  act(() => void store.dispatch(deleteRecord('rooms', testRoom.id)));
+
+  expect(listUses()).toMatchObject([
+    { room: { name: testRoom.name, timeZone: testRoom.timeZone } },
+  ]);
 });
 
 test('queues another use after midnight in the room’s time zone', () => {
