@@ -30,6 +30,8 @@ const NOTATIONS = [
   { chord: NASHVILLE_CHORD, evidence: /\d[ms/].* \d|\d .*\d[ms/]/ },
 ];
 
+// The work of an `evidence` pattern is quadratic in the line's length.
+const MAX_CHORD_LINE_LENGTH = 300;
 const CHART_SYMBOL = /^(?:[|:./\\%*()[\]–—>-]+|\(?N\.?C\.?\)?|sus\d?|\(?(?:[x×]\d+|\d+[x×])\)?)$/i;
 const TABLATURE_LINE = /^[A-Ga-g]?[#b]? ?[|:].*-{4}/;
 const ENCLOSED_TEXT = /\[[^[\]]*\]|\([A-H][^()\s]*\)/g;
@@ -37,6 +39,7 @@ const BRACKETED_TEXT = /\[([^[\]]*)\]/g;
 const UNBALANCED_CHORD = /\[[A-G][#b]?m?\d?[[}]?|\]/g;
 
 function consistsOfChords(line: string, chord: RegExp): boolean {
+  if (line.length > MAX_CHORD_LINE_LENGTH) return false;
   const tokens = line
     .split(/[\s|]+|[-–](?=[A-G])/)
     .filter(token => token !== '' && !CHART_SYMBOL.test(token));

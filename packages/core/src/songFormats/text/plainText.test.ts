@@ -188,6 +188,11 @@ describe('chords', () => {
     expect(parseSections(`Verse 1\n${line}\n${verse}`)).toEqual([['Verse 1', verse]]);
   });
 
+  test('a line of more than 300 characters is never chords', () => {
+    const line = 'Sol Do '.repeat(50).trim();
+    expect(parseSections(line)).toEqual([['', line]]);
+  });
+
   test('an inline chord leaves no space inside its word', () => {
     expect(parseSections('A[G]bide with [D7] me')).toEqual([['', 'Abide with me']]);
   });
