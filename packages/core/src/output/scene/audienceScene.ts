@@ -1,8 +1,8 @@
-import type { CopyrightNotice } from '../../api';
+import { matchInterfaceLanguage } from '../../i18n/languages';
 import { CHROMA_KEY_COLOR } from '../backgrounds';
 import { formatCopyrightNotice } from '../copyright';
 import type { StyleSettings } from '../defaultStyles';
-import type { OutputState } from '../outputState';
+import type { OutputState, OutputUpdate } from '../outputState';
 import { boldTypeface, layoutText, mediumTypeface } from '../text/layoutText';
 import { buildBackgroundLayer, buildBlackNode } from './backgroundLayer';
 import { buildCaptionLayer, reserveCaptionFrame } from './captionLayer';
@@ -27,14 +27,23 @@ function getSlideLayout(context: SceneContext, style: StyleSettings, frame: Fram
   return { style, textFrame, mediaFrame, verticalAlignment: style.lowerThirdPosition };
 }
 
+/** Returns the slide's copyright notice and the label of a machine translation, or ''. */
+function formatCredits({ t }: SceneContext, { copyright, translation }: OutputUpdate): string {
+  const credits = copyright ? [formatCopyrightNotice(copyright, t)] : [];
+  if (translation?.lines.some(line => line.origin === 'machine')) {
+    const lng = matchInterfaceLanguage(translation.language);
+    credits.push(t('follower.machineTranslation', { lng }));
+  }
+  return credits.join(' · ');
+}
+
 function buildCopyrightLayer(
   context: SceneContext,
-  notice: CopyrightNotice,
+  text: string,
   style: StyleSettings,
   frame: Frame,
 ): SceneLayer {
   const isOverVideo = style.bg === 'transparent';
-  const text = formatCopyrightNotice(notice, context.t);
   const nodes = layoutText(context, {
     lines: [{ text, scale: 1, alpha: isOverVideo ? 1 : 0.78 }],
     frame: insetFrame(frame, 0, context.unit),
@@ -75,8 +84,9 @@ export function buildAudienceScene(
       ? emptySlideLayer
       : buildSlideLayer(context, state, getSlideLayout(context, style, slideFrame)),
   ];
-  if (update.copyright && !update.blanked) {
-    layers.push(buildCopyrightLayer(context, update.copyright, style, copyrightFrame));
+  const credits = formatCredits(context, update);
+  if (credits !== '' && !update.blanked) {
+    layers.push(buildCopyrightLayer(context, credits, style, copyrightFrame));
   }
   if (showsCaptions && caption) {
     layers.push(buildCaptionLayer(context, caption, frame));

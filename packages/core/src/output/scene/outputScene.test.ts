@@ -113,6 +113,16 @@ test('puts the second language under each translated line', () => {
   expect(getText(layers.slide)).toBe('Holy Santo Amen');
 });
 
+test('labels a machine translation in its own language', () => {
+  const layers = buildLayers({
+    slide: { ...slide, text: 'Holy' },
+    style: { ...defaultStyles.main, secondLanguage: 'es' },
+    translation: { language: 'es', lines: [{ text: 'Santo', origin: 'machine' }] },
+  });
+
+  expect(getText(layers.copyright)).toBe('Traducción automática');
+});
+
 test('shows the newest two rows of captions on a cleared screen', () => {
   const style = { ...defaultStyles.main, showCaptions: true };
   const caption = { finalText: 'word '.repeat(100), interimText: 'newest' };
