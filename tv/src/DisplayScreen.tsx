@@ -11,6 +11,7 @@ import { ServerDialog } from './menu/ServerDialog';
 import { UnpairDialog } from './menu/UnpairDialog';
 import { useOpenDialog } from './menu/useOpenDialog';
 import type { TvPlatform } from './platform/types';
+import { useImagePreload } from './useImagePreload';
 
 interface DisplayScreenProps {
   platform: TvPlatform;
@@ -28,6 +29,7 @@ export function DisplayScreen({
 }: DisplayScreenProps): ReactElement {
   const state = useDisplayState(client);
   const [dialog, setDialog] = useOpenDialog(platform, state);
+  useImagePreload(state.phase === 'paired' ? state.output : null);
 
   return (
     <View style={styles.screen}>
