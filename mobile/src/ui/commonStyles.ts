@@ -2,7 +2,7 @@ import { colors, spacing } from '@versicle/core/theme';
 import { StyleSheet } from 'react-native';
 
 /** Maximum width of a single column of content on a tablet. */
-export const READABLE_WIDTH = 680;
+const READABLE_WIDTH = 680;
 
 /** Font scale limit for text in fixed-height bars, such as the header, dock and tab bar. */
 export const BAR_MAX_FONT_SCALE = 1.3;

@@ -5,15 +5,15 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, Header, IconButton, IconTile, ListRow, Screen } from '../../ui';
+import { ActionSheet, Header, IconButton, IconTile, ListRow, Screen, useSheet } from '../../ui';
 import { Footnote } from './Footnote';
 import { RoomNameSheet } from './RoomNameSheet';
 
 function RoomListRow({ row }: { row: RoomRow }): ReactElement {
   const { t } = useTranslation();
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const menuSheet = useSheet();
   const { name } = row.room;
   return (
     <>
@@ -26,18 +26,18 @@ function RoomListRow({ row }: { row: RoomRow }): ReactElement {
             icon={Ellipsis}
             label={t('optionsFor', { name })}
             variant="muted"
-            onPress={() => setIsMenuVisible(true)}
+            onPress={() => menuSheet.open()}
           />
         }
         isHighlighted={row.isCurrent}
         onPress={row.open}
       />
       <ActionSheet
-        isVisible={isMenuVisible}
+        isVisible={menuSheet.isVisible}
         title={name}
         actions={row.actions}
         icons={{ rename: Pencil, delete: Trash }}
-        onClose={() => setIsMenuVisible(false)}
+        onClose={menuSheet.close}
       />
     </>
   );
@@ -46,7 +46,7 @@ function RoomListRow({ row }: { row: RoomRow }): ReactElement {
 export function RoomsScreen(): ReactElement {
   const { t } = useTranslation('rooms');
   const navigation = useNavigation();
-  const [isCreating, setIsCreating] = useState(false);
+  const newRoomSheet = useSheet();
   const { rows, roomToRename, closeRenameDialog } = useRooms(openLiveControl);
 
   function openLiveControl(): void {
@@ -65,7 +65,7 @@ export function RoomsScreen(): ReactElement {
             icon={Plus}
             label={t('newRoom')}
             variant="primary"
-            onPress={() => setIsCreating(true)}
+            onPress={() => newRoomSheet.open()}
           />
         </Header>
       }
@@ -75,9 +75,9 @@ export function RoomsScreen(): ReactElement {
       ))}
       <Footnote>{t('explanation')}</Footnote>
       <RoomNameSheet
-        isVisible={isCreating}
+        isVisible={newRoomSheet.isVisible}
         title={t('newRoom')}
-        onClose={() => setIsCreating(false)}
+        onClose={newRoomSheet.close}
         onSaved={openLiveControl}
       />
       <RoomNameSheet

@@ -14,13 +14,13 @@ import {
   Field,
   IconButton,
   inputColorProps,
+  MenuSheet,
   TextField,
   Touchable,
+  useSheet,
 } from '../../ui';
 import { AutoAdvanceField } from './AutoAdvanceField';
 import { LongSlideNotice } from './LongSlideNotice';
-import { MenuSheet } from './MenuSheet';
-import { useSheet } from './useSheet';
 
 interface SectionCardProps {
   editor: SongFormState;

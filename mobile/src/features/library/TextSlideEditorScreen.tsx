@@ -1,14 +1,13 @@
 import { splitSlides } from '@versicle/core/slides';
 import { useTextSlideEditor } from '@versicle/core/textSlides';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../navigation/screenMap';
-import { Button, Card, FormTextField, useUnsavedChangesGuard } from '../../ui';
+import { Card, FormTextField } from '../../ui';
 import { AutoAdvanceField } from './AutoAdvanceField';
-import { EditorScreen } from './EditorScreen';
 import { LongSlideNotice } from './LongSlideNotice';
+import { RecordEditorScreen } from './RecordEditorScreen';
 import type { LibraryParamList } from './screens';
 
 export function TextSlideEditorScreen({
@@ -16,16 +15,11 @@ export function TextSlideEditorScreen({
 }: ScreenProps<LibraryParamList, 'TextSlideEditor'>): ReactElement {
   const { t } = useTranslation(['songEditor', 'library']);
   const editor = useTextSlideEditor(route.params?.textSlideId);
-  const { leaveScreen } = useUnsavedChangesGuard(editor.isDirty);
-  const { control, textSlide, deleteTextSlide } = editor;
+  const { control, textSlide } = editor;
   const slideCount = t('slideCount', { count: splitSlides(textSlide.text).length });
 
   return (
-    <EditorScreen
-      title={t(editor.isNew ? 'library:textSlide.newTitle' : 'library:textSlide.editTitle')}
-      isLive={editor.isLive}
-      onSave={() => editor.saveTextSlide(leaveScreen)}
-    >
+    <RecordEditorScreen editor={editor} deleteLabel={t('library:textSlide.delete')}>
       <Card>
         <FormTextField
           control={control}
@@ -53,15 +47,7 @@ export function TextSlideEditorScreen({
         />
         <AutoAdvanceField {...editor.autoAdvance} />
       </Card>
-      {deleteTextSlide && (
-        <Button
-          label={t('library:textSlide.delete')}
-          variant="destructive"
-          icon={Trash}
-          onPress={() => deleteTextSlide(leaveScreen)}
-        />
-      )}
-    </EditorScreen>
+    </RecordEditorScreen>
   );
 }
 

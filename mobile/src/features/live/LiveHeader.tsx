@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { selectSongCount } from '@versicle/core/library';
 import { useConnectionBanner } from '@versicle/core/liveControl';
-import { recordSelectors } from '@versicle/core/records';
 import type { SetlistEntry } from '@versicle/core/setlist';
 import { useAppSelector } from '@versicle/core/store';
 import { colors } from '@versicle/core/theme';
@@ -28,7 +28,7 @@ export function LiveHeader({ viewedEntry }: { viewedEntry?: SetlistEntry }): Rea
   const navigation = useNavigation();
   const openEditor = useOpenEditor();
   const { status, title, subtitle } = useConnectionBanner();
-  const hasSongs = useAppSelector(state => recordSelectors.songs.selectAll(state).length > 0);
+  const hasSongs = useAppSelector(state => selectSongCount(state) > 0);
 
   useEffect(() => {
     if (status === 'offline') {

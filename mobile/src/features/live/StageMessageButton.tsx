@@ -2,16 +2,15 @@ import { selectStageMessage } from '@versicle/core/liveControl';
 import { useAppSelector } from '@versicle/core/store';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, DockButton } from '../../ui';
+import { BottomSheet, DockButton, useSheet } from '../../ui';
 import { StageMessageForm } from './StageMessageForm';
 
 export function StageMessageButton(): ReactElement {
   const { t } = useTranslation('live', { keyPrefix: 'stageMessage' });
   const text = useAppSelector(selectStageMessage);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const closeSheet = (): void => setIsSheetVisible(false);
+  const sheet = useSheet();
   return (
     <>
       <DockButton
@@ -19,15 +18,15 @@ export function StageMessageButton(): ReactElement {
         label={t('button')}
         aria-label={text === null ? t('title') : t('activeTitle', { text })}
         isActive={text !== null}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={() => sheet.open()}
       />
       <BottomSheet
-        isVisible={isSheetVisible}
+        isVisible={sheet.isVisible}
         title={t('title')}
         subtitle={t('subtitle')}
-        onClose={closeSheet}
+        onClose={sheet.close}
       >
-        <StageMessageForm onApplied={closeSheet} />
+        <StageMessageForm onApplied={sheet.close} />
       </BottomSheet>
     </>
   );

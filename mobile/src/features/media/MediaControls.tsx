@@ -3,16 +3,16 @@ import { useVideoSound } from '@versicle/core/media';
 import { spacing } from '@versicle/core/theme';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionSheet, Button, Notice } from '../../ui';
+import { ActionSheet, Button, Notice, useSheet } from '../../ui';
 import { UploadNotice } from './UploadNotice';
 
 function SoundControl(): ReactElement | null {
   const { t } = useTranslation('media');
   const { label, options, blockedNotice } = useVideoSound();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useSheet();
   if (options.length === 0) {
     return null;
   }
@@ -23,14 +23,14 @@ function SoundControl(): ReactElement | null {
         icon={Volume2}
         trailingIcon={ChevronDown}
         label={label}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => sheet.open()}
       />
       {blockedNotice && <Notice tone="warning" {...blockedNotice} />}
       <ActionSheet
-        isVisible={isSheetOpen}
+        isVisible={sheet.isVisible}
         title={t('sound.title')}
         actions={options}
-        onClose={() => setIsSheetOpen(false)}
+        onClose={sheet.close}
       />
     </>
   );

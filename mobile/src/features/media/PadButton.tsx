@@ -1,26 +1,26 @@
 import { usePadControl } from '@versicle/core/pads';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, Card, DockButton, Slider, SwitchRow } from '../../ui';
+import { BottomSheet, Button, Card, DockButton, Slider, SwitchRow, useSheet } from '../../ui';
 
 export function PadButton(): ReactElement {
   const { t } = useTranslation('pads');
   const pad = usePadControl();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useSheet();
   return (
     <>
       <DockButton
         icon={AudioWaveform}
         label={pad.buttonLabel}
         isActive={pad.isOn}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => sheet.open()}
       />
       <BottomSheet
-        isVisible={isSheetOpen}
+        isVisible={sheet.isVisible}
         title={t('title')}
         subtitle={t('subtitle')}
-        onClose={() => setIsSheetOpen(false)}
+        onClose={sheet.close}
       >
         {pad.isOnOtherDevice && (
           <Button variant="secondary" label={t('playHere')} onPress={() => pad.setIsOn(true)} />

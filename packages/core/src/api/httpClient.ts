@@ -1,7 +1,7 @@
 import axios, { AxiosError, isAxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
 import { toRequestError } from './errors';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Request headers that keep the session token out of a request. */
 export const ANONYMOUS_HEADERS = { Authorization: false };

@@ -1,9 +1,9 @@
 import { useForm, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { TextSlide } from '../api';
-import { useDeleteContent } from '../library';
+import { useStoredRecord, type RecordEditor } from '../library';
 import { createId, recordSelectors, saveRecord } from '../records';
-import { selectLiveEntry } from '../setlistEditor';
 import { bindSeconds, useValidation, type TextBinding } from '../songEditor';
 import { autoAdvanceSchema, notesSchema, songLimits, titleSchema } from '../songs';
 import { useAppDispatch, useAppSelector } from '../store';
@@ -16,25 +16,19 @@ const textSlideSchema = z.object({
   autoAdvanceSec: autoAdvanceSchema,
 });
 
-export interface TextSlideEditor {
+export interface TextSlideEditor extends RecordEditor {
   control: Control<TextSlide>;
   textSlide: TextSlide;
   setText: (text: string) => void;
   autoAdvance: TextBinding;
-  isNew: boolean;
-  isLive: boolean;
-  isDirty: boolean;
-  saveTextSlide: (onSaved: () => void) => Promise<void>;
-  /** Null for a new text slide and for a volunteer. */
-  deleteTextSlide: ((onDeleted: () => void) => Promise<void>) | null;
 }
 
 /** Edits the text slide with `textSlideId`, or a new one if there is none. */
 export function useTextSlideEditor(textSlideId = ''): TextSlideEditor {
+  const { t } = useTranslation('library');
   const dispatch = useAppDispatch();
-  const deleteContent = useDeleteContent();
   const stored = useAppSelector(state => recordSelectors.textSlides.selectById(state, textSlideId));
-  const isLive = useAppSelector(state => selectLiveEntry(state)?.item.refId === textSlideId);
+  const storedRecord = useStoredRecord('text', stored);
   const { resolver } = useValidation<TextSlide>(textSlideSchema);
   const { control, formState, handleSubmit, setValue, watch } = useForm<TextSlide>({
     defaultValues: stored ?? {
@@ -49,11 +43,9 @@ export function useTextSlideEditor(textSlideId = ''): TextSlideEditor {
   const textSlide = watch();
   const setOptions = { shouldDirty: true, shouldValidate: formState.isSubmitted };
 
-  async function deleteTextSlide(onDeleted: () => void): Promise<void> {
-    if (stored && (await deleteContent?.('text', stored.id, stored.title))) onDeleted();
-  }
-
   return {
+    ...storedRecord,
+    heading: t(stored ? 'textSlide.editTitle' : 'textSlide.newTitle'),
     control,
     textSlide,
     setText: text => setValue('text', text, setOptions),
@@ -62,14 +54,11 @@ export function useTextSlideEditor(textSlideId = ''): TextSlideEditor {
       seconds => setValue('autoAdvanceSec', seconds, setOptions),
       formState.errors.autoAdvanceSec?.message,
     ),
-    isNew: !stored,
-    isLive,
     isDirty: formState.isDirty,
-    saveTextSlide: onSaved =>
+    saveChanges: onSaved =>
       handleSubmit(validTextSlide => {
         dispatch(saveRecord('textSlides', validTextSlide));
         onSaved();
       })(),
-    deleteTextSlide: stored && deleteContent ? deleteTextSlide : null,
   };
 }

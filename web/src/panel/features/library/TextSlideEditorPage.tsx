@@ -20,16 +20,7 @@ function TextSlideFrame({ textSlideId }: { textSlideId: string | undefined }): R
   const { t } = useTranslation('library');
   const editor = useTextSlideEditor(textSlideId);
   return (
-    <RecordEditorPage
-      editor={{
-        ...editor,
-        heading: t(editor.isNew ? 'textSlide.newTitle' : 'textSlide.editTitle'),
-        saveChanges: editor.saveTextSlide,
-        deleteRecord: editor.deleteTextSlide,
-      }}
-      parentPath={paths.media}
-      deleteLabel={t('textSlide.delete')}
-    >
+    <RecordEditorPage editor={editor} parentPath={paths.media} deleteLabel={t('textSlide.delete')}>
       <TextSlideForm editor={editor} />
     </RecordEditorPage>
   );

@@ -1,1 +1,0 @@
-export { MenuSheet } from '../../ui';

@@ -1,1 +1,0 @@
-export { useSheet } from '../../ui';
