@@ -2,34 +2,37 @@
 // needs no word boundaries, so it also works for scripts that are written without spaces.
 
 const hashBitCount = 12;
-const shortNgramLength = 3;
+/** Short n-grams start at one character, which is a whole word in Chinese. */
+const maxShortNgramLength = 3;
 /** Long n-grams span words, so they also rule out a phrase that consists of common words. */
 const longNgramLength = 6;
 
 export type NgramFilter = Int32Array;
 
-function forEachNgramHash(text: string, onHash: (hash: number) => void): void {
+function forEachNgramHash(text: string, minLength: number, onHash: (hash: number) => void): void {
   for (let offset = 0; offset < text.length; offset++) {
     const maxLength = Math.min(longNgramLength, text.length - offset);
     let state = 0;
     for (let length = 1; length <= maxLength; length++) {
       state = Math.imul(state ^ text.charCodeAt(offset + length - 1), 0x9e3779b1);
-      if (length === shortNgramLength || length === longNgramLength) {
+      const isShort = length >= minLength && length <= maxShortNgramLength;
+      if (isShort || length === longNgramLength) {
         onHash(state >>> (32 - hashBitCount));
       }
     }
   }
 }
 
+/** Hashes the most selective n-grams of a query. */
 export function hashNgrams(text: string): number[] {
   const hashes: number[] = [];
-  forEachNgramHash(text, hash => hashes.push(hash));
+  forEachNgramHash(text, Math.min(text.length, maxShortNgramLength), hash => hashes.push(hash));
   return hashes;
 }
 
 export function createNgramFilter(text: string): NgramFilter {
   const filter = new Int32Array(2 ** hashBitCount / 32);
-  forEachNgramHash(text, hash => {
+  forEachNgramHash(text, 1, hash => {
     filter[hash >>> 5] = (filter[hash >>> 5] ?? 0) | (1 << (hash & 31));
   });
   return filter;

@@ -88,6 +88,12 @@ describe('searchSongs', () => {
     ]);
   });
 
+  it('finds a line from words of one and two characters', () => {
+    expect(findLines(buildSongWithLyrics('Psalm', '耶和華是我的牧者'), '牧者 我')).toEqual([
+      '耶和華是我的牧者',
+    ]);
+  });
+
   it('ignores words that occur only on different lines', () => {
     expect(findTitles([buildSong()], 'foretaste blood')).toEqual([]);
   });
