@@ -16,7 +16,7 @@ test('panel Live page', async ({ server, openPage }) => {
   const panel = await openPanel(openPage, demoAccount);
   await showSlide(panel, 3);
   await getButton(panel, 'Repeat chorus').click();
-  await getButton(panel, 'Clear message').waitFor();
+  await panel.getByRole('button', { name: 'Repeat chorus', pressed: true }).waitFor();
   await saveScreenshot(panel, 'panel/live');
 
   await panel.setViewportSize({ width: 768, height: 1024 });

@@ -1,8 +1,8 @@
 import { colors, spacing } from '@versicle/core/theme';
-import { Text } from '@versicle/native-ui/text';
+import { Text, textStyles } from '@versicle/native-ui/text';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from './Card';
 import { commonStyles } from './commonStyles';
 import { Dot } from './Dot';
@@ -12,7 +12,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   /** A string, or strings mixed with `<Text variant="caption">` spans. */
   subtitle?: ReactNode;
-  subtitleLineCount?: number;
+  /** Hides the words of `subtitle` that wrap, so that a number is never shown in part. */
+  isSubtitleSingleLine?: boolean;
   /** Colour of a dot before `subtitle`. */
   dotColor?: string;
   leading?: ReactNode;
@@ -28,7 +29,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
 export function ListRow({
   title,
   subtitle,
-  subtitleLineCount = 2,
+  isSubtitleSingleLine = false,
   dotColor,
   leading,
   accessory,
@@ -38,6 +39,7 @@ export function ListRow({
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const lineHeight = textStyles.caption.lineHeight * useWindowDimensions().fontScale;
   const contentStyle = [styles.content, Boolean(trailing) && styles.contentBeforeTrailing];
   const content = (
     <>
@@ -47,14 +49,14 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <View style={styles.subtitle}>
+          <View
+            style={[
+              styles.subtitle,
+              isSubtitleSingleLine && [styles.clipped, { height: lineHeight }],
+            ]}
+          >
             {dotColor ? <Dot color={dotColor} /> : null}
-            <Text
-              variant="caption"
-              color="textMuted"
-              numberOfLines={subtitleLineCount}
-              style={commonStyles.shrink}
-            >
+            <Text variant="caption" color="textMuted" numberOfLines={3} style={commonStyles.shrink}>
               {subtitle}
             </Text>
           </View>
@@ -98,6 +100,7 @@ const styles = StyleSheet.create({
   },
   contentBeforeTrailing: { paddingRight: spacing.sm },
   subtitle: { flexDirection: 'row', alignItems: 'center', gap: 5, marginTop: 1 },
+  clipped: { alignItems: 'flex-start', overflow: 'hidden' },
   trailing: {
     flexDirection: 'row',
     alignItems: 'center',

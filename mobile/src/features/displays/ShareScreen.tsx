@@ -20,6 +20,7 @@ import {
   QrCard,
   Screen,
   Text,
+  useIsShortWindow,
 } from '../../ui';
 import { CaptionsSwitch } from '../captions/CaptionsSwitch';
 import { TranslationSwitchRow } from '../translation/TranslationSwitchRow';
@@ -29,6 +30,7 @@ export function ShareScreen(): ReactElement {
   const navigation = useNavigation();
   const share = useShare();
   const shareLink = useShareLink();
+  const isShortWindow = useIsShortWindow();
   const { link, followerCount, isConnected, isCodeOnScreen } = share;
   const header = (
     <Header title={t('title')} subtitle={share.roomName} onBack={navigation.goBack}>
@@ -45,30 +47,29 @@ export function ShareScreen(): ReactElement {
       </Screen>
     );
   }
+  const actions = (
+    <View>
+      <Button
+        label={t(isCodeOnScreen ? 'hideCode' : 'showCode')}
+        icon={isCodeOnScreen ? MonitorOff : Monitor}
+        variant={isCodeOnScreen ? 'secondary' : 'primary'}
+        isDisabled={!isConnected}
+        onPress={share.toggleCodeOnScreen}
+      />
+      {share.canReplaceCode && (
+        <Button
+          label={t('newCode.action')}
+          variant="muted"
+          isDisabled={!isConnected}
+          isLoading={share.isReplacingCode}
+          onPress={share.replaceCode}
+        />
+      )}
+    </View>
+  );
+  // In a short window, a footer would cover part of the QR code.
   return (
-    <Screen
-      header={header}
-      footer={
-        <View>
-          <Button
-            label={t(isCodeOnScreen ? 'hideCode' : 'showCode')}
-            icon={isCodeOnScreen ? MonitorOff : Monitor}
-            variant={isCodeOnScreen ? 'secondary' : 'primary'}
-            isDisabled={!isConnected}
-            onPress={share.toggleCodeOnScreen}
-          />
-          {share.canReplaceCode && (
-            <Button
-              label={t('newCode.action')}
-              variant="muted"
-              isDisabled={!isConnected}
-              isLoading={share.isReplacingCode}
-              onPress={share.replaceCode}
-            />
-          )}
-        </View>
-      }
-    >
+    <Screen header={header} footer={!isShortWindow && actions}>
       {!isConnected && <Notice tone="warning" message={t('offlineNotice')} />}
       <QrCard value={link.url} label={t('qrCode')} code={link.code} caption={t('explanation')}>
         <Text variant="caption" color="textSecondary" isCentered selectable>
@@ -80,6 +81,7 @@ export function ShareScreen(): ReactElement {
       </QrCard>
       <TranslationSwitchRow />
       <CaptionsSwitch />
+      {isShortWindow && actions}
     </Screen>
   );
 }

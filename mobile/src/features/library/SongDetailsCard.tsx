@@ -92,7 +92,7 @@ export function SongCopyrightCard({ editor }: { editor: SongFormState }): ReactE
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   wideField: { flex: 3 },
-  keyButton: { minWidth: 58 },
+  keyButton: { minWidth: 52 },
   narrowField: { flex: 2 },
-  ccliNumberField: { minWidth: 118 },
+  ccliNumberField: { minWidth: 108 },
 });

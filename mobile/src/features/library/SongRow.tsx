@@ -13,7 +13,7 @@ export function SongRow({ match, ...rowProps }: SongRowProps): ReactElement {
     <ListRow
       title={title}
       subtitle={useMatchDescription(match)}
-      subtitleLineCount={match.lineIndex === undefined ? 1 : 2}
+      isSubtitleSingleLine={match.lineIndex === undefined}
       leading={<SongTile sections={sections} />}
       accessory={<KeyBadge musicalKey={key} />}
       {...rowProps}

@@ -9,5 +9,5 @@ export function useMatchDescription(match: SongMatch): string {
   const { author, ccliNumber } = match.song;
   return [author, ccliNumber && t('ccliNumber', { number: ccliNumber })]
     .filter(Boolean)
-    .join(' · ');
+    .join(' ·\u00a0');
 }

@@ -4,6 +4,7 @@ import type { DisplayPresence } from '../api';
 import {
   selectConnectionStatus,
   selectIsConnected,
+  selectLiveUpdate,
   selectPendingCount,
   selectPresence,
   type ConnectionStatus,
@@ -40,6 +41,7 @@ export function useConnectionBanner(): ConnectionBanner {
   const status = useAppSelector(selectConnectionStatus);
   const presence = useAppSelector(selectPresence);
   const roomName = useAppSelector(state => selectCurrentRoom(state)?.name ?? '');
+  const isCodeVisible = useAppSelector(state => selectLiveUpdate(state)?.followCodeVisible);
   // While connected, the count changes on every tap and is not shown.
   const pendingCount = useAppSelector(state =>
     selectIsConnected(state) ? 0 : selectPendingCount(state),
@@ -47,7 +49,13 @@ export function useConnectionBanner(): ConnectionBanner {
 
   switch (status) {
     case 'connected':
-      return { status, title: roomName, subtitle: formatPresence(t, presence) };
+      return {
+        status,
+        title: roomName,
+        subtitle: isCodeVisible
+          ? t('banner.codeVisible', { count: presence.followerCount })
+          : formatPresence(t, presence),
+      };
     case 'reconnecting':
       return { status, title: roomName, subtitle: t('banner.reconnecting') };
     case 'offline':

@@ -10,6 +10,7 @@
 .setlist {
   position: relative;
   grid-area: setlist;
+  container-type: inline-size;
   overflow-y: auto;
   border-right: 1px solid var(--color-border);
 }

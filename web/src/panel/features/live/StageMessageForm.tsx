@@ -15,6 +15,7 @@ export function StageMessageForm(): ReactElement {
 
   const composer = useStageMessage(releaseFocus);
   const { activeMessage, presets } = composer;
+  const hasTypedMessage = activeMessage !== null && !presets.some(preset => preset.isActive);
 
   function submitDraft(event: SyntheticEvent): void {
     event.preventDefault();
@@ -48,19 +49,7 @@ export function StageMessageForm(): ReactElement {
         onKeyDown={event => event.key === 'Escape' && releaseFocus()}
       />
       <Row>
-        {presets.map(({ text, isActive, toggle }) => (
-          <Button
-            key={text}
-            aria-pressed={isActive}
-            disabled={!composer.isConnected}
-            onClick={toggle}
-          >
-            {text}
-          </Button>
-        ))}
-      </Row>
-      {activeMessage !== null && (
-        <Row>
+        {hasTypedMessage && (
           <Button
             variant="primary"
             trailingIcon={X}
@@ -69,8 +58,19 @@ export function StageMessageForm(): ReactElement {
           >
             {activeMessage}
           </Button>
-        </Row>
-      )}
+        )}
+        {presets.map(({ text, isActive, toggle }) => (
+          <Button
+            key={text}
+            aria-pressed={isActive}
+            trailingIcon={isActive ? X : undefined}
+            disabled={!composer.isConnected}
+            onClick={toggle}
+          >
+            {text}
+          </Button>
+        ))}
+      </Row>
     </Stack>
   );
 }

@@ -31,7 +31,11 @@ export function EntryRow({ entry, highlight, trailing, ...rowProps }: EntryRowPr
           {upload?.text ?? description}
         </Text>
       }
-      leading={<EntryTile entry={entry} />}
+      leading={
+        <span className={styles.tile}>
+          <EntryTile entry={entry} />
+        </span>
+      }
       trailing={
         retryButton ? (
           <>

@@ -16,6 +16,7 @@ export default {
     displayCount_one: '{{count}} display',
     displayCount_other: '{{count}} displays',
     followerCount: '{{count}} following',
+    codeVisible: 'Code on screen · {{count}} following',
     pendingCount_one: '{{count}} change waiting to be sent',
     pendingCount_other: '{{count}} changes waiting to be sent',
   },

@@ -4,7 +4,7 @@ import output from './output';
 export default {
   newTitle: 'Nueva canción',
   editTitle: 'Editar canción',
-  liveNow: 'En vivo · la pantalla no se mueve',
+  liveNow: 'En vivo · sin saltos',
   draftRestored: 'Conservamos tus cambios sin guardar.',
   saved: 'Se guardó {{title}}',
   title: 'Título',
@@ -14,7 +14,7 @@ export default {
   noKeyShort: '–',
   major: 'Mayor',
   minor: 'Menor',
-  ccliNumber: 'CCLI de canción',
+  ccliNumber: 'N.º de CCLI',
   copyright: 'Copyright',
   language: 'Idioma',
   sectionTypes: output.sectionTypes,

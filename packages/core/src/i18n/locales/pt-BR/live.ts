@@ -18,6 +18,7 @@ export default {
     displayCount_one: '{{count}} tela',
     displayCount_other: '{{count}} telas',
     followerCount: '{{count}} seguindo',
+    codeVisible: 'Código na tela · {{count}} seguindo',
     pendingCount_one: '{{count}} alteração por enviar',
     pendingCount_other: '{{count}} alterações por enviar',
   },

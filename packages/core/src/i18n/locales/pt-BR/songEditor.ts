@@ -14,7 +14,7 @@ export default {
   noKeyShort: '–',
   major: 'Maior',
   minor: 'Menor',
-  ccliNumber: 'CCLI da música',
+  ccliNumber: 'N.º do CCLI',
   copyright: 'Copyright',
   language: 'Idioma',
   sectionTypes: output.sectionTypes,
