@@ -43,13 +43,16 @@ func (d *delivery) recordArrival(groupIndex int) {
 }
 
 // awaitLatencies returns, per viewer group, the milliseconds until its last viewer had the slide.
-func (d *delivery) awaitLatencies() ([]float64, error) {
+// It stops at the first error from commandErrors, which may be nil.
+func (d *delivery) awaitLatencies(commandErrors <-chan error) ([]float64, error) {
 	latencies := make([]float64, len(d.groups))
 	timeout := time.After(deliveryTimeout)
 	for index := range d.groups {
 		select {
 		case latency := <-d.groups[index].latency:
 			latencies[index] = float64(latency) / float64(time.Millisecond)
+		case err := <-commandErrors:
+			return nil, err
 		case <-timeout:
 			return nil, fmt.Errorf("%d viewers lack the slide after %s", d.groups[index].remainingCount.Load(), deliveryTimeout)
 		}

@@ -40,10 +40,11 @@ type roomConfig struct {
 
 type room struct {
 	roomConfig
-	serverURL  string
-	operator   *socketclient.Client
-	slideIndex int
-	delivery   atomic.Pointer[delivery]
+	serverURL      string
+	operator       *socketclient.Client
+	operatorErrors chan error
+	slideIndex     int
+	delivery       atomic.Pointer[delivery]
 }
 
 // joinRoom connects and returns the first live:update.
@@ -81,14 +82,22 @@ func (r *room) connectOperator() error {
 	if err != nil {
 		return err
 	}
-	r.operator = operator
-	// Reading answers the server's pings.
-	go func() {
-		for err == nil {
-			_, err = operator.ReadFrame()
-		}
-	}()
+	r.operator, r.operatorErrors = operator, make(chan error, 1)
+	go func() { r.operatorErrors <- r.readOperatorFrames() }()
 	return nil
+}
+
+// readOperatorFrames answers the server's pings until the connection closes or a command is refused.
+func (r *room) readOperatorFrames() error {
+	for {
+		frame, err := r.operator.ReadFrame()
+		if err != nil {
+			return fmt.Errorf("operator disconnected: %w", err)
+		}
+		if bytes.HasPrefix(frame, []byte(socketclient.AckPrefix)) && bytes.Contains(frame, []byte(`"error"`)) {
+			return fmt.Errorf("command refused: %s", frame)
+		}
+	}
 }
 
 func (r *room) connectViewer(groupIndex int) error {
@@ -135,7 +144,7 @@ func (r *room) measureMove() (float64, error) {
 	if err := r.operator.Emit(0, "live:command", command); err != nil {
 		return 0, err
 	}
-	latencies, err := pending.awaitLatencies()
+	latencies, err := pending.awaitLatencies(r.operatorErrors)
 	if err != nil {
 		return 0, err
 	}
@@ -144,7 +153,7 @@ func (r *room) measureMove() (float64, error) {
 
 // measureRecovery waits until every disconnected viewer has the slide of the last move again.
 func (r *room) measureRecovery() ([]float64, error) {
-	return r.expectSlide().awaitLatencies()
+	return r.expectSlide().awaitLatencies(nil)
 }
 
 // cycleConnections opens and closes connectionCount viewers of the first group.
