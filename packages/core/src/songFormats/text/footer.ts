@@ -34,12 +34,14 @@ function isAuthorLine(line: string): boolean {
   return entry?.field === 'author' && isCreditLine(entry.value);
 }
 
-/** Whether `line` is a label, a sentence, or the first of two ordinary lines that open a paragraph. */
+function isSentence(line: string): boolean {
+  return !isFooterLine(line) && !isCreditLine(line) && parseMetadataLine(line).length === 0;
+}
+
+/** Whether `line` is a label, or the first of two ordinary lines that open a paragraph. */
 function startsLyrics(line: string, index: number, lines: string[]): boolean {
   const isOrdinary = [line, lines[index + 1]].every(text => text && !isFooterLine(text));
-  const isSentence =
-    !isFooterLine(line) && !isCreditLine(line) && parseMetadataLine(line).length === 0;
-  return parseLabelLine(line) !== null || isSentence || (lines[index - 1] === '' && isOrdinary);
+  return parseLabelLine(line) !== null || (lines[index - 1] === '' && isOrdinary);
 }
 
 /**
@@ -48,7 +50,13 @@ function startsLyrics(line: string, index: number, lines: string[]): boolean {
  */
 function sliceFooter(lines: string[], startIndex: number): string[] {
   const candidates = lines.slice(startIndex, startIndex + MAX_FOOTER_LINE_COUNT);
-  const lyricsIndex = candidates.findIndex(startsLyrics);
+  // SongSelect's own footer can contain sentences, such as "Remaining portion is unaffiliated".
+  const isSongSelectFooter =
+    isSongNumberLine(candidates[0] ?? '') && candidates.some(line => /songselect/i.test(line));
+  const lyricsIndex = candidates.findIndex(
+    (line, index) =>
+      startsLyrics(line, index, candidates) || (!isSongSelectFooter && isSentence(line)),
+  );
   let endIndex = candidates
     .slice(0, lyricsIndex < 0 ? undefined : lyricsIndex)
     .findIndex(isBoilerplate);
@@ -88,10 +96,10 @@ function hasAuthorsAbove(footerLines: string[], linesAbove: string[]): boolean {
   const [firstLine = '', secondLine = ''] = footerLines;
   const hasNoAuthorsBelow = COPYRIGHT_LINE.test(secondLine) || isBoilerplate(secondLine);
   const lineAbove = linesAbove.at(-1);
-  if (!isSongNumberLine(firstLine) || !hasNoAuthorsBelow) return false;
-  if (!lineAbove || !isCreditLine(lineAbove)) return false;
+  if (!isSongNumberLine(firstLine) || !hasNoAuthorsBelow || !lineAbove) return false;
   const hasNewLayout = /#\d/.test(firstLine) && footerLines.some(isBoilerplate);
-  return linesAbove.at(-2) === '' || hasNewLayout;
+  const opensParagraph = linesAbove.at(-2) === '';
+  return isCreditLine(lineAbove) ? opensParagraph || hasNewLayout : opensParagraph && hasNewLayout;
 }
 
 /** Removes CCLI and copyright footers. A PDF repeats its footer on every page. */

@@ -10,7 +10,8 @@ interface Line {
   entries: MetadataEntry[];
 }
 
-const KEY_AFTER_TITLE = /^(.+?)(?: [-–])? [([](?:[Kk]ey(?: of|:)? )?([A-G][#b]?m?)[)\]]$/;
+const KEY_AFTER_TITLE =
+  /^(.+?)(?: [-–])? [([](?:[Kk]ey(?: of|:)? )?([A-G][#b]?m?)(?:, [^()[\]]*)?[)\]]$/;
 const MAX_TITLE_LINE_COUNT = 3;
 
 function isFreeText({ token, entries }: Line): boolean {
@@ -82,10 +83,15 @@ function isCreditParagraph(paragraph: Line[], followingLines: Line[]): boolean {
   return freeLines.length === 1 && isOpeningLabel(findNextToken(followingLines));
 }
 
+/** Whether `line` lists sections, as "Intro, V1, C, V2" does. */
+function isSectionSequence(line: string): boolean {
+  return line.split(', ').filter(name => parseLabel(name) !== null).length > 1;
+}
+
 /** The first line is the title. As in OnSong, the second is the artist unless it is a subtitle. */
 function parseTitleLines([titleLine = '', ...creditLines]: string[]): MetadataEntry[] {
   const [, title = titleLine, key = ''] = KEY_AFTER_TITLE.exec(titleLine) ?? [];
-  const artist = creditLines.find(line => !line.startsWith('(')) ?? '';
+  const artist = creditLines.find(line => !line.startsWith('(') && !isSectionSequence(line)) ?? '';
   return [
     { field: 'title', value: title.replace(/^#+ |\*\*/g, '') },
     { field: 'key', value: key },

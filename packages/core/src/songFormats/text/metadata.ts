@@ -21,7 +21,7 @@ const NAMES: Record<MetadataField, string> = {
   ignored:
     '\\w+ key|tempo|bpm|time|time signature|capo|book|notes?|comments?|album|year|flow|' +
     'themes?|topics?|keywords|tags|scriptures?|scripture reference(?:s|\\(s\\))?|duration|number|' +
-    'subtitle|tuning|tune|meter|arranged|arrangement|source|presentation',
+    'subtitle|tuning|tune|meter|arranged|arrangement|source|presentation|hymn',
 };
 
 const FIELD_PATTERNS = (Object.keys(NAMES) as MetadataField[]).map(field => ({
@@ -33,9 +33,10 @@ const HEADER_PATTERNS = [
   /^([^:]{1,30}?) ?: ?(.*)$/,
   /^(key|tempo|time|capo) ?[-–=] ?(\S+(?: \S+)?)$/i,
   /^(key) of ([A-G][#b]?m?)$/i,
-  /^(capo|tempo) (\d.*)$/i,
+  /^(capo|tempo|hymn) (\d.*)$/i,
   /^((?:words|lyrics|music|written|arranged|translated)(?: and music| & music)?) by (.+)$/i,
-  /^(by) (\p{Lu}.+)$/u,
+  // Planning Center puts the arrangement's name before the authors.
+  /^(?:\[[^[\]]*\] )?(by) (\p{Lu}.+)$/u,
 ];
 
 export function findMetadataField(name: string): MetadataField | undefined {

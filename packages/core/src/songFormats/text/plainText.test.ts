@@ -37,6 +37,20 @@ describe('title', () => {
     });
   });
 
+  test('comes from a Planning Center header', () => {
+    const header = 'Eventide [Eb, 72 bpm, 4/4]\n[Default Arrangement] by Henry Lyte\nIntro, V1, C';
+    expect(parseSong(`${header}\n\nVerse 1\n${verse}\nCOLUMN_BREAK`)).toMatchObject({
+      title: 'Eventide',
+      author: 'Henry Lyte',
+      key: 'Eb',
+      sections: [{ text: verse }],
+    });
+  });
+
+  test('can follow a hymn number', () => {
+    expect(parseSong(`Hymn 12\nEventide\n\n${verse}`).title).toBe('Eventide');
+  });
+
   test('comes from an OnSong header', () => {
     const song = parseSong(
       `Title: Eventide\nArtist: Lyte; Monk\nKey: [F#m]\nCCLI: 43190\n\n${verse}`,
@@ -131,6 +145,11 @@ describe('sections', () => {
     expect(listArrangedLabels(song)).toEqual(['Chorus', 'Verse 1', 'Chorus']);
   });
 
+  test('"[Refrain]" at the end of a verse repeats the refrain', () => {
+    const song = parseSong(`1 ${verse}\n\nRefrain:\n${chorus}\n\n2 ${secondVerse} [Refrain]`);
+    expect(listArrangedLabels(song)).toEqual(['1', 'Refrain', '2', 'Refrain']);
+  });
+
   test('a count after a label repeats the section', () => {
     expect(listArrangedLabels(parseSong(`Chorus (x2)\n${chorus}`))).toEqual(['Chorus', 'Chorus']);
   });
@@ -220,6 +239,11 @@ describe('SongSelect', () => {
       copyright: 'Public Domain',
       sections: [{ text: verse }],
     });
+  });
+
+  test('a sentence inside the footer is not lyrics', () => {
+    const footer = `CCLI Song # 43190\nLyte\n© 2006 Monk\nRemaining portion is unaffiliated\n${terms}`;
+    expect(parseSections(`${verse}\n\n${footer}`)).toEqual([['', verse]]);
   });
 
   test('the church’s licence number is not a song number', () => {

@@ -28,6 +28,8 @@ const NUMBERED_VERSE = /^(?:(\d{1,2})[.)] ?|[Vv](\d{1,2})[.:]? )(\D.*)$/;
 const BARE_VERSE_NUMBER = /^(?:(\d{1,2})(?: (\D.*))?|([IVX]+)\.?)$/;
 const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX', 'X'];
 const COLON_LABEL = /^[\p{L}\d-]+(?: [\p{L}\d-]+)?(?: \d)?:$/u;
+const LAYOUT_CODE = /^(?:COLUMN|PAGE)_BREAK$/;
+const TRAILING_REPEAT = /^(.+) \[(refrain|chorus|coro|estribillo)\]$/i;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const PLAY_COUNT_ONLY = /^[\s|:/.()-]*(?:[x×] ?\d|\d ?[x×])\)?$/i;
 
@@ -82,12 +84,19 @@ export function createLineTokenizer(
   }
 
   return line => {
+    if (LAYOUT_CODE.test(line)) return [{ kind: 'blank' }];
     const labelLine = parseLabelLine(line, usesAbbreviations);
     if (labelLine?.trailingText) {
       return [...createLabelTokens(labelLine), tokenizeContent(labelLine.trailingText)];
     }
     if (labelLine) return createLabelTokens(labelLine);
     if (customLabels.has(line)) return [{ kind: 'label', label: line.slice(0, -1), playCount: 1 }];
+
+    const [, lastLine, repeatedLabel] = TRAILING_REPEAT.exec(line) ?? [];
+    if (lastLine && repeatedLabel) {
+      const repeat: Token = { kind: 'label', label: repeatedLabel, playCount: 1 };
+      return [tokenizeContent(lastLine), repeat, { kind: 'sectionEnd' }];
+    }
 
     const opening = verseOpenings.get(line) ?? parseNumberedVerse(line);
     if (!opening) return [tokenizeContent(line)];
