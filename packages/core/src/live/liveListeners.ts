@@ -50,7 +50,8 @@ function sendQueuedCommand(command: NavigationCommand): AppThunk<Promise<void>> 
   return async (dispatch, getState, { feedback, i18n }) => {
     // A disconnection replaces the command with an offline one, which is sent on reconnection.
     const isCurrent = (): boolean => selectCommandToSend(getState()) === command;
-    if (command.move) {
+    // With an empty outbox nothing is awaited, so the command leaves before React renders the tap.
+    if (command.move && getState().outbox.writes.length > 0) {
       await dispatch(sendItemWrites(command.move.itemId));
     }
     try {
