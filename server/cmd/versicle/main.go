@@ -9,6 +9,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"strings"
 	"syscall"
 	"time"
@@ -22,6 +23,10 @@ import (
 	"versicle/server/internal/config"
 	"versicle/server/internal/database"
 )
+
+// defaultGCPercent is twice Go's default. A collection scans every connection and delays broadcasts, and
+// halving their frequency costs about 20 KB per connection.
+const defaultGCPercent = 200
 
 func main() {
 	// Timestamps read from PostgreSQL are encoded in the local zone, and responses must not depend on the host's.
@@ -48,6 +53,9 @@ func runCommand(command string, environment config.Environment) error {
 }
 
 func runServer(ctx context.Context, environment config.Environment) error {
+	if environment["GOGC"] == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	// go-redis prints every failed dial; the server reports an outage once.
 	logging.Disable()
 	var logLevel slog.LevelVar
