@@ -1,4 +1,4 @@
-import { startSmtpSink } from '../dev/harness';
+import { mergeTests } from '@playwright/test';
 import {
   answerDialog,
   fillCredentials,
@@ -20,6 +20,7 @@ import {
 } from './pages/live';
 import { createSong, getButton, getTextbox } from './pages/planning';
 import { createHymn, demoAccount, expect, seedRoom, test as baseTest } from './support';
+import { testWithMail } from './support/mailbox';
 
 const test = baseTest.extend({
   /** A phone that is signed in to an account with "Blessed Assurance" in its setlist. */
@@ -184,21 +185,9 @@ test('a push message shows as an in-app notification', async ({ owner }) => {
   await expect(owner.getByText('The setlist is ready')).toBeVisible();
 });
 
-const testWithMail = test.extend({
-  mailbox: async ({}, use) => {
-    const texts = [];
-    const sink = await startSmtpSink(mail => texts.push(mail.text));
-    await use({
-      url: sink.url,
-      findResetLink: () => texts.join(' ').match(/http\S+reset-password#\S+/)?.[0],
-    });
-    await sink.close();
-  },
-  serverEnvironment: ({ mailbox }, use) =>
-    use({ SMTP_URL: mailbox.url, MAIL_FROM: 'versicle@example.com' }),
-});
+const testWithOwnerAndMail = mergeTests(test, testWithMail);
 
-testWithMail(
+testWithOwnerAndMail(
   'a password is reset through the link in a mail',
   async ({ owner, mailbox, openPhone, openPage }) => {
     const tablet = await openPhone();

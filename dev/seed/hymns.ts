@@ -1,10 +1,11 @@
 import type { Section, Song } from '@versicle/core/api';
+import { listKeys } from '@versicle/core/objects';
 import { randomUUID } from 'node:crypto';
 import { hymnTexts, type HymnText } from './hymnTexts';
 
 export type HymnTitle = keyof typeof hymnTexts;
 
-export const hymnTitles = Object.keys(hymnTexts) as HymnTitle[];
+export const hymnTitles = listKeys(hymnTexts);
 
 function createSection(type: Section['type'], label: string, slides: string[][]): Section {
   const text = slides.map(lines => lines.join('\n')).join('\n\n');

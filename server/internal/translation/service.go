@@ -1,5 +1,5 @@
 // Package translation gives each reader the live slide in their language. A line comes from the
-// church's own wording, else the cache, else the engine, else the original.
+// church's own translation, else the cache, else the engine, else the original.
 package translation
 
 import (

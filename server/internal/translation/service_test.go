@@ -43,7 +43,7 @@ func requestDraft(room *livetest.Room) apptest.Response {
 	return room.Owner.Post("/translation/drafts", translation.DraftRequest{Pair: englishToSpanish, Lines: []string{"Holy"}})
 }
 
-func TestSlide_PrefersTheChurchsWordingToTheMachines(t *testing.T) {
+func TestSlide_PrefersTheChurchsTranslationToTheMachines(t *testing.T) {
 	t.Parallel()
 	room, _ := startTranslatedRoom(t)
 
@@ -52,7 +52,7 @@ func TestSlide_PrefersTheChurchsWordingToTheMachines(t *testing.T) {
 	waitForLines(room.ConnectReader("es"), machineLine, churchLine)
 }
 
-func TestSlide_HasTheChurchsWordingWithoutAnEngine(t *testing.T) {
+func TestSlide_HasTheChurchsTranslationWithoutAnEngine(t *testing.T) {
 	t.Parallel()
 	room := livetest.StartRoom(t)
 	enableTranslation(room)

@@ -24,13 +24,13 @@ func (s *Service) translateSlide(snapshot *live.Snapshot, language string) *live
 	ownerID, item := snapshot.Scene.Room.OwnerID, snapshot.Scene.Item
 	ownerLanguage, _ := s.ownerLanguages.Get(ownerID)
 	pair := newPair(getSourceLanguage(item, ownerLanguage), language)
-	wording := getChurchWording(item, language)
+	churchLines := getChurchTranslation(item, language)
 
 	translation := &live.SlideTranslation{Language: language}
 	var missingLines []string
 	for _, line := range splitLines(snapshot.GetSlide().Text) {
 		translated := live.TranslatedLine{Text: line, Origin: originOriginal}
-		if text := wording[line]; text != "" {
+		if text := churchLines[line]; text != "" {
 			translated = live.TranslatedLine{Text: text, Origin: originChurch}
 		} else if text, isCached := s.lines.Get(newLineKey(ownerID, pair, line)); isCached {
 			translated = live.TranslatedLine{Text: text, Origin: originMachine}
@@ -55,20 +55,20 @@ func splitLines(text string) []string {
 	return lines
 }
 
-// getChurchWording returns the church's own translation of item, keyed by source line.
-func getChurchWording(item *live.Item, language string) map[string]string {
-	wording := map[string]string{}
+// getChurchTranslation returns the church's own translation of item, keyed by source line.
+func getChurchTranslation(item *live.Item, language string) map[string]string {
+	churchLines := map[string]string{}
 	if item.Song == nil {
-		return wording
+		return churchLines
 	}
 	for _, translation := range item.Song.Translations {
 		if translation.Language == language {
 			for _, line := range translation.Lines {
-				wording[strings.TrimSpace(line.Source)] = strings.TrimSpace(line.Text)
+				churchLines[strings.TrimSpace(line.Source)] = strings.TrimSpace(line.Text)
 			}
 		}
 	}
-	return wording
+	return churchLines
 }
 
 func getSourceLanguage(item *live.Item, ownerLanguage string) string {

@@ -81,11 +81,11 @@ func (s *Service) handleSetlistTask(ctx context.Context, task setlistTask) error
 
 // listUntranslatedLines returns the lines of item that the church has not translated into language.
 func listUntranslatedLines(item *live.Item, language string) []string {
-	wording := getChurchWording(item, language)
+	churchLines := getChurchTranslation(item, language)
 	var lines []string
 	for _, slide := range item.Slides {
 		for _, line := range splitLines(slide.Text) {
-			if wording[line] == "" {
+			if churchLines[line] == "" {
 				lines = append(lines, line)
 			}
 		}

@@ -17,7 +17,7 @@ const (
 	maxResponseBytes = 1 << 20
 )
 
-// Config selects the engine. Without one, only a church's own wording is served.
+// Config selects the engine. Without one, only a church's own translation is served.
 type Config struct {
 	Engine string `env:"TRANSLATION_ENGINE"`
 	URL    string `env:"TRANSLATION_URL"`

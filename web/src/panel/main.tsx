@@ -1,11 +1,6 @@
-import { StrictMode } from 'react';
-import { createRoot } from 'react-dom/client';
 import './global.css';
+import { renderPage } from '../browser/renderPage';
 import { createBrowserPlatform } from './platform';
 import { App } from './shell/App';
 
-createRoot(document.getElementById('root') as HTMLElement).render(
-  <StrictMode>
-    <App platform={createBrowserPlatform(location.origin)} />
-  </StrictMode>,
-);
+renderPage(<App platform={createBrowserPlatform(location.origin)} />);

@@ -1,3 +1,5 @@
+import { listKeys } from '../objects';
+
 /** Interface languages by BCP 47 tag, each with its name in that language. */
 export const interfaceLanguageNames = {
   en: 'English',
@@ -7,7 +9,7 @@ export const interfaceLanguageNames = {
 
 export type InterfaceLanguage = keyof typeof interfaceLanguageNames;
 
-export const interfaceLanguages = Object.keys(interfaceLanguageNames) as InterfaceLanguage[];
+export const interfaceLanguages = listKeys(interfaceLanguageNames);
 
 /** Returns the lower-case primary subtag of `locale`: "pt" for "pt-BR" and for "pt_PT". */
 export function getPrimarySubtag(locale: string): string {

@@ -4,7 +4,7 @@ import { recordSelectors } from '../records';
 import {
   createSongIndex,
   indexLyrics,
-  indexSliceMs,
+  INDEX_SLICE_MS,
   preloadSongs,
   searchSongs,
   type IndexedSong,
@@ -40,7 +40,7 @@ export function useSongIndexPreload(): void {
   useEffect(() => {
     let nextIndex = 0;
     return scheduleSlices(() => {
-      nextIndex = preloadSongs(songs, nextIndex, indexSliceMs);
+      nextIndex = preloadSongs(songs, nextIndex, INDEX_SLICE_MS);
       return nextIndex === songs.length;
     });
   }, [songs]);
@@ -48,13 +48,13 @@ export function useSongIndexPreload(): void {
 
 function useSongIndex(): { index: IndexedSong[]; isComplete: boolean } {
   const index = useAppSelector(selectSongIndex);
-  const isCompleteAfterFirstSlice = useMemo(() => indexLyrics(index, indexSliceMs), [index]);
+  const isCompleteAfterFirstSlice = useMemo(() => indexLyrics(index, INDEX_SLICE_MS), [index]);
   const [completedIndex, setCompletedIndex] = useState<IndexedSong[] | null>(null);
 
   useEffect(() => {
     if (isCompleteAfterFirstSlice) return;
     return scheduleSlices(() => {
-      const isComplete = indexLyrics(index, indexSliceMs);
+      const isComplete = indexLyrics(index, INDEX_SLICE_MS);
       if (isComplete) setCompletedIndex(index);
       return isComplete;
     });

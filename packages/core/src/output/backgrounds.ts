@@ -1,3 +1,4 @@
+import { listKeys } from '../objects';
 import { colors } from '../theme';
 
 /** An elliptical fade from `color` to transparent. Coordinates are fractions of the canvas. */
@@ -35,7 +36,7 @@ export const gradients = {
 
 export type GradientName = keyof typeof gradients;
 
-export const gradientNames = Object.keys(gradients) as GradientName[];
+export const gradientNames = listKeys(gradients);
 
 /** The app's own background, behind pairing and follow codes. */
 export const brandGradient: Gradient = {

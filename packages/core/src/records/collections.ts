@@ -8,6 +8,7 @@ import type {
   TextSlide,
   Timer,
 } from '../api';
+import { listKeys } from '../objects';
 
 export interface RecordTypes {
   rooms: Room;
@@ -37,7 +38,7 @@ export const collectionPaths: Record<Collection, string> = {
 };
 
 /** In dependency order: a record refers only to records of earlier collections. */
-export const collections = Object.keys(collectionPaths) as Collection[];
+export const collections = listKeys(collectionPaths);
 
 /** The collection that a setlist item's `refId` refers to, by the item's `kind`. */
 export const collectionsByItemKind = {

@@ -1,9 +1,9 @@
-export { filterByQuery, normalizeText, tokenizeText } from './normalizeText';
+export { filterByQuery, tokenizeText } from './normalizeText';
 export * from './searchSongs';
 export {
   createSongIndex,
   indexLyrics,
-  indexSliceMs,
+  INDEX_SLICE_MS,
   preloadSongs,
   type IndexedSong,
   type LyricLine,

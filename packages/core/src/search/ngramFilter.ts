@@ -1,23 +1,23 @@
 // A Bloom filter of a text's n-grams. It rules out most songs without scanning their lyrics, and
 // needs no word boundaries, so it also works for scripts that are written without spaces.
 
-const hashBitCount = 12;
+const HASH_BIT_COUNT = 12;
 /** Short n-grams start at one character, which is a whole word in Chinese. */
 const maxShortNgramLength = 3;
 /** Long n-grams span words, so they also rule out a phrase that consists of common words. */
-const longNgramLength = 6;
+const LONG_NGRAM_LENGTH = 6;
 
 export type NgramFilter = Int32Array;
 
 function forEachNgramHash(text: string, minLength: number, onHash: (hash: number) => void): void {
   for (let offset = 0; offset < text.length; offset++) {
-    const maxLength = Math.min(longNgramLength, text.length - offset);
+    const maxLength = Math.min(LONG_NGRAM_LENGTH, text.length - offset);
     let state = 0;
     for (let length = 1; length <= maxLength; length++) {
       state = Math.imul(state ^ text.charCodeAt(offset + length - 1), 0x9e3779b1);
       const isShort = length >= minLength && length <= maxShortNgramLength;
-      if (isShort || length === longNgramLength) {
-        onHash(state >>> (32 - hashBitCount));
+      if (isShort || length === LONG_NGRAM_LENGTH) {
+        onHash(state >>> (32 - HASH_BIT_COUNT));
       }
     }
   }
@@ -31,7 +31,7 @@ export function hashNgrams(text: string): number[] {
 }
 
 export function createNgramFilter(text: string): NgramFilter {
-  const filter = new Int32Array(2 ** hashBitCount / 32);
+  const filter = new Int32Array(2 ** HASH_BIT_COUNT / 32);
   forEachNgramHash(text, 1, hash => {
     filter[hash >>> 5] = (filter[hash >>> 5] ?? 0) | (1 << (hash & 31));
   });

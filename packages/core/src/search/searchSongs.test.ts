@@ -3,7 +3,13 @@ import { describe, expect, it } from 'vitest';
 import type { Song } from '../api';
 import { createSection } from '../songs';
 import { buildSong } from '../testing/recordBuilders';
-import { createSongIndex, getMatchedLine, indexLyrics, maxLyricMatchCount, searchSongs } from '.';
+import {
+  createSongIndex,
+  getMatchedLine,
+  indexLyrics,
+  MAX_LYRIC_MATCH_COUNT,
+  searchSongs,
+} from '.';
 
 function buildSongWithLyrics(title: string, text: string) {
   return buildSong({ title, author: '', sections: [createSection({ text })] });
@@ -108,8 +114,8 @@ describe('searchSongs', () => {
   });
 
   it('limits the number of lyric matches', () => {
-    const songs = Array.from({ length: maxLyricMatchCount + 1 }, () => buildSong());
-    expect(findMatches(songs, 'story')).toHaveLength(maxLyricMatchCount);
+    const songs = Array.from({ length: MAX_LYRIC_MATCH_COUNT + 1 }, () => buildSong());
+    expect(findMatches(songs, 'story')).toHaveLength(MAX_LYRIC_MATCH_COUNT);
   });
 
   it('finds any line by its own text', () => {

@@ -16,10 +16,10 @@ interface Query {
 }
 
 /** Title, author and CCLI number matches are not limited. */
-export const maxLyricMatchCount = 200;
+export const MAX_LYRIC_MATCH_COUNT = 200;
 
 /** The slower search for scattered words stops once there are this many lyric matches. */
-const wordMatchThreshold = 20;
+const WORD_MATCH_THRESHOLD = 20;
 
 /** Returns title matches, then author and CCLI number matches, then lyric matches. */
 export function searchSongs(index: readonly IndexedSong[], queryText: string): SongMatch[] {
@@ -61,12 +61,12 @@ function searchLyrics(index: readonly IndexedSong[], query: Query): SongMatch[] 
   const phraseMatches: SongMatch[] = [];
   const wordMatches: SongMatch[] = [];
   for (const { song, lyrics } of index) {
-    if (phraseMatches.length === maxLyricMatchCount) break;
+    if (phraseMatches.length === MAX_LYRIC_MATCH_COUNT) break;
     if (!lyrics) continue;
     const phraseOffset = mayContainNgrams(lyrics.filter, phraseHashes)
       ? lyrics.text.indexOf(query.phrase)
       : -1;
-    const hasFewMatches = phraseMatches.length + wordMatches.length < wordMatchThreshold;
+    const hasFewMatches = phraseMatches.length + wordMatches.length < WORD_MATCH_THRESHOLD;
     if (phraseOffset !== -1) {
       phraseMatches.push({ song, lineIndex: findLineAtOffset(lyrics, phraseOffset) });
     } else if (hasFewMatches && mayContainNgrams(lyrics.filter, wordHashes)) {
@@ -74,7 +74,7 @@ function searchLyrics(index: readonly IndexedSong[], query: Query): SongMatch[] 
       if (lineIndex !== -1) wordMatches.push({ song, lineIndex });
     }
   }
-  return phraseMatches.concat(wordMatches).slice(0, maxLyricMatchCount);
+  return phraseMatches.concat(wordMatches).slice(0, MAX_LYRIC_MATCH_COUNT);
 }
 
 function findLineAtOffset(lyrics: IndexedLyrics, offset: number): number {

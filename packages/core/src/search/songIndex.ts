@@ -28,7 +28,7 @@ export interface IndexedSong {
 }
 
 /** Half of a 60 Hz frame, so that touches are handled while a large library is indexed. */
-export const indexSliceMs = 8;
+export const INDEX_SLICE_MS = 8;
 
 /** Records are immutable, so an edit re-indexes only the song that changed. */
 const indexedSongs = new WeakMap<Song, IndexedSong>();

@@ -1,3 +1,4 @@
+import { listKeys } from '../objects';
 import type { SectionType } from '../songs';
 
 /** Comma-separated section names, in the languages that churches' files commonly use. */
@@ -52,7 +53,7 @@ function foldName(name: string): string {
 }
 
 function indexTypesByName(names: Record<SectionType, string>): Map<string, SectionType> {
-  const types = Object.keys(names) as SectionType[];
+  const types = listKeys(names);
   return new Map(types.flatMap(type => names[type].split(',').map(name => [foldName(name), type])));
 }
 

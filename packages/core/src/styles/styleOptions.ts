@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Style } from '../api';
+import { listKeys } from '../objects';
 import { CHROMA_KEY_COLOR, gradientNames, type StyleSettings } from '../output';
 
 const textColors = {
@@ -66,7 +67,7 @@ export function getStyleOptions(
     font: (['bricolage', 'sans', 'serif'] as const).map(font =>
       createOption('font', font, t(`font.${font}`)),
     ),
-    color: (Object.keys(textColors) as (keyof typeof textColors)[]).map(name =>
+    color: listKeys(textColors).map(name =>
       createOption('color', textColors[name], t(`colors.${name}`)),
     ),
     bg: backgroundOptionsByRole[style.role],

@@ -1,3 +1,4 @@
+import { listKeys } from '../../objects';
 import { splitAuthors, type SongMetadata } from '../parsedSong';
 
 export type MetadataField =
@@ -24,7 +25,7 @@ const NAMES: Record<MetadataField, string> = {
     'subtitle|tuning|tune|meter|arranged|arrangement|source|presentation|hymn',
 };
 
-const FIELD_PATTERNS = (Object.keys(NAMES) as MetadataField[]).map(field => ({
+const FIELD_PATTERNS = listKeys(NAMES).map(field => ({
   field,
   pattern: new RegExp(`^(?:${NAMES[field]})(?: by)?$`, 'i'),
 }));

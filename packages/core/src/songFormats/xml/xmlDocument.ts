@@ -29,6 +29,7 @@ function convertNode(node: OrderedNode): XmlElement | string {
   if (name === '#text') return String(node[name]);
   return {
     name,
+    // fast-xml-parser does not type its output.
     attributes: (node[':@'] ?? {}) as XmlElement['attributes'],
     children: (node[name] as OrderedNode[]).map(convertNode),
   };

@@ -1,3 +1,5 @@
+import { listKeys } from '@versicle/core/objects';
+
 /** The `KeyboardEvent.key` values of each shortcut. */
 export const shortcutKeys = {
   forward: ['ArrowRight', 'ArrowDown', 'PageDown', ' '],
@@ -17,7 +19,7 @@ export const shortcutKeys = {
 
 export type ShortcutName = keyof typeof shortcutKeys;
 
-export const shortcutNames = Object.keys(shortcutKeys) as ShortcutName[];
+export const shortcutNames = listKeys(shortcutKeys);
 
 export function findShortcut(pressedKey: string): ShortcutName | undefined {
   return shortcutNames.find(name =>
