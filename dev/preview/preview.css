@@ -52,3 +52,12 @@ body,
 textarea {
   field-sizing: content;
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. Under React Navigation's `display: none`,
+ * FlashList measures every row as 0 pixels high and mounts the whole library.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

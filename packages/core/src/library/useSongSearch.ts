@@ -12,6 +12,9 @@ import {
 } from '../search';
 import { useAppSelector, type RootState } from '../store';
 
+/** One 60 Hz frame between slices. Without it, preloading starves navigation and scrolling. */
+const PRELOAD_DELAY_MS = 16;
+
 const selectSongIndex = createSelector(
   [(state: RootState) => recordSelectors.songs.selectAll(state)],
   createSongIndex,
@@ -26,10 +29,10 @@ export interface SongSearch {
 }
 
 /** Calls `runSlice` once per task until it returns true. Returns the function that cancels it. */
-function scheduleSlices(runSlice: () => boolean): () => void {
-  let timeout = setTimeout(runNextSlice, 0);
+function scheduleSlices(runSlice: () => boolean, delayMs = 0): () => void {
+  let timeout = setTimeout(runNextSlice, delayMs);
   function runNextSlice(): void {
-    if (!runSlice()) timeout = setTimeout(runNextSlice, 0);
+    if (!runSlice()) timeout = setTimeout(runNextSlice, delayMs);
   }
   return () => clearTimeout(timeout);
 }
@@ -42,7 +45,7 @@ export function useSongIndexPreload(): void {
     return scheduleSlices(() => {
       nextIndex = preloadSongs(songs, nextIndex, INDEX_SLICE_MS);
       return nextIndex === songs.length;
-    });
+    }, PRELOAD_DELAY_MS);
   }, [songs]);
 }
 

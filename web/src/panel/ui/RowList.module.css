@@ -5,6 +5,8 @@
   margin: -4px -4px 0;
   padding: 4px 4px 0;
   overflow-y: auto;
+  /* A compositor layer, so that scrolling does not repaint the gradient behind the rows. */
+  will-change: scroll-position;
 }
 
 .rows {
