@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useViewedEntry, useWakeLock } from '@versicle/core/liveControl';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Screen, SCREEN_GAP, useIsShortWindow, useScreenPadding } from '../../ui';
+import { commonStyles, Screen, SCREEN_GAP, useIsShortWindow, useScreenPadding } from '../../ui';
 import { RoomPreview } from '../displays/RoomPreview';
 import { SetlistPane } from '../setlist/SetlistPane';
 import { Dock } from './Dock';
@@ -11,6 +11,8 @@ import { getLiveLayout, PANE_GAP } from './liveLayout';
 import { PreviewPane } from './PreviewPane';
 import { SetlistRail } from './SetlistRail';
 import { SlidePane } from './SlidePane';
+
+const PREVIEW_ROLES = ['main', 'stage'] as const;
 
 export function LiveScreen(): ReactElement {
   const { paddingLeft, paddingRight } = useScreenPadding();
@@ -37,14 +39,17 @@ export function LiveScreen(): ReactElement {
       {viewedEntry && !hasSetlistPane && <SetlistRail />}
       <View style={styles.panes}>
         {hasSetlistPane && (
-          <View style={[styles.setlistPane, { width: setlistPaneWidth }]}>
+          <View style={[styles.stack, { width: setlistPaneWidth }]}>
             {isHeaderInPane && header}
             <SetlistPane viewedItemId={viewedEntry.item.id} onOpenItem={openItem} />
-            {!hasPreviewPane && !isShort && (
-              <>
-                <RoomPreview role="main" />
-                <RoomPreview role="stage" />
-              </>
+            {!hasPreviewPane && (
+              <View style={isShort ? commonStyles.row : styles.stack}>
+                {PREVIEW_ROLES.map(role => (
+                  <View key={role} style={isShort && commonStyles.fill}>
+                    <RoomPreview role={role} />
+                  </View>
+                ))}
+              </View>
             )}
           </View>
         )}
@@ -61,5 +66,5 @@ export function LiveScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', gap: PANE_GAP },
-  setlistPane: { gap: SCREEN_GAP },
+  stack: { gap: SCREEN_GAP },
 });

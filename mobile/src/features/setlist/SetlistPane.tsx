@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, commonStyles } from '../../ui';
+import { Button, commonStyles, useIsShortWindow } from '../../ui';
 import { SortableItemList } from './SortableItemList';
 
 interface SetlistPaneProps {
@@ -16,15 +16,18 @@ interface SetlistPaneProps {
 export const SetlistPane = memo(function SetlistPane(props: SetlistPaneProps): ReactElement {
   const { t } = useTranslation('setlist');
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   return (
     <View role="navigation" aria-label={t('title')} style={commonStyles.fill}>
       <SortableItemList list={useSetlist()} {...props} />
-      <Button
-        label={t('addItem')}
-        variant="link"
-        icon={Plus}
-        onPress={() => navigation.navigate('AddItems')}
-      />
+      {!isShortWindow && (
+        <Button
+          label={t('addItem')}
+          variant="link"
+          icon={Plus}
+          onPress={() => navigation.navigate('AddItems')}
+        />
+      )}
     </View>
   );
 });
