@@ -141,7 +141,7 @@ test('a new church goes from its song files to its licence report', async ({ pho
     const panel = await openPage(await readQrCode(phone), { viewport: viewports.desktop });
     await submitVolunteerName(panel, 'Sound desk');
     await waitUntilLive(panel, 3);
-    await expect(phone.getByText('Sound desk has joined')).toBeVisible();
+    await expect(getButton(phone, 'Remove Sound desk')).toBeVisible();
     await getButton(phone, 'Go back').click();
     return panel;
   });
