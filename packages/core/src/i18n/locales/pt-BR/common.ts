@@ -16,7 +16,7 @@ export default {
   openSettings: 'Abrir configurações',
   remove: 'Remover',
   rename: 'Renomear',
-  retry: 'Tentar de novo',
+  retry: 'Repetir',
   save: 'Salvar',
   undo: 'Desfazer',
   clearSearch: 'Limpar busca',
