@@ -7,7 +7,6 @@ const untranspiledPackages = [
   '@exodus/bytes',
   '@reduxjs/toolkit',
   'immer',
-  'pbf',
   'react-redux',
   'standard-navigation',
   'uuid',

@@ -33,10 +33,15 @@ function convertUnusedLabels(tokens: Token[]): Token[] {
       token.kind === 'label' && hasContent(tokens, index) ? token.label.toLowerCase() : [],
     ),
   );
-  return tokens.map(token => {
-    if (token.kind !== 'label' || token.type || parseLabel(token.label)) return token;
-    const isLabel = usedLabels.has(token.label.toLowerCase()) || isBandDirection(token.label);
-    return isLabel ? token : { kind: 'lyrics', text: token.label };
+  const usedTypes = new Set([...usedLabels].map(inferSectionType));
+  return tokens.map((token, index) => {
+    if (token.kind !== 'label' || token.type) return token;
+    const type = parseLabel(token.label)?.type;
+    // A section's name, such as "Final", is lyrics only as the last line of a paragraph.
+    const isLabel = type
+      ? usedTypes.has(type) || tokens[index - 1]?.kind !== 'lyrics'
+      : usedLabels.has(token.label.toLowerCase());
+    return isLabel || isBandDirection(token.label) ? token : { kind: 'lyrics', text: token.label };
   });
 }
 

@@ -47,3 +47,8 @@ test('splits a file at new_song', () => {
   const songs = parseSongText('{t: First}\nOne\n{new_song}\n{t: Second}\nTwo');
   expect(songs.map(song => song.title)).toEqual(['First', 'Second']);
 });
+
+test('splits a file at a title that follows lyrics', () => {
+  const songs = parseSongText('{t: First}\nOne\n\n{title: Second}\nTwo');
+  expect(songs.map(song => song.title)).toEqual(['First', 'Second']);
+});

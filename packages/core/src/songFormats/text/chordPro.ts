@@ -29,6 +29,8 @@ const NAMES_BY_ALIAS = new Map([
 ]);
 const ENVIRONMENT_START = /^start_of_(.+)$/;
 const ENVIRONMENT_END = /^(?:end_of_.+|eo[vcbptg])$/;
+const BEFORE_TITLE = /^(?=\{(?:title|t):)/im;
+const LYRICS_LINE = /^[ \t]*[^\s{#]/m;
 const NON_LYRIC_ENVIRONMENTS = ['grid', 'tab', 'abc', 'ly', 'svg', 'textblock'];
 
 function parseDirective(line: string): Directive | null {
@@ -114,7 +116,26 @@ export function isChordPro(text: string): boolean {
   return /^[ \t]*\{ ?(?:[\w-]+ ?:.*|so[vcbt]|start_of_.+|title .+)\}[ \t]*$/im.test(text);
 }
 
-/** A file holds several songs when it separates them with `{new_song}`. */
+/** A title that follows lyrics starts a song. Any other title belongs to the current one. */
+function splitAtTitles(text: string): string[] {
+  const songTexts: string[] = [];
+  let currentText = '';
+  let hasTitledLyrics = false;
+  for (const part of text.split(BEFORE_TITLE)) {
+    if (hasTitledLyrics) {
+      songTexts.push(currentText);
+      currentText = '';
+    }
+    currentText += part;
+    hasTitledLyrics = BEFORE_TITLE.test(part) && LYRICS_LINE.test(part);
+  }
+  return [...songTexts, currentText];
+}
+
+/** A file holds several songs when it separates them with `{new_song}` or titles each one. */
 export function parseChordPro(text: string): ParsedSong[] {
-  return text.split(/\{(?:new_song|ns)\}/i).map(parseSong);
+  return text
+    .split(/\{(?:new_song|ns)\}/i)
+    .flatMap(splitAtTitles)
+    .map(parseSong);
 }

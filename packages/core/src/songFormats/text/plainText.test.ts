@@ -310,3 +310,9 @@ describe('the same song results', () => {
     expect(parseSong(content)).toEqual(parseSong(text));
   });
 });
+
+test('keeps a last lyric line that is also the name of a section', () => {
+  expect(parseSections('Verso 1\nContigo hasta el\nFinal')).toEqual([
+    ['Verso 1', 'Contigo hasta el\nFinal'],
+  ]);
+});
