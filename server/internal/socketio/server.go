@@ -60,6 +60,8 @@ func newEngine(pingInterval, pingTimeout time.Duration) engine.Server {
 	_ = server.On("connection", func(args ...any) {
 		if connection, ok := args[0].(engine.Socket); ok {
 			limitConnection(connection)
+			// The library clears only the value, and its map keeps about 100 bytes per closed connection.
+			_ = connection.On("close", func(...any) { server.Clients().Delete(connection.Id()) })
 		}
 	})
 	return server
