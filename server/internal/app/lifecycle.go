@@ -67,7 +67,11 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	a.stopHTTP(listener)
 	stopBackground()
 	group.Wait()
-	return errors.Join(err, a.closeConnections())
+	// Closing a connection that an outage has already broken fails, but loses nothing.
+	if closeErr := a.closeConnections(); closeErr != nil {
+		a.Logger.Warn("close connections", "error", closeErr)
+	}
+	return err
 }
 
 func (a *App) stopHTTP(listener net.Listener) {

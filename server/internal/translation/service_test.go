@@ -88,7 +88,10 @@ func TestSlide_IsTranslatedOnceFor500ReadersOnTwoInstances(t *testing.T) {
 	room, engine := startTranslatedRoom(t)
 	instances := []*livetest.Room{room, room.WithServer(room.Server.StartPeer())}
 	waitForPairs(t, instances[1])
-	room.ShowSlide(room.AddLyrics("Holy\nHoly"), 0)
+	readers := make([]*livetest.Socket, 500)
+	for index := range readers {
+		readers[index] = instances[index%len(instances)].ConnectReader("es")
+	}
 
 	engine.responseLock.Lock()
 	// Either instance can take the readers' jobs, but a draft is always translated where it is requested.
@@ -96,9 +99,9 @@ func TestSlide_IsTranslatedOnceFor500ReadersOnTwoInstances(t *testing.T) {
 	for _, instance := range instances {
 		drafts.Go(func() { requestDraft(instance) })
 	}
-	readers := make([]*livetest.Socket, 500)
-	for index := range readers {
-		readers[index] = instances[index%len(instances)].ConnectReader("es")
+	room.ShowSlide(room.AddLyrics("Holy\nHoly"), 0)
+	for _, reader := range readers {
+		waitForLines(reader, originalLine, originalLine)
 	}
 	engine.responseLock.Unlock()
 	drafts.Wait()
