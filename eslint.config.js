@@ -53,6 +53,7 @@ export default defineConfig(
   typescript.configs.recommended,
   {
     rules: {
+      curly: 'error',
       eqeqeq: ['error', 'smart'],
       'no-nested-ternary': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',

@@ -14,9 +14,13 @@ async function extractPdfText(bytes: Uint8Array): Promise<string> {
     input: bytes,
     reject: false,
   });
-  if (result.failed) throw new ImportError('pdf_unavailable', result.message ?? result.stderr);
+  if (result.failed) {
+    throw new ImportError('pdf_unavailable', result.message ?? result.stderr);
+  }
   const { text, error } = JSON.parse(result.stdout);
-  if (error) throw new ImportError(error.code, error.message);
+  if (error) {
+    throw new ImportError(error.code, error.message);
+  }
   return text;
 }
 
@@ -35,7 +39,9 @@ async function parseFile(file: string): Promise<object> {
       failures.push({ file: result.fileName, error });
     }
   }
-  if (songs.length === 0) return { file, error: failures[0]?.error };
+  if (songs.length === 0) {
+    return { file, error: failures[0]?.error };
+  }
   return failures.length === 0 ? { file, songs } : { file, songs, failedEntries: failures };
 }
 

@@ -4,7 +4,8 @@ import { injectThemeVariables, loadAsClassicScript, rewritePageUrls } from './vi
 
 const serverUrl = process.env.SERVER_URL ?? 'http://127.0.0.1:8080';
 /** Matches every URL except Vite's own modules, the pages, package.json and the files in public/. */
-const SERVER_URL_PATTERN = '^/(?!@|src/|node_modules/|[\\w-]+\\.(?:html|json|svg|png)(?:\\?|$)|\\?|$)';
+const SERVER_URL_PATTERN =
+  '^/(?!@|src/|node_modules/|[\\w-]+\\.(?:html|json|svg|png)(?:\\?|$)|\\?|$)';
 const POLYFILLS_FILE_NAME = 'polyfills.js';
 
 const additionalBuild = { emptyOutDir: false, copyPublicDir: false, modulePreload: false };

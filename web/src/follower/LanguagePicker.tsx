@@ -21,7 +21,9 @@ export function LanguagePicker({
   selectLanguage,
 }: FollowerLanguage): ReactElement | null {
   const { t } = useTranslation('output');
-  if (languages.length === 0) return null;
+  if (languages.length === 0) {
+    return null;
+  }
   return (
     <div className={styles.picker}>
       <Languages size={17} />
@@ -49,7 +51,9 @@ export function LanguageSuggestion({
   selectLanguage,
 }: FollowerLanguage): ReactElement | null {
   const { t } = useTranslation('output');
-  if (suggestedLanguage === undefined) return null;
+  if (suggestedLanguage === undefined) {
+    return null;
+  }
   return (
     <aside className={styles.suggestion}>
       <button type="button" onClick={() => selectLanguage(suggestedLanguage)}>

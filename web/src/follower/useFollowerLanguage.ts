@@ -25,13 +25,17 @@ export interface FollowerLanguage {
 function useOfferedLanguages(followCode: string, isEnabled: boolean): string[] {
   const [languages, setLanguages] = useState<string[]>([]);
   useEffect(() => {
-    if (!isEnabled) return undefined;
+    if (!isEnabled) {
+      return undefined;
+    }
     async function loadLanguages(): Promise<void> {
       try {
         const response = await fetch(
           `/translation/languages?${new URLSearchParams({ followCode })}`,
         );
-        if (response.ok) setLanguages(((await response.json()) as LanguageList).languages);
+        if (response.ok) {
+          setLanguages(((await response.json()) as LanguageList).languages);
+        }
       } catch (error) {
         console.warn('failed to load the language list', error);
       }
@@ -50,7 +54,9 @@ function useInterfaceLanguage(language: string): void {
     matchInterfaceLanguage(language) ?? findInterfaceLanguage(navigator.language);
   useEffect(() => {
     document.documentElement.lang = interfaceLanguage;
-    if (i18n.language !== interfaceLanguage) void i18n.changeLanguage(interfaceLanguage);
+    if (i18n.language !== interfaceLanguage) {
+      void i18n.changeLanguage(interfaceLanguage);
+    }
   }, [i18n, interfaceLanguage]);
 }
 

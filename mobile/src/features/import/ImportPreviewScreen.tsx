@@ -21,7 +21,9 @@ function EntryPreview({ entry }: { entry: SongEntry }): ReactElement {
   // Leaving in an effect lets the guard see `isSaved` first.
   const leaveScreen = useEffectEvent(preview.isInBatch ? navigation.goBack : openLibrary);
   useEffect(() => {
-    if (isSaved) leaveScreen();
+    if (isSaved) {
+      leaveScreen();
+    }
   }, [isSaved]);
 
   return (

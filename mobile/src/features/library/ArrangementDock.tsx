@@ -8,7 +8,9 @@ import { ArrangementCard } from './ArrangementCard';
 export function ArrangementDock({ editor }: { editor: SongFormState }): ReactElement | null {
   const isKeyboardOpen = useIsKeyboardOpen();
   const isShortWindow = useIsShortWindow();
-  if (isShortWindow) return null;
+  if (isShortWindow) {
+    return null;
+  }
   // The card stays mounted, because its own name prompt opens the keyboard.
   return (
     <View style={isKeyboardOpen && styles.hidden}>

@@ -12,7 +12,9 @@ interface LongSlideNoticeProps {
 /** Offers to split the long slides of `text`. Renders nothing if there is none. */
 export function LongSlideNotice({ text, onSplit }: LongSlideNoticeProps): ReactElement | null {
   const { t } = useTranslation('songEditor');
-  if (!hasLongSlide(text)) return null;
+  if (!hasLongSlide(text)) {
+    return null;
+  }
   return (
     <Notice
       icon={Scissors}

@@ -39,7 +39,9 @@ export function AddItemsScreen({ route }: ScreenProps<SetlistParamList, 'AddItem
 
   function addSelection(): void {
     const list = route.params?.playlistId ? playlist : setlist;
-    if (!list || list.addItems(selection)) navigation.goBack();
+    if (!list || list.addItems(selection)) {
+      navigation.goBack();
+    }
   }
 
   function getSelectionProps(refId: string): Omit<ListRowProps, 'title'> {

@@ -54,8 +54,12 @@ export function EntryRow({ entry, trailing, ...rowProps }: EntryRowProps): React
 }
 
 function EntryTile({ entry }: { entry: SetlistEntry }): ReactElement {
-  if (entry.song) return <SongTile sections={entry.song.sections} />;
-  if (entry.mediaSlide) return <MediaTile mediaSlide={entry.mediaSlide} />;
+  if (entry.song) {
+    return <SongTile sections={entry.song.sections} />;
+  }
+  if (entry.mediaSlide) {
+    return <MediaTile mediaSlide={entry.mediaSlide} />;
+  }
   return <IconTile icon={entry.timer ? TimerIcon : Type} />;
 }
 

@@ -34,7 +34,9 @@ export function PlaylistScreen({ route }: ScreenProps<SetlistParamList, 'Playlis
   const { t } = useTranslation(['library', 'playlists']);
   const navigation = useNavigation();
   const editor = usePlaylistEditor(route.params.playlistId);
-  if (editor) return <PlaylistDetails editor={editor} />;
+  if (editor) {
+    return <PlaylistDetails editor={editor} />;
+  }
   return (
     <Screen header={<Header title={t('playlists:title')} onBack={navigation.goBack} />}>
       <EmptyState icon={ListMusic} title={t('missingTitle')} message={t('missingMessage')}>

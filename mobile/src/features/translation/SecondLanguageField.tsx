@@ -6,7 +6,9 @@ import { ActionSheet, Notice, SelectField, useSheet } from '../../ui';
 export function SecondLanguageField({ editor }: { editor: StyleEditor }): ReactElement | null {
   const { isAvailable, label, value, options, notice } = useSecondLanguage(editor);
   const sheet = useSheet();
-  if (!isAvailable) return null;
+  if (!isAvailable) {
+    return null;
+  }
   return (
     <>
       <SelectField label={label} value={value} onPress={sheet.open} />

@@ -35,8 +35,12 @@ function describeReferences(state: RootState, refId: string, t: Translate): stri
     .selectAll(state)
     .filter(playlist => playlist.items.some(item => item.refId === refId));
   const sentences: string[] = [];
-  if (rooms.length > 0) sentences.push(t('deleteFromSetlists', listNames(rooms, t)));
-  if (playlists.length > 0) sentences.push(t('deleteFromPlaylists', listNames(playlists, t)));
+  if (rooms.length > 0) {
+    sentences.push(t('deleteFromSetlists', listNames(rooms, t)));
+  }
+  if (playlists.length > 0) {
+    sentences.push(t('deleteFromPlaylists', listNames(playlists, t)));
+  }
   return sentences;
 }
 
@@ -46,22 +50,27 @@ export function useDeleteContent(): DeleteContent | null {
   const { confirm } = useFeedback();
   const store = useAppStore();
   const isVolunteer = useAppSelector(selectIsVolunteer);
-  if (isVolunteer) return null;
+  if (isVolunteer) {
+    return null;
+  }
 
   return async (kind, id, title) => {
     const state = store.getState();
     const liveItem = selectLiveEntry(state)?.item;
     const confirmedLiveItemId = liveItem?.refId === id ? liveItem.id : undefined;
     const sentences = [...describeReferences(state, id, t), t('deleteIsPermanent')];
-    if (confirmedLiveItemId) sentences.unshift(t('deleteIsLive'));
+    if (confirmedLiveItemId) {
+      sentences.unshift(t('deleteIsLive'));
+    }
     const isConfirmed = await confirm({
       title: t('deleteTitle', { title }),
       message: sentences.join(' '),
       confirmLabel: t('common:delete'),
       isDestructive: true,
     });
-    if (isConfirmed)
+    if (isConfirmed) {
       store.dispatch(deleteRecord(collectionsByItemKind[kind], id, { confirmedLiveItemId }));
+    }
     return isConfirmed;
   };
 }

@@ -5,7 +5,9 @@ import { getMatchedLine, type SongMatch } from '../search';
 export function useMatchDescription(match: SongMatch): string {
   const { t } = useTranslation('library');
   const line = getMatchedLine(match);
-  if (line) return t('matchedLine', { line: line.text });
+  if (line) {
+    return t('matchedLine', { line: line.text });
+  }
   const { author, ccliNumber } = match.song;
   return [author, ccliNumber && t('ccliNumber', { number: ccliNumber })]
     .filter(Boolean)

@@ -35,7 +35,9 @@ export function useSongActions(
   }
 
   async function deleteSong(): Promise<void> {
-    if (await deleteContent?.('song', song.id, song.title)) onDeleted?.();
+    if (await deleteContent?.('song', song.id, song.title)) {
+      onDeleted?.();
+    }
   }
 
   const actions: MenuAction[] = [
@@ -43,7 +45,9 @@ export function useSongActions(
     { id: 'duplicate', label: t('common:duplicate'), onSelect: saveDuplicate },
     exportAction,
   ];
-  if (onEdit) actions.unshift({ id: 'edit', label: t('common:edit'), onSelect: onEdit });
+  if (onEdit) {
+    actions.unshift({ id: 'edit', label: t('common:edit'), onSelect: onEdit });
+  }
   if (deleteContent) {
     actions.push({
       id: 'delete',

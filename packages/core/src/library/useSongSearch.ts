@@ -32,7 +32,9 @@ export interface SongSearch {
 function scheduleSlices(runSlice: () => boolean, delayMs = 0): () => void {
   let timeout = setTimeout(runNextSlice, delayMs);
   function runNextSlice(): void {
-    if (!runSlice()) timeout = setTimeout(runNextSlice, delayMs);
+    if (!runSlice()) {
+      timeout = setTimeout(runNextSlice, delayMs);
+    }
   }
   return () => clearTimeout(timeout);
 }
@@ -55,10 +57,14 @@ function useSongIndex(): { index: IndexedSong[]; isComplete: boolean } {
   const [completedIndex, setCompletedIndex] = useState<IndexedSong[] | null>(null);
 
   useEffect(() => {
-    if (isCompleteAfterFirstSlice) return;
+    if (isCompleteAfterFirstSlice) {
+      return;
+    }
     return scheduleSlices(() => {
       const isComplete = indexLyrics(index, INDEX_SLICE_MS);
-      if (isComplete) setCompletedIndex(index);
+      if (isComplete) {
+        setCompletedIndex(index);
+      }
       return isComplete;
     });
   }, [index, isCompleteAfterFirstSlice]);

@@ -26,7 +26,9 @@ export function usePickedFile(): PickedFile {
 
   useEffect(
     () => () => {
-      if (file) store.dispatch(releasePickedFile(file));
+      if (file) {
+        store.dispatch(releasePickedFile(file));
+      }
     },
     [file, store],
   );

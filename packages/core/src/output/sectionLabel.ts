@@ -9,7 +9,9 @@ export function translateSectionLabel(
   t: TFunction<'output'>,
 ): string {
   const targetLanguage = matchInterfaceLanguage(language);
-  if (!sectionType || !targetLanguage) return label;
+  if (!sectionType || !targetLanguage) {
+    return label;
+  }
   const key = `sectionTypes.${sectionType}` as const;
   const name = label.replace(/ \d+$/, '');
   const isStandardName = interfaceLanguages.some(lng => t(key, { lng }) === name);

@@ -27,7 +27,9 @@ export function useLoadPlaylist(onLoaded?: () => void): PlaylistLoader {
     const items = sortItems(playlist.items);
     const isLoaded =
       mode === 'append' ? setlist.addItems(items) : await setlist.replaceItems(items);
-    if (!isLoaded) return;
+    if (!isLoaded) {
+      return;
+    }
     showToast({ message: t('loaded', { name: playlist.name }) });
     onLoaded?.();
   }
@@ -43,8 +45,11 @@ export function useLoadPlaylist(onLoaded?: () => void): PlaylistLoader {
   return {
     loadPlaylist(playlist) {
       setChosenPlaylist(playlist);
-      if (setlist.entries.length > 0) setIsChoosingMode(true);
-      else void copyItems(playlist, 'append');
+      if (setlist.entries.length > 0) {
+        setIsChoosingMode(true);
+      } else {
+        void copyItems(playlist, 'append');
+      }
     },
     isChoosingMode,
     modeTitle: t('loadNamed', { name: chosenPlaylist?.name }),

@@ -45,7 +45,9 @@ export function usePlaylistActions(
       confirmLabel: t('common:delete'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
+    if (!isConfirmed) {
+      return;
+    }
     dispatch(deleteRecord('playlists', playlist.id));
     onDeleted();
   }

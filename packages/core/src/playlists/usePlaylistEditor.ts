@@ -26,12 +26,16 @@ export function usePlaylistEditor(playlistId = ''): PlaylistEditor | null {
     () => resolveEntries(sortItems(playlist?.items ?? []), library),
     [playlist, library],
   );
-  if (!playlist) return null;
+  if (!playlist) {
+    return null;
+  }
 
   // Reads the store, because Undo can run after later edits.
   function editItems(edit: (items: SetlistItem[]) => SetlistItem[]): void {
     const stored = recordSelectors.playlists.selectById(getState(), playlistId);
-    if (!stored) return;
+    if (!stored) {
+      return;
+    }
     dispatch(
       saveRecord('playlists', { ...stored, items: renumberItems(edit(sortItems(stored.items))) }),
     );
@@ -41,7 +45,9 @@ export function usePlaylistEditor(playlistId = ''): PlaylistEditor | null {
     playlist,
     entries,
     addItems(templates) {
-      if (!checkItemCount(playlist.items.length + templates.length)) return false;
+      if (!checkItemCount(playlist.items.length + templates.length)) {
+        return false;
+      }
       editItems(items => [...items, ...templates.map(template => createItem(template, null))]);
       return true;
     },

@@ -24,7 +24,9 @@ const WORD_MATCH_THRESHOLD = 20;
 /** Returns title matches, then author and CCLI number matches, then lyric matches. */
 export function searchSongs(index: readonly IndexedSong[], queryText: string): SongMatch[] {
   const words = tokenizeText(queryText);
-  if (words.length === 0) return index.map(({ song }) => ({ song }));
+  if (words.length === 0) {
+    return index.map(({ song }) => ({ song }));
+  }
   const query = { words, phrase: ` ${words.join(' ')}` };
 
   const titlePrefixMatches: SongMatch[] = [];
@@ -34,11 +36,17 @@ export function searchSongs(index: readonly IndexedSong[], queryText: string): S
   const unmatchedSongs: IndexedSong[] = [];
   for (const indexedSong of index) {
     const { song, title, metadata } = indexedSong;
-    if (!containsWords(metadata, words)) unmatchedSongs.push(indexedSong);
-    else if (title.startsWith(query.phrase)) titlePrefixMatches.push({ song });
-    else if (title.includes(query.phrase)) titlePhraseMatches.push({ song });
-    else if (containsWords(title, words)) titleWordMatches.push({ song });
-    else metadataMatches.push({ song });
+    if (!containsWords(metadata, words)) {
+      unmatchedSongs.push(indexedSong);
+    } else if (title.startsWith(query.phrase)) {
+      titlePrefixMatches.push({ song });
+    } else if (title.includes(query.phrase)) {
+      titlePhraseMatches.push({ song });
+    } else if (containsWords(title, words)) {
+      titleWordMatches.push({ song });
+    } else {
+      metadataMatches.push({ song });
+    }
   }
   const lyricMatches = searchLyrics(unmatchedSongs, query);
   return titlePrefixMatches.concat(
@@ -61,8 +69,12 @@ function searchLyrics(index: readonly IndexedSong[], query: Query): SongMatch[] 
   const phraseMatches: SongMatch[] = [];
   const wordMatches: SongMatch[] = [];
   for (const { song, lyrics } of index) {
-    if (phraseMatches.length === MAX_LYRIC_MATCH_COUNT) break;
-    if (!lyrics) continue;
+    if (phraseMatches.length === MAX_LYRIC_MATCH_COUNT) {
+      break;
+    }
+    if (!lyrics) {
+      continue;
+    }
     const phraseOffset = mayContainNgrams(lyrics.filter, phraseHashes)
       ? lyrics.text.indexOf(query.phrase)
       : -1;
@@ -71,7 +83,9 @@ function searchLyrics(index: readonly IndexedSong[], query: Query): SongMatch[] 
       phraseMatches.push({ song, lineIndex: findLineAtOffset(lyrics, phraseOffset) });
     } else if (hasFewMatches && mayContainNgrams(lyrics.filter, wordHashes)) {
       const lineIndex = findLineWithWords(lyrics, wordsByLength);
-      if (lineIndex !== -1) wordMatches.push({ song, lineIndex });
+      if (lineIndex !== -1) {
+        wordMatches.push({ song, lineIndex });
+      }
     }
   }
   return phraseMatches.concat(wordMatches).slice(0, MAX_LYRIC_MATCH_COUNT);
@@ -89,7 +103,9 @@ function findLineWithWords(lyrics: IndexedLyrics, words: readonly string[]): num
   while (offset !== -1) {
     const lineIndex = findLineAtOffset(lyrics, offset);
     const line = text.slice(lineEndOffsets[lineIndex - 1], lineEndOffsets[lineIndex]);
-    if (containsWords(line, words)) return lineIndex;
+    if (containsWords(line, words)) {
+      return lineIndex;
+    }
     offset = text.indexOf(firstWord, lineEndOffsets[lineIndex]);
   }
   return -1;

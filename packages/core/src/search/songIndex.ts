@@ -35,7 +35,9 @@ const indexedSongs = new WeakMap<Song, IndexedSong>();
 
 function getIndexedSong(song: Song): IndexedSong {
   const cached = indexedSongs.get(song);
-  if (cached) return cached;
+  if (cached) {
+    return cached;
+  }
   const title = ` ${normalizeText(song.title).trim()}`;
   const metadata = [title, normalizeText(song.author), song.ccliNumber].join(' ');
   const indexedSong = { song, title, metadata, lyrics: null };
@@ -44,7 +46,9 @@ function getIndexedSong(song: Song): IndexedSong {
 }
 
 function compareTitles(first: IndexedSong, second: IndexedSong): number {
-  if (first.title === second.title) return 0;
+  if (first.title === second.title) {
+    return 0;
+  }
   return first.title < second.title ? -1 : 1;
 }
 
@@ -57,8 +61,12 @@ export function createSongIndex(songs: readonly Song[]): IndexedSong[] {
 export function indexLyrics(index: readonly IndexedSong[], budgetMs: number): boolean {
   const deadline = Date.now() + budgetMs;
   for (const indexedSong of index) {
-    if (indexedSong.lyrics) continue;
-    if (Date.now() > deadline) return false;
+    if (indexedSong.lyrics) {
+      continue;
+    }
+    if (Date.now() > deadline) {
+      return false;
+    }
     indexedSong.lyrics = buildIndexedLyrics(indexedSong.song);
   }
   return true;
@@ -71,7 +79,9 @@ export function preloadSongs(songs: readonly Song[], startIndex: number, budgetM
   for (const song of songs.slice(startIndex)) {
     getIndexedSong(song).lyrics ??= buildIndexedLyrics(song);
     nextIndex += 1;
-    if (Date.now() > deadline) break;
+    if (Date.now() > deadline) {
+      break;
+    }
   }
   return nextIndex;
 }

@@ -30,8 +30,9 @@ export function planInsertion(
     Math.floor((upperBound - lowerBound) / (newItems.length + 1)),
     POSITION_STEP,
   );
-  if (step < 1)
+  if (step < 1) {
     return renumberItems([...items.slice(0, index), ...newItems, ...items.slice(index)]);
+  }
   return newItems.map((item, offset) => ({ ...item, position: lowerBound + (offset + 1) * step }));
 }
 
@@ -42,7 +43,9 @@ export function planMove(
   toIndex: number,
 ): SetlistItem[] {
   const item = items.find(candidate => candidate.id === itemId);
-  if (!item || !items[toIndex] || items[toIndex] === item) return [];
+  if (!item || !items[toIndex] || items[toIndex] === item) {
+    return [];
+  }
   return planInsertion(
     items.filter(other => other !== item),
     toIndex,

@@ -24,7 +24,9 @@ export function useItemListFeedback(): ItemListFeedback {
   const { showToast } = useFeedback();
   return {
     checkItemCount(itemCount) {
-      if (itemCount <= MAX_ITEM_COUNT) return true;
+      if (itemCount <= MAX_ITEM_COUNT) {
+        return true;
+      }
       showToast({ message: t('tooManyItems', { maxItemCount: MAX_ITEM_COUNT }), tone: 'error' });
       return false;
     },

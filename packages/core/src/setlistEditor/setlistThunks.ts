@@ -17,7 +17,9 @@ export function insertSetlistItems(
 ): AppThunk<SetlistItem[]> {
   return (dispatch, getState) => {
     const room = selectCurrentRoom(getState());
-    if (!room) return [];
+    if (!room) {
+      return [];
+    }
     const items = selectSetlistItems(getState());
     const newItems = templates.map(template => createItem(template, room.id));
     dispatch(

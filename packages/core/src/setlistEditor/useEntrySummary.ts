@@ -16,8 +16,12 @@ export interface EntrySummary {
 }
 
 function describeTimer(timer: Timer, t: Translate): string {
-  if (timer.mode === 'up') return t('countUp');
-  if (timer.targetTime) return t('countdownTo', { time: timer.targetTime });
+  if (timer.mode === 'up') {
+    return t('countUp');
+  }
+  if (timer.targetTime) {
+    return t('countdownTo', { time: timer.targetTime });
+  }
   return t('countdown', { duration: formatDuration(timer.durationSec) });
 }
 

@@ -38,7 +38,9 @@ export function useSetlist(): Setlist {
         confirmLabel: t('common:remove'),
         isDestructive: true,
       });
-      if (!isConfirmed) return;
+      if (!isConfirmed) {
+        return;
+      }
     }
     deleteItem(entry);
     offerUndo(entry, () => dispatch(insertSetlistItems([entry.item], entries.indexOf(entry))));
@@ -60,12 +62,16 @@ export function useSetlist(): Setlist {
     moveItem: (itemId, toIndex) => dispatch(moveSetlistItem(itemId, toIndex)),
     updateItem: item => dispatch(saveRecord('setlistItems', item)),
     addItems(templates) {
-      if (!checkItemCount(entries.length + templates.length)) return false;
+      if (!checkItemCount(entries.length + templates.length)) {
+        return false;
+      }
       dispatch(insertSetlistItems(templates));
       return true;
     },
     async replaceItems(templates) {
-      if (entries.length > 0 && !(await confirmReplacement(templates.length === 0))) return false;
+      if (entries.length > 0 && !(await confirmReplacement(templates.length === 0))) {
+        return false;
+      }
       entries.forEach(deleteItem);
       dispatch(insertSetlistItems(templates));
       return true;
@@ -80,7 +86,9 @@ export function useAddToSetlist(): (kind: ItemKind, refId: string) => void {
   const { addItems } = useSetlist();
   const store = useAppStore();
   return (kind, refId) => {
-    if (!addItems([{ kind, refId }])) return;
+    if (!addItems([{ kind, refId }])) {
+      return;
+    }
     showToast({
       message: t('added', { title: selectSetlistEntries(store.getState()).at(-1)?.title }),
     });

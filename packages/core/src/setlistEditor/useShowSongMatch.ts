@@ -33,8 +33,9 @@ export function useShowSongMatch(): (match: SongMatch) => void {
 
   /** Saves an arrangement of all sections if no existing arrangement contains `line`. */
   function ensureLineIsArranged(song: Song, line: LyricLine | undefined): Song {
-    if (!line || song.arrangements.some(({ sectionIds }) => sectionIds.includes(line.section.id)))
+    if (!line || song.arrangements.some(({ sectionIds }) => sectionIds.includes(line.section.id))) {
       return song;
+    }
     const sectionIds = song.sections.map(section => section.id);
     const arrangedSong = addArrangement(
       song,
@@ -55,21 +56,27 @@ export function useShowSongMatch(): (match: SongMatch) => void {
     const [item] = dispatch(
       insertSetlistItems([{ kind: 'song', refId: song.id, arrangementId, keyOverride }], index),
     );
-    if (item)
+    if (item) {
       dispatch(showSlide(item.id, findSlideIndex(buildSongSlides(song, arrangementId), line) ?? 0));
+    }
   }
 
   return match => {
     const line = getMatchedLine(match);
     const nextEntry = entries[liveEntry ? entries.indexOf(liveEntry) + 1 : 0];
     for (const entry of [liveEntry, nextEntry]) {
-      if (entry?.item.refId !== match.song.id) continue;
+      if (entry?.item.refId !== match.song.id) {
+        continue;
+      }
       const slideIndex = findSlideIndex(entry.slides, line);
-      if (slideIndex === null) continue;
+      if (slideIndex === null) {
+        continue;
+      }
       dispatch(showSlide(entry.item.id, slideIndex));
       return;
     }
-    if (checkItemCount(entries.length + 1))
+    if (checkItemCount(entries.length + 1)) {
       insertAndShow(ensureLineIsArranged(match.song, line), line);
+    }
   };
 }

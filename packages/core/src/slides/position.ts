@@ -26,10 +26,14 @@ export function findAdjacentPosition(
   }
   const itemIndex = nonEmptyItems.findIndex(item => item.itemId === position.itemId);
   const item = nonEmptyItems[itemIndex];
-  if (!item) return null;
+  if (!item) {
+    return null;
+  }
 
   const slideIndex = Math.min(position.slideIndex, item.slideCount) + direction;
-  if (slideIndex >= 0 && slideIndex < item.slideCount) return { itemId: item.itemId, slideIndex };
+  if (slideIndex >= 0 && slideIndex < item.slideCount) {
+    return { itemId: item.itemId, slideIndex };
+  }
   return getEntryPosition(nonEmptyItems[itemIndex + direction], direction);
 }
 
@@ -37,7 +41,9 @@ function getEntryPosition(
   item: ItemSlideCount | undefined,
   direction: 1 | -1,
 ): SlidePosition | null {
-  if (!item) return null;
+  if (!item) {
+    return null;
+  }
   return { itemId: item.itemId, slideIndex: direction === 1 ? 0 : item.slideCount - 1 };
 }
 
@@ -45,7 +51,9 @@ function getEntryPosition(
 export function buildMove(slides: readonly Slide[], position: SlidePosition): LiveMove {
   const { itemId, slideIndex } = position;
   const slide = slides[slideIndex];
-  if (!slide?.sectionId) return { itemId, slideIndex };
+  if (!slide?.sectionId) {
+    return { itemId, slideIndex };
+  }
   const { sectionId, occurrenceIndex, sectionSlideIndex } = slide;
   return { itemId, slideIndex, sectionId, occurrenceIndex, sectionSlideIndex };
 }
@@ -59,7 +67,9 @@ export function resolveSlideIndex(
   move: Omit<LiveMove, 'itemId'>,
 ): number | null {
   const { slideIndex, sectionId, occurrenceIndex = 0, sectionSlideIndex = 0 } = move;
-  if (!sectionId) return slideIndex >= 0 && slideIndex < slides.length ? slideIndex : null;
+  if (!sectionId) {
+    return slideIndex >= 0 && slideIndex < slides.length ? slideIndex : null;
+  }
 
   const lastMatchIndex = slides
     .map(

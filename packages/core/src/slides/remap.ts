@@ -32,7 +32,9 @@ export function remapSlideIndex(
     source => slideIndex < source.firstSlideIndex + source.texts.length,
   );
   const source = sources[sourceIndex];
-  if (!slide || !source) return Math.min(slideIndex, lastIndex);
+  if (!slide || !source) {
+    return Math.min(slideIndex, lastIndex);
+  }
 
   const range = findChangedRange(
     sources.map(occurrence => occurrence.sectionId),
@@ -60,10 +62,14 @@ export function remapSlideIndex(
 
 /** Remaps `index` between two versions of one section's slide texts. */
 function remapTextIndex(before: string[], after: string[], index: number): number {
-  if (before.length === after.length) return index;
+  if (before.length === after.length) {
+    return index;
+  }
   const range = findChangedRange(before, after);
   const unchangedIndex = mapUnchangedIndex(range, index);
-  if (unchangedIndex !== null) return unchangedIndex;
+  if (unchangedIndex !== null) {
+    return unchangedIndex;
+  }
 
   const scores = scoreCandidates(before[index] ?? '', after.slice(range.start, range.afterEnd));
   const bestScore = scores.reduce((maximum, score) => Math.max(maximum, score), 0);
@@ -78,8 +84,12 @@ function scoreCandidates(text: string, candidates: string[]): number[] {
   const [firstLine = ''] = text.split('\n');
   const words = collectWords(text);
   return candidates.map(candidate => {
-    if (candidate === text) return 3;
-    if (candidate.split('\n').includes(firstLine)) return 2;
+    if (candidate === text) {
+      return 3;
+    }
+    if (candidate.split('\n').includes(firstLine)) {
+      return 2;
+    }
     return [...collectWords(candidate)].filter(word => words.has(word)).length / words.size;
   });
 }
@@ -103,7 +113,9 @@ function findChangedRange<Value>(before: Value[], after: Value[]): ChangedRange 
   let start = 0;
   let beforeEnd = before.length;
   let afterEnd = after.length;
-  while (start < beforeEnd && start < afterEnd && before[start] === after[start]) start++;
+  while (start < beforeEnd && start < afterEnd && before[start] === after[start]) {
+    start++;
+  }
   while (start < beforeEnd && start < afterEnd && before[beforeEnd - 1] === after[afterEnd - 1]) {
     beforeEnd--;
     afterEnd--;
@@ -113,7 +125,9 @@ function findChangedRange<Value>(before: Value[], after: Value[]): ChangedRange 
 
 /** Returns the new index of an element outside `range`, or null for an element inside it. */
 function mapUnchangedIndex(range: ChangedRange, index: number): number | null {
-  if (index < range.start) return index;
+  if (index < range.start) {
+    return index;
+  }
   return index >= range.beforeEnd ? index + range.afterEnd - range.beforeEnd : null;
 }
 

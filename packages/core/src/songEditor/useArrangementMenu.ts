@@ -40,7 +40,9 @@ export function useArrangementMenu(
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const { editSong, song } = editor;
   const arrangement = findArrangement(song, selectedId);
-  if (!arrangement) throw new Error(`song ${song.id} has no default arrangement`);
+  if (!arrangement) {
+    throw new Error(`song ${song.id} has no default arrangement`);
+  }
   const { id, name, sectionIds, isDefault } = arrangement;
 
   function createCopy(copyName: string): void {
@@ -60,7 +62,9 @@ export function useArrangementMenu(
       confirmLabel: t('common:delete'),
       isDestructive: true,
     });
-    if (isConfirmed) editSong(current => removeArrangement(current, id));
+    if (isConfirmed) {
+      editSong(current => removeArrangement(current, id));
+    }
   }
 
   const actions = song.arrangements.map<MenuAction>(option => ({

@@ -10,9 +10,13 @@ export function useFocusOnError<Input extends { focus(): void }>(
   const inputRef = useRef<Input>(null);
   const handledSubmitCount = useRef(submitCount);
   useEffect(() => {
-    if (submitCount === handledSubmitCount.current) return;
+    if (submitCount === handledSubmitCount.current) {
+      return;
+    }
     handledSubmitCount.current = submitCount;
-    if (firstErrorPath?.startsWith(`${path}.`)) inputRef.current?.focus();
+    if (firstErrorPath?.startsWith(`${path}.`)) {
+      inputRef.current?.focus();
+    }
   }, [firstErrorPath, path, submitCount]);
   return inputRef;
 }

@@ -59,7 +59,9 @@ export function useSectionEditor(
 
   function updateFields(fields: Partial<Section>): void {
     // Clearing the last option must not hide the field that has the focus.
-    if (fields.text === undefined) setIsExpanded(true);
+    if (fields.text === undefined) {
+      setIsExpanded(true);
+    }
     editSong(current => updateSection(current, section.id, fields));
   }
 
@@ -80,7 +82,9 @@ export function useSectionEditor(
         confirmLabel: t('common:delete'),
         isDestructive: true,
       }));
-    if (isConfirmed) editSong(current => removeSection(current, section.id, typeNames));
+    if (isConfirmed) {
+      editSong(current => removeSection(current, section.id, typeNames));
+    }
   }
 
   return {

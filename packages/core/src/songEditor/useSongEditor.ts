@@ -63,7 +63,9 @@ export function useSongEditor(songId = NEW_SONG_DRAFT_KEY): SongEditor {
 
   // An untouched form follows edits from other devices, which avoids a needless conflict.
   useEffect(() => {
-    if (storedSong && storedSong !== baseSong && !isDirty) resetSong(storedSong);
+    if (storedSong && storedSong !== baseSong && !isDirty) {
+      resetSong(storedSong);
+    }
   }, [baseSong, isDirty, resetSong, storedSong]);
 
   // The editor may unmount before its effects run again, so the draft is removed here too.
@@ -81,7 +83,9 @@ export function useSongEditor(songId = NEW_SONG_DRAFT_KEY): SongEditor {
     discardDraft: () => finishEditing(storedSong ?? blankSong),
     saveSong: onSaved =>
       form.submit(validSong => {
-        if (isDirty || !storedSong) dispatch(saveRecord('songs', validSong));
+        if (isDirty || !storedSong) {
+          dispatch(saveRecord('songs', validSong));
+        }
         finishEditing(validSong);
         onSaved(validSong);
       }),

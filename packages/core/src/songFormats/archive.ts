@@ -75,7 +75,9 @@ function readEntry(entry: ZipEntry, totals: ExpansionTotals): Uint8Array {
   } catch (error) {
     throw toImportError(error, 'malformed_file');
   }
-  if (byteCount < content.length) throw new ImportError('malformed_file', sizeMessage);
+  if (byteCount < content.length) {
+    throw new ImportError('malformed_file', sizeMessage);
+  }
   return content;
 }
 
@@ -88,7 +90,9 @@ function listPlaylistNames(entries: ZipEntry[], totals: ExpansionTotals): string
   const indexEntry = entries.find(
     entry => entry.name === PLAYLIST_INDEX_NAME && entry.originalSize <= MAX_PLAYLIST_INDEX_BYTES,
   );
-  if (!indexEntry) return [];
+  if (!indexEntry) {
+    return [];
+  }
   reserveExpansion([indexEntry], totals);
   try {
     return listPlaylistPaths(readEntry(indexEntry, totals)).map(getBaseName);

@@ -19,8 +19,12 @@ export interface SongDefaults {
 /** Expands a code such as "v1", and gives "VERSE1" and "verse 1" one spelling. */
 function formatLabel({ label, type }: ImportedSection, typeNames: SectionTypeNames): string {
   const parsedLabel = parseLabel(removePartLetter(label));
-  if (parsedLabel === null) return label;
-  if (parsedLabel.isAbbreviated) return `${typeNames[type]} ${parsedLabel.number}`.trim();
+  if (parsedLabel === null) {
+    return label;
+  }
+  if (parsedLabel.isAbbreviated) {
+    return `${typeNames[type]} ${parsedLabel.number}`.trim();
+  }
   return label
     .toLowerCase()
     .replace(/(?:^|[ -])\p{Ll}| [ivx]+$/gu, letters => letters.toUpperCase())

@@ -16,12 +16,22 @@ const PRESENTATION_FIRST_BYTES = [0x0a, 0x12, 0x1a];
 /** Identifies a file by its first bytes. Extensions are missing or wrong too often to be used. */
 export function detectFileFormat(bytes: Uint8Array): FileFormat {
   const signature = decodeUtf8(bytes.subarray(0, SIGNATURE_LENGTH));
-  if (signature.startsWith('PK\x03\x04') || signature.startsWith('PK\x05\x06')) return 'zip';
-  if (signature.trimStart().startsWith('%PDF-')) return 'pdf';
-  if (signature.startsWith('{\\rtf')) return 'rtf';
-  if (signature.includes('<RVPresentationDocument')) return 'proPresenterXml';
+  if (signature.startsWith('PK\x03\x04') || signature.startsWith('PK\x05\x06')) {
+    return 'zip';
+  }
+  if (signature.trimStart().startsWith('%PDF-')) {
+    return 'pdf';
+  }
+  if (signature.startsWith('{\\rtf')) {
+    return 'rtf';
+  }
+  if (signature.includes('<RVPresentationDocument')) {
+    return 'proPresenterXml';
+  }
   const controlCount = signature.match(CONTROL_CHARACTER)?.length ?? 0;
-  if (controlCount <= signature.length * MAX_TEXT_CONTROL_RATIO) return 'text';
+  if (controlCount <= signature.length * MAX_TEXT_CONTROL_RATIO) {
+    return 'text';
+  }
   return PRESENTATION_FIRST_BYTES.includes(bytes[0] ?? 0) ? 'proPresenter7' : 'unknown';
 }
 

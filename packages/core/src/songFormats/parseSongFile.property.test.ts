@@ -58,7 +58,9 @@ describe.each(Object.entries(files))('%s gives valid songs or a failure', (_, by
     await fc.assert(
       fc.asyncProperty(mutations, changes => {
         const mutated = Uint8Array.from(bytes);
-        for (const [index, value] of changes) mutated[index] = value;
+        for (const [index, value] of changes) {
+          mutated[index] = value;
+        }
         return expectValidSongsOrFailure(mutated);
       }),
       parameters,

@@ -19,7 +19,9 @@ const JSON_START = /^(?:\[\s*)?\{\s*"/;
 
 function parseXmlSong(xml: string): ParsedSong {
   const root = parseXml(xml.trim());
-  if (root.name === 'RVPresentationDocument') return parseProPresenterXml(root);
+  if (root.name === 'RVPresentationDocument') {
+    return parseProPresenterXml(root);
+  }
   if (root.name !== 'song') {
     throw new ImportError('unsupported_format', `unknown XML root element "${root.name}"`);
   }
@@ -28,16 +30,26 @@ function parseXmlSong(xml: string): ParsedSong {
 
 function parseText(text: string): ParsedSong[] {
   const content = text.trim();
-  if (HTML_START.test(content)) throw new ImportError('web_page', 'content is an HTML document');
-  if (JSON_START.test(content)) throw new ImportError('unsupported_format', 'content is JSON');
-  if (XML_START.test(content)) return [parseXmlSong(content)];
-  if (isSongSelectUsr(content)) return [parseSongSelectUsr(content)];
+  if (HTML_START.test(content)) {
+    throw new ImportError('web_page', 'content is an HTML document');
+  }
+  if (JSON_START.test(content)) {
+    throw new ImportError('unsupported_format', 'content is JSON');
+  }
+  if (XML_START.test(content)) {
+    return [parseXmlSong(content)];
+  }
+  if (isSongSelectUsr(content)) {
+    return [parseSongSelectUsr(content)];
+  }
   return isChordPro(content) ? parseChordPro(content) : parsePlainText(content);
 }
 
 function parseBytes(bytes: Uint8Array): ParsedSong[] {
   const format = detectFileFormat(bytes);
-  if (format !== 'unknown') checkFileSize(format, bytes.length);
+  if (format !== 'unknown') {
+    checkFileSize(format, bytes.length);
+  }
   switch (format) {
     case 'proPresenter7':
       return [parseProPresenter7(bytes)];
@@ -59,7 +71,9 @@ function normalizeSongs(parsedSongs: ParsedSong[], fileName: string): ImportedSo
   const songs = parsedSongs
     .map(song => normalizeSong(song, fallbackTitle))
     .filter(song => song.sections.length > 0);
-  if (songs.length === 0) throw new ImportError('no_lyrics', 'no section contains text');
+  if (songs.length === 0) {
+    throw new ImportError('no_lyrics', 'no section contains text');
+  }
   return songs;
 }
 
@@ -74,7 +88,9 @@ export function parseSongText(text: string, fileName = ''): ImportedSong[] {
 
 /** Parses a file of any format except ZIP and PDF. Throws ImportError. */
 export function parseSongFile(bytes: Uint8Array, fileName: string): ImportedSong[] {
-  if (bytes.length === 0) throw new ImportError('empty_file', 'file size is 0 bytes');
+  if (bytes.length === 0) {
+    throw new ImportError('empty_file', 'file size is 0 bytes');
+  }
   try {
     return normalizeSongs(parseBytes(bytes), fileName);
   } catch (error) {

@@ -48,7 +48,9 @@ async function parseDocument(
   fileName: string,
   extractPdfText: PdfTextExtractor,
 ): Promise<ImportedSong[]> {
-  if (detectFileFormat(bytes) !== 'pdf') return parseSongFile(bytes, fileName);
+  if (detectFileFormat(bytes) !== 'pdf') {
+    return parseSongFile(bytes, fileName);
+  }
   checkFileSize('pdf', bytes.length);
   return parseSongText(await extractPdfText(bytes), fileName);
 }

@@ -51,16 +51,22 @@ class RtfReader {
         continue;
       }
       this.flushBytes();
-      if (textRun) this.appendTextRun(textRun);
-      else if (brace) this.applyBrace(brace);
-      else this.applyControl(word ?? symbol ?? '', Number(parameter ?? 0));
+      if (textRun) {
+        this.appendTextRun(textRun);
+      } else if (brace) {
+        this.applyBrace(brace);
+      } else {
+        this.applyControl(word ?? symbol ?? '', Number(parameter ?? 0));
+      }
     }
     this.flushBytes();
     return this.text;
   }
 
   private appendText(text: string): void {
-    if (this.group.isText) this.text += text;
+    if (this.group.isText) {
+      this.text += text;
+    }
   }
 
   private appendTextRun(textRun: string): void {
@@ -69,12 +75,17 @@ class RtfReader {
   }
 
   private appendByte(byte: number): void {
-    if (this.remainingFallbackLength > 0) this.remainingFallbackLength -= 1;
-    else this.pendingBytes.push(byte);
+    if (this.remainingFallbackLength > 0) {
+      this.remainingFallbackLength -= 1;
+    } else {
+      this.pendingBytes.push(byte);
+    }
   }
 
   private flushBytes(): void {
-    if (this.pendingBytes.length === 0) return;
+    if (this.pendingBytes.length === 0) {
+      return;
+    }
     const codePage = this.codePagesByFont.get(this.group.fontNumber) ?? this.documentCodePage;
     const encoding =
       ENCODINGS_BY_CODE_PAGE.get(codePage) ??
@@ -86,8 +97,11 @@ class RtfReader {
 
   private applyBrace(brace: string): void {
     this.remainingFallbackLength = 0;
-    if (brace === '{') this.parentGroups.push({ ...this.group });
-    else this.group = this.parentGroups.pop() ?? this.group;
+    if (brace === '{') {
+      this.parentGroups.push({ ...this.group });
+    } else {
+      this.group = this.parentGroups.pop() ?? this.group;
+    }
   }
 
   private applyControl(name: string, parameter: number): void {
@@ -111,8 +125,11 @@ class RtfReader {
         this.remainingFallbackLength = this.group.fallbackLength;
         break;
       default:
-        if (NON_TEXT_DESTINATION.test(name)) this.group.isText = false;
-        else this.appendText(TEXT_BY_CONTROL.get(name) ?? '');
+        if (NON_TEXT_DESTINATION.test(name)) {
+          this.group.isText = false;
+        } else {
+          this.appendText(TEXT_BY_CONTROL.get(name) ?? '');
+        }
     }
   }
 }

@@ -62,13 +62,17 @@ const typesByAbbreviation = indexTypesByName(ABBREVIATIONS);
 
 /** Returns null when `label` names no known section type. */
 export function parseLabel(label: string): ParsedLabel | null {
-  if (label.length > MAX_LABEL_LENGTH) return null;
+  if (label.length > MAX_LABEL_LENGTH) {
+    return null;
+  }
   const parts = LABEL_PARTS.exec(label.replace(ORDINAL_PREFIX, '')) ?? [];
   const number = parts[1] ?? parts[3] ?? parts[4] ?? '';
   const name = foldName(parts[2] ?? '');
 
   const namedType = typesByName.get(name);
-  if (namedType) return { type: namedType, number, isAbbreviated: false };
+  if (namedType) {
+    return { type: namedType, number, isAbbreviated: false };
+  }
   const type = name === '' && number !== '' ? 'verse' : typesByAbbreviation.get(name);
   return type ? { type, number, isAbbreviated: true } : null;
 }
@@ -80,7 +84,9 @@ export function removePartLetter(label: string): string {
 
 /** An unlabelled section is a verse. In "Alt Chorus (quiet)", the first known word decides. */
 export function inferSectionType(label: string): SectionType {
-  if (label === '') return 'verse';
+  if (label === '') {
+    return 'verse';
+  }
   const parsedLabel =
     parseLabel(removePartLetter(label.replace(/ ?[(:].*$/, ''))) ??
     label

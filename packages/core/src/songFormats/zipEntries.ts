@@ -52,7 +52,9 @@ function locateDirectory(view: DataView): { offset: number; entryCount: number }
   while (endOffset >= minOffset && view.getUint32(endOffset, true) !== END_RECORD.signature) {
     endOffset -= 1;
   }
-  if (endOffset < minOffset) throw new ImportError('malformed_file', 'archive has no end record');
+  if (endOffset < minOffset) {
+    throw new ImportError('malformed_file', 'archive has no end record');
+  }
 
   const locatorOffset = endOffset - ZIP64_LOCATOR.length;
   if (locatorOffset < 0 || view.getUint32(locatorOffset, true) !== ZIP64_LOCATOR.signature) {

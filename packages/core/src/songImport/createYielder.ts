@@ -7,7 +7,9 @@ const TIME_SLICE_MS = 25;
 export function createYielder(): (onYield?: () => void) => Promise<void> {
   let sliceStartTime = Date.now();
   return async onYield => {
-    if (Date.now() - sliceStartTime < TIME_SLICE_MS) return;
+    if (Date.now() - sliceStartTime < TIME_SLICE_MS) {
+      return;
+    }
     onYield?.();
     await new Promise<void>(resolve => setTimeout(resolve, 0));
     sliceStartTime = Date.now();

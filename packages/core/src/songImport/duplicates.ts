@@ -27,7 +27,9 @@ export class DuplicateIndex {
     const title = normalizeTitle(song);
     this.songsByTitle.set(title, [...(this.songsByTitle.get(title) ?? []), song]);
     // Some programs store 0 or 1 as a placeholder.
-    if (Number(song.ccliNumber) > 1) this.ccliNumbers.add(Number(song.ccliNumber));
+    if (Number(song.ccliNumber) > 1) {
+      this.ccliNumbers.add(Number(song.ccliNumber));
+    }
   }
 
   hasDuplicate(song: Song): boolean {

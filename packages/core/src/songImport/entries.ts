@@ -79,11 +79,17 @@ export async function collectEntries(
 
   let readCount = 0;
   for await (const { fileName, songs, error, remainingCount } of results) {
-    if (error) failures.push(createFailure(fileName, error.code));
-    for (const song of songs) addEntry(fileName, createLibrarySong(song, defaults));
+    if (error) {
+      failures.push(createFailure(fileName, error.code));
+    }
+    for (const song of songs) {
+      addEntry(fileName, createLibrarySong(song, defaults));
+    }
     readCount += 1;
     await yieldIfDue(() => onProgress({ readCount, totalCount: readCount + remainingCount }));
-    if (isCancelled()) break;
+    if (isCancelled()) {
+      break;
+    }
   }
   return [...failures, ...duplicates, ...newSongs];
 }

@@ -38,7 +38,9 @@ const importSlice = createSlice({
       state.pendingPreviewId = null;
     },
     readingProgressed(state, { payload }: PayloadAction<ImportProgress & { id: string }>) {
-      if (state.reading?.id === payload.id) state.reading = payload;
+      if (state.reading?.id === payload.id) {
+        state.reading = payload;
+      }
     },
     readingFinished(state, { payload: entries }: PayloadAction<ImportEntry[]>) {
       state.reading = null;
@@ -51,20 +53,28 @@ const importSlice = createSlice({
     },
     entryToggled(state, { payload: entryId }: PayloadAction<string>) {
       const entry = findSongEntry(state.entries, entryId);
-      if (entry) entry.isSelected = !entry.isSelected;
+      if (entry) {
+        entry.isSelected = !entry.isSelected;
+      }
     },
     allEntriesToggled(state, { payload: isSelected }: PayloadAction<boolean>) {
-      for (const entry of state.entries.filter(isSongEntry)) entry.isSelected = isSelected;
+      for (const entry of state.entries.filter(isSongEntry)) {
+        entry.isSelected = isSelected;
+      }
     },
     entryEdited(state, { payload: song }: PayloadAction<Song>) {
       const entry = findSongEntry(state.entries, song.id);
-      if (entry) Object.assign(entry, { song, isSelected: true });
+      if (entry) {
+        Object.assign(entry, { song, isSelected: true });
+      }
     },
     pastedTextChanged(state, { payload }: PayloadAction<string>) {
       state.pastedText = payload;
     },
     screenClosed(state) {
-      if (!state.entries.some(isSongEntry)) state.entries = [];
+      if (!state.entries.some(isSongEntry)) {
+        state.entries = [];
+      }
     },
     entriesCleared: state => ({ ...initialState, pastedText: state.pastedText }),
   },

@@ -26,7 +26,9 @@ function loadResults(
       onProgress: progress => dispatch(importActions.readingProgressed({ id, ...progress })),
       isCancelled,
     });
-    if (!isCancelled()) dispatch(importActions.readingFinished(entries));
+    if (!isCancelled()) {
+      dispatch(importActions.readingFinished(entries));
+    }
   };
 }
 

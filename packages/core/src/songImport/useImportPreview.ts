@@ -50,18 +50,24 @@ export function useImportPreview(entry: SongEntry): ImportPreview {
 
   function storeSong(song: Song): void {
     if (isInBatch) {
-      if (editor.isDirty) dispatch(importActions.entryEdited(song));
+      if (editor.isDirty) {
+        dispatch(importActions.entryEdited(song));
+      }
       return;
     }
     dispatch(saveRecord('songs', song));
     dispatch(importActions.entriesCleared());
-    if (entry.fileName === '') dispatch(importActions.pastedTextChanged(''));
+    if (entry.fileName === '') {
+      dispatch(importActions.pastedTextChanged(''));
+    }
     showToast({ message: t('importedSong', { title: song.title }) });
   }
 
   function saveSong(onSaved: () => void): Promise<void> {
     // Errors appear beside their fields, which only the editor has.
-    if (!songSchema.safeParse(editor.song).success) setView('edit');
+    if (!songSchema.safeParse(editor.song).success) {
+      setView('edit');
+    }
     return editor.submit(song => {
       storeSong(song);
       onSaved();

@@ -34,7 +34,9 @@ export function useDiscardEntries(): () => Promise<boolean> {
         confirmLabel: t('common:discard'),
         isDestructive: true,
       }));
-    if (isConfirmed) dispatch(importActions.entriesCleared());
+    if (isConfirmed) {
+      dispatch(importActions.entriesCleared());
+    }
     return isConfirmed;
   };
 }

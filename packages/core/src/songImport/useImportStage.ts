@@ -30,7 +30,9 @@ export function useImportStage(openPreview: (entryId: string) => void): ImportSt
     openPreview(entryId);
   });
   useEffect(() => {
-    if (pendingPreviewId !== null) openPendingPreview(pendingPreviewId);
+    if (pendingPreviewId !== null) {
+      openPendingPreview(pendingPreviewId);
+    }
   }, [pendingPreviewId]);
 
   // The next mount must not start with a stale failure.

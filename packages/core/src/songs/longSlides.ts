@@ -7,7 +7,9 @@ const PREFERRED_CHARACTER_COUNT = 200;
 
 function countParts(slideText: string): number {
   const lineCount = slideText.split('\n').length;
-  if (lineCount <= MAX_LINE_COUNT && slideText.length <= MAX_CHARACTER_COUNT) return 1;
+  if (lineCount <= MAX_LINE_COUNT && slideText.length <= MAX_CHARACTER_COUNT) {
+    return 1;
+  }
   return Math.ceil(
     Math.max(lineCount / PREFERRED_LINE_COUNT, slideText.length / PREFERRED_CHARACTER_COUNT),
   );

@@ -56,7 +56,9 @@ export function numberSections(
   return sections.map(section => {
     const sameType = automaticSections.filter(other => other.type === section.type);
     const index = sameType.indexOf(section);
-    if (index === -1) return section;
+    if (index === -1) {
+      return section;
+    }
     const name = typeNames[section.type];
     const isNumbered = section.type === 'verse' || sameType.length > 1;
     return { ...section, label: isNumbered ? `${name} ${index + 1}` : name };

@@ -31,9 +31,13 @@ function findMostSimilar(line: string, candidates: Set<string>): string | undefi
 
 function alignLines(lines: SongTranslationLine[], sources: Set<string>): SongTranslationLine[] {
   const untranslatedSources = new Set(sources);
-  for (const line of lines) untranslatedSources.delete(line.source);
+  for (const line of lines) {
+    untranslatedSources.delete(line.source);
+  }
   return lines.map(line => {
-    if (sources.has(line.source)) return line;
+    if (sources.has(line.source)) {
+      return line;
+    }
     const source = findMostSimilar(line.source, untranslatedSources) ?? line.source;
     untranslatedSources.delete(source);
     return { ...line, source };
@@ -80,7 +84,9 @@ export function setTranslatedLines(
   changes: SongTranslationLine[],
 ): Song {
   const texts = getTranslatedTexts(song, language);
-  for (const { source, text } of changes) texts.set(source, text);
+  for (const { source, text } of changes) {
+    texts.set(source, text);
+  }
   const lines = Array.from(texts, ([source, text]) => ({ source, text }));
   return {
     ...song,

@@ -34,8 +34,12 @@ export function useSecondLanguage({ style, saveChanges }: StyleEditor): SecondLa
   }
 
   function getNotice(): SecondLanguage['notice'] {
-    if (languages.size === 1) return { message: t('noLanguagesYet') };
-    if (style.secondLanguage === null || translationSwitch.isOn) return undefined;
+    if (languages.size === 1) {
+      return { message: t('noLanguagesYet') };
+    }
+    if (style.secondLanguage === null || translationSwitch.isOn) {
+      return undefined;
+    }
     return {
       message: t('translationIsOff'),
       action: { label: t('enable'), onSelect: () => translationSwitch.setIsOn(true) },

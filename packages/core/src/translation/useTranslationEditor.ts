@@ -48,8 +48,12 @@ export function useTranslationEditor(
   const languageName = getLanguageName(language);
 
   function getHint(): string {
-    if (!engine) return t('draftOffline');
-    if (!engine.isConfigured) return t('draftNotSetUp');
+    if (!engine) {
+      return t('draftOffline');
+    }
+    if (!engine.isConfigured) {
+      return t('draftNotSetUp');
+    }
     return t(isSupported ? 'draftWarning' : 'draftUnsupported');
   }
 
@@ -76,7 +80,9 @@ export function useTranslationEditor(
         confirmLabel: t('common:remove'),
         isDestructive: true,
       }));
-    if (isConfirmed) editSong(current => removeTranslation(current, language));
+    if (isConfirmed) {
+      editSong(current => removeTranslation(current, language));
+    }
   }
 
   return {

@@ -38,7 +38,9 @@ export function useTranslationSwitch(): TranslationSwitch {
         message: t('licenceReminder'),
         confirmLabel: t('enable'),
       }));
-    if (isConfirmed) await dispatch(sendLiveCommand({ translationOn }));
+    if (isConfirmed) {
+      await dispatch(sendLiveCommand({ translationOn }));
+    }
   }
 
   return {

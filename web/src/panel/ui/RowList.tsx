@@ -32,13 +32,17 @@ export function RowList<Row>({
   ...rowsProps
 }: RowListProps<Row>): ReactElement {
   // The key resets the scroll position for each query.
-  if (rowsProps.rows.length > 0) return <VirtualRows key={query} {...rowsProps} />;
+  if (rowsProps.rows.length > 0) {
+    return <VirtualRows key={query} {...rowsProps} />;
+  }
   return query.trim() === '' ? emptyState : <NoMatches isPartial={isPartial} />;
 }
 
 export function NoMatches({ isPartial }: { isPartial?: boolean }): ReactElement {
   const { t } = useTranslation('library');
-  if (isPartial) return <LoadingState />;
+  if (isPartial) {
+    return <LoadingState />;
+  }
   return (
     <EmptyState
       illustration={<IconTile icon={SearchX} />}

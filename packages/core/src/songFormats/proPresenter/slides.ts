@@ -40,7 +40,9 @@ function buildSections(group: SlideGroup): ParsedSection[] {
   const sections: ParsedSection[] = [];
   for (const slide of group.slides) {
     const text = joinTextBoxes(slide.textBoxes);
-    if (text === '') continue;
+    if (text === '') {
+      continue;
+    }
     const label = normalizeLine(usesSlideLabels ? slide.label : group.name);
     const lastSection = sections.at(-1);
     if (lastSection?.label === label) {

@@ -63,9 +63,13 @@ export function encodeMessage(fields: ProtobufFields): Uint8Array {
     for (const value of [values].flat()) {
       const isNumber = typeof value === 'number';
       writer.tag(Number(key), isNumber ? WireType.Varint : WireType.LengthDelimited);
-      if (isNumber) writer.uint32(value);
-      else if (typeof value === 'string') writer.string(value);
-      else writer.bytes(ArrayBuffer.isView(value) ? (value as Uint8Array) : encodeMessage(value));
+      if (isNumber) {
+        writer.uint32(value);
+      } else if (typeof value === 'string') {
+        writer.string(value);
+      } else {
+        writer.bytes(ArrayBuffer.isView(value) ? (value as Uint8Array) : encodeMessage(value));
+      }
     }
   }
   return writer.finish();

@@ -35,7 +35,9 @@ function convertUnusedLabels(tokens: Token[]): Token[] {
   );
   const usedTypes = new Set([...usedLabels].map(inferSectionType));
   return tokens.map((token, index) => {
-    if (token.kind !== 'label' || token.type) return token;
+    if (token.kind !== 'label' || token.type) {
+      return token;
+    }
     const type = parseLabel(token.label)?.type;
     // A section's name, such as "Final", is lyrics only as the last line of a paragraph.
     const isLabel = type
@@ -66,7 +68,9 @@ function groupBlocks(tokens: Token[]): Block[] {
   }
 
   function continuesAfterBlank({ label, slides }: Block): boolean {
-    if (slides.length > 0) return labelsVerses && label !== '';
+    if (slides.length > 0) {
+      return labelsVerses && label !== '';
+    }
     return labelsAreDetached && inferSectionType(label) !== 'intro';
   }
 
@@ -88,7 +92,9 @@ function groupBlocks(tokens: Token[]): Block[] {
         (block?.notes ?? pendingNotes).push(token.text);
         break;
       case 'blank':
-        if (block && !continuesAfterBlank(block)) block = null;
+        if (block && !continuesAfterBlank(block)) {
+          block = null;
+        }
         slide = null;
         break;
       case 'slideBreak':
@@ -106,7 +112,9 @@ function groupBlocks(tokens: Token[]): Block[] {
 /** A repeat of "Chorus" finds the latest chorus; a repeat of "Chorus 2" finds only that one. */
 function listLookupKeys({ label, type }: Block): string[] {
   const parsedLabel = parseLabel(label);
-  if (parsedLabel === null) return [label.toLowerCase(), type ?? ''].filter(Boolean);
+  if (parsedLabel === null) {
+    return [label.toLowerCase(), type ?? ''].filter(Boolean);
+  }
   return [parsedLabel.type + parsedLabel.number.toLowerCase(), parsedLabel.type];
 }
 
@@ -123,9 +131,13 @@ export function assembleSections(tokens: Token[]): Pick<ParsedSong, 'sections' |
       id = String(sections.length);
       const slides = block.slides.map(lines => lines.join('\n'));
       sections.push({ id, label: block.label, type: block.type, slides, notes: block.notes });
-      for (const key of lookupKeys) idsByLookupKey.set(key, id);
+      for (const key of lookupKeys) {
+        idsByLookupKey.set(key, id);
+      }
     }
-    if (id !== undefined) sectionIds.push(...Array<string>(block.playCount).fill(id));
+    if (id !== undefined) {
+      sectionIds.push(...Array<string>(block.playCount).fill(id));
+    }
   }
   const hasRepeats = sectionIds.length > sections.length;
   return { sections, arrangements: hasRepeats ? [{ name: '', sectionIds }] : [] };

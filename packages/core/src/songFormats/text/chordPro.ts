@@ -48,10 +48,18 @@ function createEnvironmentLabel(environment: string, value: string): Token {
 
 function tokenizeDirective({ name, value }: Directive): Token[] {
   const environment = ENVIRONMENT_START.exec(name)?.[1];
-  if (environment) return [createEnvironmentLabel(environment, value)];
-  if (ENVIRONMENT_END.test(name)) return [{ kind: 'sectionEnd' }];
-  if (name === 'chorus') return [createEnvironmentLabel(name, ''), { kind: 'sectionEnd' }];
-  if (name !== 'comment') return [];
+  if (environment) {
+    return [createEnvironmentLabel(environment, value)];
+  }
+  if (ENVIRONMENT_END.test(name)) {
+    return [{ kind: 'sectionEnd' }];
+  }
+  if (name === 'chorus') {
+    return [createEnvironmentLabel(name, ''), { kind: 'sectionEnd' }];
+  }
+  if (name !== 'comment') {
+    return [];
+  }
   const labelLine = parseLabelLine(value);
   return labelLine ? createLabelTokens(labelLine) : [{ kind: 'note', text: value }];
 }
@@ -72,7 +80,9 @@ function appendTokens(tokens: Token[], newTokens: Token[]): void {
 
 /** Gives each part of "{soc}Lyrics{eoc}" a line of its own. */
 function splitDirectives(line: string): string[] {
-  if (!/^\{[^{}]*\}./.test(line)) return [line];
+  if (!/^\{[^{}]*\}./.test(line)) {
+    return [line];
+  }
   return line
     .split(/(\{[^{}]*\})/)
     .map(normalizeLine)
@@ -96,8 +106,12 @@ function parseSong(text: string): ParsedSong {
     const headerEntries = hasLyrics ? [] : parseMetadataLine(line);
     if (directive) {
       const field = findMetadataField(directive.name);
-      if (field) entries.push({ field, value: directive.value });
-      if (ENVIRONMENT_END.test(directive.name)) environment = '';
+      if (field) {
+        entries.push({ field, value: directive.value });
+      }
+      if (ENVIRONMENT_END.test(directive.name)) {
+        environment = '';
+      }
       environment = ENVIRONMENT_START.exec(directive.name)?.[1] ?? environment;
       appendTokens(tokens, tokenizeDirective(directive));
     } else if (headerEntries.length > 0) {

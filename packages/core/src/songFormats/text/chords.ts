@@ -39,7 +39,9 @@ const BRACKETED_TEXT = /\[([^[\]]*)\]/g;
 const UNBALANCED_CHORD = /\[[A-G][#b]?m?\d?[[}]?|\]/g;
 
 function consistsOfChords(line: string, chord: RegExp): boolean {
-  if (line.length > MAX_CHORD_LINE_LENGTH) return false;
+  if (line.length > MAX_CHORD_LINE_LENGTH) {
+    return false;
+  }
   const tokens = line
     .split(/[\s|]+|[-–](?=[A-G])/)
     .filter(token => token !== '' && !CHART_SYMBOL.test(token));

@@ -61,7 +61,9 @@ function sliceFooter(lines: string[], startIndex: number): string[] {
     .slice(0, lyricsIndex < 0 ? undefined : lyricsIndex)
     .findIndex(isBoilerplate);
   if (endIndex >= 0) {
-    while (isBoilerplate(candidates[endIndex + 1] ?? '')) endIndex += 1;
+    while (isBoilerplate(candidates[endIndex + 1] ?? '')) {
+      endIndex += 1;
+    }
     return candidates.slice(0, endIndex + 1);
   }
   const paragraph = candidates.slice(0, [...candidates, ''].indexOf(''));
@@ -96,7 +98,9 @@ function hasAuthorsAbove(footerLines: string[], linesAbove: string[]): boolean {
   const [firstLine = '', secondLine = ''] = footerLines;
   const hasNoAuthorsBelow = COPYRIGHT_LINE.test(secondLine) || isBoilerplate(secondLine);
   const lineAbove = linesAbove.at(-1);
-  if (!isSongNumberLine(firstLine) || !hasNoAuthorsBelow || !lineAbove) return false;
+  if (!isSongNumberLine(firstLine) || !hasNoAuthorsBelow || !lineAbove) {
+    return false;
+  }
   const hasNewLayout = /#\d/.test(firstLine) && footerLines.some(isBoilerplate);
   const opensParagraph = linesAbove.at(-2) === '';
   return isCreditLine(lineAbove) ? opensParagraph || hasNewLayout : opensParagraph && hasNewLayout;
@@ -108,21 +112,26 @@ export function extractFooters(lines: string[]): ExtractedMetadata {
   const remainingLines: string[] = [];
   let nextIndex = 0;
   for (const [index, line] of lines.entries()) {
-    if (index < nextIndex) continue;
+    if (index < nextIndex) {
+      continue;
+    }
     if (!isFooterLine(line)) {
       remainingLines.push(line);
       continue;
     }
     const footerLines = sliceFooter(lines, index);
     const authorLines: string[] = [];
-    while (isAuthorLine(remainingLines.at(-1) ?? ''))
+    while (isAuthorLine(remainingLines.at(-1) ?? '')) {
       authorLines.unshift(remainingLines.pop() ?? '');
+    }
     if (authorLines.length === 0 && hasAuthorsAbove(footerLines, remainingLines)) {
       entries.push({ field: 'author', value: remainingLines.pop() ?? '' });
     }
     entries.push(...authorLines.flatMap(parseMetadataLine), ...parseFooter(footerLines));
     // A notice under the first line separates the title from the lyrics.
-    if (remainingLines.length === 1) remainingLines.push('');
+    if (remainingLines.length === 1) {
+      remainingLines.push('');
+    }
     nextIndex = index + footerLines.length;
   }
   return { entries, remainingLines };
@@ -135,7 +144,9 @@ export function splitSongsAtFooters(lines: string[]): string[][] {
     return songNumber ? [{ songNumber, endIndex: index + sliceFooter(lines, index).length }] : [];
   });
   // Without a closing licence or terms line, a number can be a header or the church's licence.
-  if (!footers.every(({ endIndex }) => isBoilerplate(lines[endIndex - 1] ?? ''))) return [lines];
+  if (!footers.every(({ endIndex }) => isBoilerplate(lines[endIndex - 1] ?? ''))) {
+    return [lines];
+  }
   const boundaries = footers
     .slice(0, -1)
     .filter(({ songNumber }, index) => songNumber !== footers[index + 1]?.songNumber)

@@ -59,7 +59,9 @@ function isTitleParagraph(paragraph: Line[], followingLines: Line[]): boolean {
   if (!nextToken || hasChords || hasNamedTitle || freeLines.length > MAX_TITLE_LINE_COUNT) {
     return false;
   }
-  if (freeLines.length < paragraph.length) return true;
+  if (freeLines.length < paragraph.length) {
+    return true;
+  }
   if (freeLines.length > 1) {
     const hasSubtitle = /^\(.*\)$/.test(freeLines[1]?.text ?? '');
     const isShort = freeLines.length === 2 || hasSubtitle;
@@ -77,9 +79,13 @@ function isTitleParagraph(paragraph: Line[], followingLines: Line[]): boolean {
 /** Credits can follow the title in a paragraph of their own. */
 function isCreditParagraph(paragraph: Line[], followingLines: Line[]): boolean {
   const freeLines = paragraph.filter(isFreeText);
-  if (!freeLines.every(({ text }) => isCreditLine(text))) return false;
+  if (!freeLines.every(({ text }) => isCreditLine(text))) {
+    return false;
+  }
   const hasMetadata = freeLines.length < paragraph.length;
-  if (hasMetadata) return isTitleParagraph(paragraph, followingLines);
+  if (hasMetadata) {
+    return isTitleParagraph(paragraph, followingLines);
+  }
   return freeLines.length === 1 && isOpeningLabel(findNextToken(followingLines));
 }
 

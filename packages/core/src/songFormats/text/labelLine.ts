@@ -26,7 +26,9 @@ const LABEL_WITH_FIRST_LINE = /^(.{1,25}?) [-–—] ([^\p{Ll}\s(]\S*(?: \S+){2,
 const MAX_LABEL_LINE_LENGTH = 60;
 
 function parseWholeLine(line: string, usesAbbreviations: boolean): LabelLine | null {
-  if (line.length > MAX_LABEL_LINE_LENGTH) return null;
+  if (line.length > MAX_LABEL_LINE_LENGTH) {
+    return null;
+  }
   const countMatch = PLAY_COUNT.exec(line);
   const content = line
     .replace(PLAY_COUNT, '')
@@ -54,7 +56,9 @@ function parseWholeLine(line: string, usesAbbreviations: boolean): LabelLine | n
 }
 
 function parseLabelWithText(label: string, trailingText: string): LabelLine | null {
-  if (label === '' || parseLabel(label)?.isAbbreviated !== false) return null;
+  if (label === '' || parseLabel(label)?.isAbbreviated !== false) {
+    return null;
+  }
   return { label, playCount: 1, isRepeat: false, remark: '', trailingText };
 }
 

@@ -16,7 +16,9 @@ export function isBandDirection(text: string): boolean {
 
 /** Whether `line` can name writers or publishers. Names are capitalised, and sentences are not. */
 export function isCreditLine(line: string): boolean {
-  if (CREDIT_MARK.test(line) || PUBLISHER_NAME.test(line)) return true;
+  if (CREDIT_MARK.test(line) || PUBLISHER_NAME.test(line)) {
+    return true;
+  }
   const names = line.replace(/\([^()]*\)/g, '').split(NAME_SEPARATOR);
   return names.every(name => {
     const words = name.split(' ').filter(word => word !== '' && !NAME_PARTICLE.test(word));

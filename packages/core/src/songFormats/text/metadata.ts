@@ -50,7 +50,9 @@ function parseEntry(text: string): MetadataEntry[] {
     const field = name && findMetadataField(name);
     // "Time: it is in Your hands" is lyrics.
     const lacksNumber = /^(?:time|number|year)$/i.test(name ?? '') && /^\D+ \D+$/.test(value);
-    if (field && !lacksNumber) return [{ field, value }];
+    if (field && !lacksNumber) {
+      return [{ field, value }];
+    }
   }
   return [];
 }

@@ -35,8 +35,12 @@ const PLAY_COUNT_ONLY = /^[\s|:/.()-]*(?:[x×] ?\d|\d ?[x×])\)?$/i;
 
 export function createLabelTokens({ label, playCount, isRepeat, remark }: LabelLine): Token[] {
   const tokens: Token[] = [{ kind: 'label', label, playCount }];
-  if (remark !== '') tokens.push({ kind: 'note', text: remark });
-  if (isRepeat) tokens.push({ kind: 'sectionEnd' });
+  if (remark !== '') {
+    tokens.push({ kind: 'note', text: remark });
+  }
+  if (isRepeat) {
+    tokens.push({ kind: 'sectionEnd' });
+  }
   return tokens;
 }
 
@@ -78,19 +82,29 @@ export function createLineTokenizer(
 
   function tokenizeContent(line: string): Token {
     const text = normalizeLine(removeChords(line));
-    if (isChordLine(text) || PLAY_COUNT_ONLY.test(text)) return { kind: 'chords' };
-    if (!LETTER_OR_DIGIT.test(text)) return { kind: text === line ? 'blank' : 'chords' };
+    if (isChordLine(text) || PLAY_COUNT_ONLY.test(text)) {
+      return { kind: 'chords' };
+    }
+    if (!LETTER_OR_DIGIT.test(text)) {
+      return { kind: text === line ? 'blank' : 'chords' };
+    }
     return { kind: 'lyrics', text: isChart ? joinSyllables(text) : text };
   }
 
   return line => {
-    if (LAYOUT_CODE.test(line)) return [{ kind: 'blank' }];
+    if (LAYOUT_CODE.test(line)) {
+      return [{ kind: 'blank' }];
+    }
     const labelLine = parseLabelLine(line, usesAbbreviations);
     if (labelLine?.trailingText) {
       return [...createLabelTokens(labelLine), tokenizeContent(labelLine.trailingText)];
     }
-    if (labelLine) return createLabelTokens(labelLine);
-    if (customLabels.has(line)) return [{ kind: 'label', label: line.slice(0, -1), playCount: 1 }];
+    if (labelLine) {
+      return createLabelTokens(labelLine);
+    }
+    if (customLabels.has(line)) {
+      return [{ kind: 'label', label: line.slice(0, -1), playCount: 1 }];
+    }
 
     const [, lastLine, repeatedLabel] = TRAILING_REPEAT.exec(line) ?? [];
     if (lastLine && repeatedLabel) {
@@ -99,7 +113,9 @@ export function createLineTokenizer(
     }
 
     const opening = verseOpenings.get(line) ?? parseNumberedVerse(line);
-    if (!opening) return [tokenizeContent(line)];
+    if (!opening) {
+      return [tokenizeContent(line)];
+    }
     const label: Token = { kind: 'label', label: opening.verseNumber, playCount: 1 };
     return opening.firstLine ? [label, tokenizeContent(opening.firstLine)] : [label];
   };

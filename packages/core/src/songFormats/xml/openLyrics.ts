@@ -5,9 +5,15 @@ import { findElements, findText, getText, isElement, type XmlElement } from './x
 
 /** Newlines in the source are indentation. Only `br`, and `line` before version 0.8, break lines. */
 function readLyricText(node: XmlElement | string): string {
-  if (!isElement(node)) return node.replace(/\s+/g, ' ');
-  if (node.name === 'br') return '\n';
-  if (node.name === 'comment') return '';
+  if (!isElement(node)) {
+    return node.replace(/\s+/g, ' ');
+  }
+  if (node.name === 'br') {
+    return '\n';
+  }
+  if (node.name === 'comment') {
+    return '';
+  }
   const text = node.children.map(readLyricText).join('');
   return node.name === 'line' ? `${text}\n` : text;
 }
@@ -35,12 +41,16 @@ function readTranslations(verses: XmlElement[], sections: ParsedSection[]): Song
     const translated = readVerse(verse);
     const lines = listLines(translated);
     const sourceLines = listLines(sectionsById.get(translated.id));
-    if (!language || translit) continue;
+    if (!language || translit) {
+      continue;
+    }
 
     const texts = textsByLanguage.get(language) ?? new Map<string, string>();
     sourceLines.forEach((source, index) => {
       const text = index === sourceLines.length - 1 ? lines.slice(index).join(' ') : lines[index];
-      if (text && text !== source) texts.set(source, text);
+      if (text && text !== source) {
+        texts.set(source, text);
+      }
     });
     textsByLanguage.set(language, texts);
   }

@@ -26,7 +26,9 @@ const parser = new XMLParser({
 
 function convertNode(node: OrderedNode): XmlElement | string {
   const name = Object.keys(node).find(key => key !== ':@') ?? '';
-  if (name === '#text') return String(node[name]);
+  if (name === '#text') {
+    return String(node[name]);
+  }
   return {
     name,
     // fast-xml-parser does not type its output.
@@ -51,7 +53,9 @@ export function parseXml(xml: string): XmlElement {
     throw new ImportError('malformed_file', `invalid XML at line ${line}: ${msg}`);
   }
   const root = (parser.parse(xml) as OrderedNode[]).map(convertNode).find(isElement);
-  if (!root) throw new ImportError('malformed_file', 'XML has no root element');
+  if (!root) {
+    throw new ImportError('malformed_file', 'XML has no root element');
+  }
   return root;
 }
 

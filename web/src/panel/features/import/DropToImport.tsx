@@ -22,7 +22,9 @@ export function DropToImport(): ReactElement {
 
   useEffect(() => {
     function showTarget({ dataTransfer }: DragEvent): void {
-      if (dataTransfer?.types.includes('Files')) setIsDragging(true);
+      if (dataTransfer?.types.includes('Files')) {
+        setIsDragging(true);
+      }
     }
     window.addEventListener('dragenter', showTarget);
     return () => window.removeEventListener('dragenter', showTarget);

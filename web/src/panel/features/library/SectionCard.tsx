@@ -32,7 +32,9 @@ export function SectionCard({
   const inputRef = useFocusOnError<HTMLTextAreaElement>(editor, `sections.${index}`);
 
   useEffect(() => {
-    if (isJustAdded) inputRef.current?.focus();
+    if (isJustAdded) {
+      inputRef.current?.focus();
+    }
   }, [inputRef, isJustAdded]);
 
   return (

@@ -20,7 +20,9 @@ function SongEditor({ songId }: { songId: string | undefined }): ReactElement {
   const editor = useSongEditor(songId);
   const { storedSong, isDirty, discardDraft } = editor;
   const leaveEditor = useLeaveEditor(paths.library, isDirty, discardDraft);
-  if (songId && !storedSong && !isDirty) return <MissingRecordPage />;
+  if (songId && !storedSong && !isDirty) {
+    return <MissingRecordPage />;
+  }
 
   function leaveAfterDeletion(): void {
     discardDraft();

@@ -35,7 +35,9 @@ export function AddItemsDialog({
   const { kind, query, selection, songSearch } = picker;
 
   function addSelection(): void {
-    if (list.addItems(selection)) onClose();
+    if (list.addItems(selection)) {
+      onClose();
+    }
   }
 
   function getSelectionProps(refId: string): RowProps {

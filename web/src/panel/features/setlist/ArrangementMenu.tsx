@@ -10,7 +10,9 @@ export function ArrangementMenu({ entry }: { entry: SetlistEntry }): ReactElemen
   const { t } = useTranslation('songEditor');
   const { arrangementOptions } = useItemOptions(useSetlist(), entry);
   const selectedOption = arrangementOptions.find(option => option.isSelected);
-  if (!selectedOption) return null;
+  if (!selectedOption) {
+    return null;
+  }
   return (
     <ActionMenu actions={arrangementOptions}>
       <Button trailingIcon={ChevronDown}>

@@ -52,7 +52,11 @@ export function EntryRow({ entry, highlight, trailing, ...rowProps }: EntryRowPr
 }
 
 function EntryTile({ entry }: { entry: SetlistEntry }): ReactElement {
-  if (entry.song) return <SongTile sections={entry.song.sections} />;
-  if (entry.mediaSlide) return <MediaTile mediaSlide={entry.mediaSlide} />;
+  if (entry.song) {
+    return <SongTile sections={entry.song.sections} />;
+  }
+  if (entry.mediaSlide) {
+    return <MediaTile mediaSlide={entry.mediaSlide} />;
+  }
   return <IconTile icon={entry.timer ? Timer : Type} />;
 }

@@ -40,7 +40,9 @@ export function LoadPlaylistDialog({ onClose }: { onClose: () => void }): ReactE
 
 /** Asks whether a playlist is appended to the setlist or replaces it. */
 export function LoadModeDialog({ loader }: { loader: PlaylistLoader }): ReactElement | null {
-  if (!loader.isChoosingMode) return null;
+  if (!loader.isChoosingMode) {
+    return null;
+  }
   return (
     <Dialog title={loader.modeTitle} onClose={loader.dismissModes}>
       <Stack gap="sm">

@@ -25,7 +25,9 @@ export function PlaylistsPage(): ReactElement {
   const loader = useLoadPlaylist(() => navigate(paths.live));
 
   function renderCreateButton(label: string): ReactElement | null {
-    if (!canEdit) return null;
+    if (!canEdit) {
+      return null;
+    }
     return (
       <Button variant="primary" icon={Plus} onClick={() => setIsCreating(true)}>
         {label}

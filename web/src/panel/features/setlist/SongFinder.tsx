@@ -46,7 +46,9 @@ export function SongFinder({ inputRef, children }: SongFinderProps): ReactElemen
   }
 
   function showMatch(match: SongMatch | undefined): void {
-    if (!match) return;
+    if (!match) {
+      return;
+    }
     showSongMatch(match);
     closeSearch();
   }
@@ -60,7 +62,9 @@ export function SongFinder({ inputRef, children }: SongFinderProps): ReactElemen
     };
     const handleKey = handlersByKey[event.key];
     // An input method uses the same keys to choose and confirm characters.
-    if (!handleKey || event.nativeEvent.isComposing) return;
+    if (!handleKey || event.nativeEvent.isComposing) {
+      return;
+    }
     event.preventDefault();
     handleKey();
   }

@@ -5,7 +5,9 @@ import { Button, Notice, SelectField } from '../../ui';
 
 export function SecondLanguageField({ editor }: { editor: StyleEditor }): ReactElement | null {
   const { isAvailable, label, options, notice } = useSecondLanguage(editor);
-  if (!isAvailable) return null;
+  if (!isAvailable) {
+    return null;
+  }
   const action = notice?.action && (
     <Button onClick={notice.action.onSelect}>{notice.action.label}</Button>
   );
