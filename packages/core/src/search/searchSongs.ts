@@ -1,7 +1,7 @@
 import type { Song } from '../api';
 import { containsWords, tokenizeText } from './normalizeText';
 import { listLyricLines, type IndexedLyrics, type IndexedSong, type LyricLine } from './songIndex';
-import { hashNgrams, mayContainNgrams } from './ngramFilter';
+import { createCharacterMask, hashNgrams, mayContainNgrams } from './ngramFilter';
 
 export interface SongMatch {
   song: Song;
@@ -28,6 +28,7 @@ export function searchSongs(index: readonly IndexedSong[], queryText: string): S
     return index.map(({ song }) => ({ song }));
   }
   const query = { words, phrase: ` ${words.join(' ')}` };
+  const queryMask = createCharacterMask(words.join(''));
 
   const titlePrefixMatches: SongMatch[] = [];
   const titlePhraseMatches: SongMatch[] = [];
@@ -35,8 +36,8 @@ export function searchSongs(index: readonly IndexedSong[], queryText: string): S
   const metadataMatches: SongMatch[] = [];
   const unmatchedSongs: IndexedSong[] = [];
   for (const indexedSong of index) {
-    const { song, title, metadata } = indexedSong;
-    if (!containsWords(metadata, words)) {
+    const { song, title, metadata, metadataMask } = indexedSong;
+    if ((metadataMask & queryMask) !== queryMask || !containsWords(metadata, words)) {
       unmatchedSongs.push(indexedSong);
     } else if (title.startsWith(query.phrase)) {
       titlePrefixMatches.push({ song });

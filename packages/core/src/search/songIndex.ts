@@ -1,7 +1,7 @@
 import type { Section, Song } from '../api';
 import { splitSlides } from '../slides';
 import { normalizeText } from './normalizeText';
-import { createNgramFilter, type NgramFilter } from './ngramFilter';
+import { createCharacterMask, createNgramFilter, type NgramFilter } from './ngramFilter';
 
 export interface LyricLine {
   text: string;
@@ -23,6 +23,7 @@ export interface IndexedSong {
   title: string;
   /** The normalised title, author and CCLI number. */
   metadata: string;
+  metadataMask: number;
   /** Null until `indexLyrics` reaches this song. */
   lyrics: IndexedLyrics | null;
 }
@@ -40,7 +41,13 @@ function getIndexedSong(song: Song): IndexedSong {
   }
   const title = ` ${normalizeText(song.title).trim()}`;
   const metadata = [title, normalizeText(song.author), song.ccliNumber].join(' ');
-  const indexedSong = { song, title, metadata, lyrics: null };
+  const indexedSong = {
+    song,
+    title,
+    metadata,
+    metadataMask: createCharacterMask(metadata),
+    lyrics: null,
+  };
   indexedSongs.set(song, indexedSong);
   return indexedSong;
 }
