@@ -32,14 +32,8 @@ export function SongDetailsCard({ editor }: { editor: SongFormState }): ReactEle
   return (
     <Card>
       <FormTextField control={control} name="title" label={t('title')} autoCapitalize="words" />
+      <FormTextField control={control} name="author" label={t('author')} autoCapitalize="words" />
       <View style={styles.row}>
-        <FormTextField
-          control={control}
-          name="author"
-          label={t('author')}
-          autoCapitalize="words"
-          style={styles.wideField}
-        />
         <Field label={t('key')}>
           <Touchable
             aria-label={`${t('key')}: ${formatKey(song.key) || t('noKey')}`}
@@ -54,7 +48,7 @@ export function SongDetailsCard({ editor }: { editor: SongFormState }): ReactEle
           name="ccliNumber"
           label={t('ccliNumber')}
           inputMode="numeric"
-          style={[styles.narrowField, styles.ccliNumberField]}
+          style={styles.wideField}
         />
       </View>
       <BottomSheet title={t('key')} isVisible={keySheet.isVisible} onClose={keySheet.close}>
@@ -92,7 +86,6 @@ export function SongCopyrightCard({ editor }: { editor: SongFormState }): ReactE
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   wideField: { flex: 3 },
-  keyButton: { minWidth: 52 },
+  keyButton: { minWidth: 96 },
   narrowField: { flex: 2 },
-  ccliNumberField: { minWidth: 108 },
 });

@@ -13,7 +13,7 @@ export default {
   noKeyShort: '–',
   major: 'Major',
   minor: 'Minor',
-  ccliNumber: 'CCLI song no.',
+  ccliNumber: 'CCLI song number',
   copyright: 'Copyright',
   language: 'Language',
   sectionTypes: output.sectionTypes,
