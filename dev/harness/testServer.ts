@@ -40,6 +40,8 @@ export async function startTestServer(overrides: Record<string, string> = {}): P
     SECRET_KEY: randomBytes(32).toString('hex'),
     WEB_DIRECTORY: resolveProjectPath('web/dist'),
     MEDIA_DIRECTORY: mediaDirectory,
+    // Test servers share PDFium's compiled code, as a real server does across restarts.
+    XDG_CACHE_HOME: resolveProjectPath('build/cache'),
     ...overrides,
   };
   const server: TestServer = {
