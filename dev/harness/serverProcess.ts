@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { dirname } from 'node:path';
 import { resolveProjectPath } from './environment';
 import { isResponding, waitUntil } from './waitUntil';
 
@@ -17,9 +18,12 @@ export interface ServerProcess {
 }
 
 /** Runs the server binary with only `environment`, and resolves when it answers requests. */
-export async function startServerProcess(environment: ServerEnvironment): Promise<ServerProcess> {
+export async function startServerProcess(
+  environment: ServerEnvironment,
+  binaryPath = serverBinaryPath,
+): Promise<ServerProcess> {
   const url = `http://${environment.LISTEN_ADDRESS}`;
-  const child = spawn(serverBinaryPath, { env: environment });
+  const child = spawn(binaryPath, { env: environment, cwd: dirname(binaryPath) });
   let log = '';
   child.stdout.on('data', chunk => (log += chunk));
   child.stderr.on('data', chunk => (log += chunk));
