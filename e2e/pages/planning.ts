@@ -87,6 +87,7 @@ export async function dragOnto(
     })
     .toBeGreaterThan(height / 2);
   await mouse.up();
+  await waitUntilClicksAreDelivered(source.page());
 }
 
 /** Searches from the phone's Live Control and shows the matching line. */
@@ -94,4 +95,14 @@ export async function showUnplannedLine(phone: Page, query: string, title: strin
   await getButton(phone, 'Find a song').click();
   await phone.getByRole('searchbox', { name: 'Find a song' }).fill(query);
   await getButton(phone, new RegExp(`^${title}.*Show$`)).click();
+}
+
+/** After a drop, dnd-kit stops every click event for 50 ms so that the release is not a click. */
+async function waitUntilClicksAreDelivered(page: Page): Promise<void> {
+  await page.waitForFunction(() => {
+    let isDelivered = false;
+    document.head.onclick = () => (isDelivered = true);
+    document.head.dispatchEvent(new Event('click'));
+    return isDelivered;
+  });
 }
