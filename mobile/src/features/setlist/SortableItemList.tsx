@@ -56,6 +56,8 @@ export function SortableItemList({
           overDrag="vertical"
           activeItemScale={1}
           dragActivationDelay={0}
+          // By default, moving 5 points within the first frame cancels the drag.
+          dragActivationFailOffset={Infinity}
           enableActiveItemSnap={false}
           itemEntering={null}
           itemExiting={null}
