@@ -1,5 +1,5 @@
 import { mergeTests } from '@playwright/test';
-import { startTcpProxy } from '../dev/harness/tcpProxy';
+import { startPrivatePostgres, startPrivateRedis } from '../dev/harness/privateServices';
 import { signIn } from './pages/account';
 import { getCurrentSlide } from './pages/displays';
 import { getSlideCard, showSlide, waitUntilLive } from './pages/live';
@@ -16,16 +16,14 @@ import { testWithMail } from './support/mailbox';
 const CHORUS_SLIDE_NUMBER = CHORUS_SLIDE_INDEX + 1;
 
 const test = mergeTests(testWithRoom, testWithMail).extend({
-  /** Proxies between the server and its services. */
+  /** Moves the server to a PostgreSQL and a Redis that the test can stop. */
   services: [
     async ({ server }, use) => {
-      const postgres = await startTcpProxy(server.environment.DATABASE_URL);
-      const redis = await startTcpProxy(server.environment.REDIS_URL);
+      const [postgres, redis] = await Promise.all([startPrivatePostgres(), startPrivateRedis()]);
       Object.assign(server.environment, { DATABASE_URL: postgres.url, REDIS_URL: redis.url });
       await server.restart();
       await use({ postgres, redis });
-      postgres.close();
-      redis.close();
+      await Promise.all([postgres.dispose(), redis.dispose()]);
     },
     { auto: true },
   ],
@@ -45,19 +43,35 @@ test('while PostgreSQL is down the screen holds, and then it shows the slide tha
   phone,
   display,
 }) => {
-  services.postgres.stop();
+  await services.postgres.stop();
   await getSlideCard(phone, CHORUS_SLIDE_NUMBER).click();
   await expect(getSlideCard(phone, CHORUS_SLIDE_NUMBER)).toContainText('Not sent');
   await expect(getCurrentSlide(display)).toHaveText(VERSE_LINE);
 
-  services.postgres.resume();
+  await services.postgres.start();
 
   await expect(getCurrentSlide(display)).toHaveText(CHORUS_LINE);
   await waitUntilLive(phone, CHORUS_SLIDE_NUMBER);
 });
 
+test('an acknowledged slide is still live after PostgreSQL crashes', async ({
+  services,
+  server,
+  liveRoom,
+  openDisplay,
+}) => {
+  await liveRoom.showSlide(0, CHORUS_SLIDE_INDEX);
+
+  // SIGQUIT exits without a checkpoint, so the next start replays the write-ahead log.
+  await services.postgres.stop('SIGQUIT');
+  await services.postgres.start();
+  await server.restart();
+
+  await expect(getCurrentSlide(await openDisplay('main'))).toHaveText(CHORUS_LINE);
+});
+
 test('slides change while Redis is down', async ({ services, phone, display }) => {
-  services.redis.stop();
+  await services.redis.stop();
 
   await showSlide(phone, CHORUS_SLIDE_NUMBER);
 
@@ -71,14 +85,14 @@ test('a reset link that fails while Redis is down is mailed after it returns', a
   phone,
 }) => {
   await seedRoom(server.url, [], demoAccount);
-  services.redis.stop();
+  await services.redis.stop();
   await getButton(phone, 'Sign in').click();
   await getTextbox(phone, 'Email').fill(demoAccount.email);
   await getButton(phone, 'Forgot password?').click();
   await getButton(phone, 'Send reset link').click();
   await expect(phone.getByText('The server isn’t available right now')).toBeVisible();
 
-  services.redis.resume();
+  await services.redis.start();
   await getButton(phone, 'Send reset link').click();
 
   await expect.poll(mailbox.findResetLink).toBeDefined();

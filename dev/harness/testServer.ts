@@ -1,11 +1,11 @@
-import getPort from 'get-port';
-import { randomBytes, randomInt } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { QueryResultRow } from 'pg';
 import { createDatabase, dropDatabase, replaceDatabaseName, runSql } from './database';
 import { databaseUrl, redisUrl, resolveProjectPath } from './environment';
+import { findFreePort } from './port';
 import { startServerProcess, type ServerEnvironment, type ServerProcess } from './serverProcess';
 
 export interface TestServer {
@@ -29,7 +29,7 @@ export async function startTestServer(overrides: Record<string, string> = {}): P
   const mediaDirectory = await mkdtemp(join(tmpdir(), name));
   await createDatabase(testDatabaseUrl);
 
-  const listenAddress = `127.0.0.1:${await getPort({ host: '127.0.0.1', port: createCandidatePorts() })}`;
+  const listenAddress = `127.0.0.1:${await findFreePort()}`;
   const environment = {
     LISTEN_ADDRESS: listenAddress,
     PUBLIC_URL: `http://${listenAddress}`,
@@ -62,9 +62,4 @@ export async function startTestServer(overrides: Record<string, string> = {}): P
     },
   };
   return server;
-}
-
-/** Returns ports below the ephemeral range, so no outgoing connection takes one during a restart. */
-function createCandidatePorts(): number[] {
-  return Array.from({ length: 20 }, () => randomInt(20_000, 32_000));
 }
