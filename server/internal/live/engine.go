@@ -2,6 +2,7 @@ package live
 
 import (
 	"context"
+	"errors"
 	"log/slog"
 	"time"
 
@@ -19,13 +20,12 @@ type Broadcaster interface {
 	HasOnlineDisplay(db *gorm.DB, roomID string) (bool, error)
 }
 
-// SongObserver runs inside the transaction of every move to a slide of a song, which is
-// snapshot.Scene.Item. An error rolls the move back. Offline replays are excluded, because the device
-// reports those itself with the time of the tap.
+// SongObserver runs for every move to a slide of a song, which is snapshot.Scene.Item. A move to another
+// item runs it inside its transaction, and is rolled back by an error. A move within the item may have
+// committed already. Offline replays are excluded, because the device reports those with the time of the tap.
 type SongObserver func(db *gorm.DB, snapshot *Snapshot, shownAt time.Time) error
 
-// Engine changes live states. Every change locks the room's row, raises rev and commits before
-// it is broadcast.
+// Engine changes live states. Every change raises rev and commits before it is broadcast.
 type Engine struct {
 	db            *gorm.DB
 	clock         clockwork.Clock
@@ -50,10 +50,17 @@ func (e *Engine) LoadSnapshot(ctx context.Context, roomID string) (*Snapshot, er
 }
 
 // ApplyCommand applies a command from a session that the caller has authorised, and returns the room's rev.
-func (e *Engine) ApplyCommand(ctx context.Context, roomID, sessionID string, command Command) (int64, error) {
+// cached is the caller's latest snapshot of the room, which may be stale or nil.
+func (e *Engine) ApplyCommand(ctx context.Context, roomID, sessionID string, command Command, cached *Snapshot) (int64, error) {
+	if cached != nil && isMoveWithinItem(cached, command) {
+		if rev, err := e.moveWithinItem(ctx, cached, sessionID, command); !errors.Is(err, errStaleSnapshot) {
+			return rev, err
+		}
+	}
 	return e.changeRoom(ctx, roomID, func(t *transition) error { return t.applyCommand(command, sessionID) })
 }
 
+// changeRoom runs apply on the room's locked row.
 func (e *Engine) changeRoom(ctx context.Context, roomID string, apply func(*transition) error) (int64, error) {
 	var t *transition
 	err := e.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {

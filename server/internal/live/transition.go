@@ -10,7 +10,7 @@ import (
 	"versicle/server/internal/slides"
 )
 
-// transition is one change to a snapshot whose row the transaction db has locked.
+// transition is one change to a snapshot. It may read other records only if db has locked the snapshot's row.
 type transition struct {
 	*Snapshot
 	db              *gorm.DB
@@ -103,16 +103,21 @@ func (t *transition) deriveState() {
 	}
 }
 
-// saveSnapshot raises rev and writes the row.
+// saveSnapshot raises rev and writes the row, or returns errStaleSnapshot if another change has raised it.
 func (t *transition) saveSnapshot() error {
 	t.deriveState()
+	expectedRev := t.Rev
 	t.Rev++
 	columns := []string{"rev", "state", "next_deadline_at"}
 	if t.isSceneReloaded {
 		columns = append(columns, "scene")
 	}
-	if err := t.db.Select(columns).Updates(t.Snapshot).Error; err != nil {
-		return fmt.Errorf("save live state of room %q: %w", t.RoomID, err)
+	result := t.db.Select(columns).Where("rev = ?", expectedRev).Updates(t.Snapshot)
+	if result.Error != nil {
+		return fmt.Errorf("save live state of room %q: %w", t.RoomID, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return errStaleSnapshot
 	}
 	return nil
 }

@@ -79,7 +79,7 @@ func (c *channel) applyCommand(ctx context.Context, sessionID string, command li
 	c.markRoomUsed()
 	c.commandMutex.Lock()
 	defer c.commandMutex.Unlock()
-	return c.hub.Engine.ApplyCommand(ctx, c.roomID, sessionID, command)
+	return c.hub.Engine.ApplyCommand(ctx, c.roomID, sessionID, command, c.snapshot.Load())
 }
 
 // markRoomUsed updates the room's lastUsedAt in the background, because that takes the owner's lock.
