@@ -1,6 +1,5 @@
 import { useMediaEditor } from '@versicle/core/media';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/screenMap';
 import { Card, FormTextField, Notice, SegmentedControl } from '../../ui';
 import { RecordEditorScreen } from '../library/RecordEditorScreen';
@@ -11,9 +10,8 @@ import { UploadNotice } from './UploadNotice';
 export function MediaEditorScreen({
   route,
 }: ScreenProps<MediaParamList, 'MediaEditor'>): ReactElement {
-  const { t } = useTranslation('media', { keyPrefix: 'editor' });
   const editor = useMediaEditor(route.params.mediaSlideId);
-  const { control, fileError } = editor;
+  const { fields, fileError } = editor;
   return (
     <RecordEditorScreen editor={editor}>
       <FilePreview editor={editor} />
@@ -22,29 +20,11 @@ export function MediaEditorScreen({
       ) : (
         <UploadNotice mediaSlide={editor.mediaSlide} />
       )}
-      <SegmentedControl label={t('fit')} {...editor.fit} />
+      <SegmentedControl {...editor.fit} />
       <Card>
-        <FormTextField
-          control={control}
-          name="title"
-          label={t('title')}
-          placeholder={t('titlePlaceholder')}
-        />
-        <FormTextField
-          control={control}
-          name="autoAdvanceSec"
-          label={t('autoAdvance')}
-          placeholder={t('autoAdvancePlaceholder')}
-          hint={t('autoAdvanceHint')}
-          inputMode="numeric"
-        />
-        <FormTextField
-          control={control}
-          name="notes"
-          label={t('notes')}
-          placeholder={t('notesPlaceholder')}
-          multiline
-        />
+        <FormTextField {...fields.title} />
+        <FormTextField {...fields.autoAdvanceSec} />
+        <FormTextField {...fields.notes} multiline />
       </Card>
     </RecordEditorScreen>
   );

@@ -18,15 +18,30 @@ import { usePickedFile } from './usePickedFile';
 
 type Fit = MediaSlide['fit'];
 
+/** The props of a form text field, which both component kits accept. */
+interface FieldProps {
+  control: Control<MediaFormValues>;
+  name: keyof MediaFormValues;
+  label: string;
+  placeholder: string;
+  hint?: string;
+  inputMode?: 'numeric';
+}
+
 export interface MediaEditor extends RecordEditor {
   /** Undefined for a new slide. */
   mediaSlide: MediaSlide | undefined;
-  control: Control<MediaFormValues>;
+  fields: Record<'title' | 'autoAdvanceSec' | 'notes', FieldProps>;
   uri: string | null;
   /** Undefined until a file is chosen. */
   kind: MediaSlide['kind'] | undefined;
   fileError: string | undefined;
-  fit: { value: Fit; options: { value: Fit; label: string }[]; onChange: (fit: Fit) => void };
+  fit: {
+    label: string;
+    value: Fit;
+    options: { value: Fit; label: string }[];
+    onChange: (fit: Fit) => void;
+  };
   isPicking: boolean;
   pickFile: () => Promise<void>;
 }
@@ -75,11 +90,33 @@ export function useMediaEditor(mediaSlideId = ''): MediaEditor {
     ...storedRecord,
     heading: stored ? t(`editor.editTitle.${stored.kind}`) : t('editor.newTitle'),
     mediaSlide: stored,
-    control,
+    fields: {
+      title: {
+        control,
+        name: 'title',
+        label: t('editor.title'),
+        placeholder: t('editor.titlePlaceholder'),
+      },
+      autoAdvanceSec: {
+        control,
+        name: 'autoAdvanceSec',
+        label: t('editor.autoAdvance'),
+        placeholder: t('editor.autoAdvancePlaceholder'),
+        hint: t('editor.autoAdvanceHint'),
+        inputMode: 'numeric',
+      },
+      notes: {
+        control,
+        name: 'notes',
+        label: t('editor.notes'),
+        placeholder: t('editor.notesPlaceholder'),
+      },
+    },
     uri,
     kind,
     fileError: picked.error,
     fit: {
+      label: t('editor.fit'),
       value: watch('fit'),
       options: (['contain', 'cover'] as const).map(value => ({
         value,

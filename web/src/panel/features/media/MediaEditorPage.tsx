@@ -1,6 +1,5 @@
 import { useMediaEditor } from '@versicle/core/media';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
 import { paths } from '../../paths';
 import { Card, FormTextArea, FormTextField, Notice, SegmentedControl } from '../../ui';
@@ -10,9 +9,8 @@ import { FilePreview } from './FilePreview';
 import { UploadNotice } from './UploadNotice';
 
 export function MediaEditorPage(): ReactElement {
-  const { t } = useTranslation('media', { keyPrefix: 'editor' });
   const editor = useMediaEditor(useParams().id);
-  const { control, fileError } = editor;
+  const { fields, fileError } = editor;
   return (
     <RecordEditorPage editor={editor} parentPath={paths.media}>
       <EditorColumns
@@ -28,28 +26,10 @@ export function MediaEditorPage(): ReactElement {
         }
       >
         <Card gap="lg">
-          <SegmentedControl label={t('fit')} {...editor.fit} />
-          <FormTextField
-            control={control}
-            name="title"
-            label={t('title')}
-            placeholder={t('titlePlaceholder')}
-          />
-          <FormTextField
-            control={control}
-            name="autoAdvanceSec"
-            label={t('autoAdvance')}
-            placeholder={t('autoAdvancePlaceholder')}
-            hint={t('autoAdvanceHint')}
-            inputMode="numeric"
-          />
-          <FormTextArea
-            control={control}
-            name="notes"
-            label={t('notes')}
-            placeholder={t('notesPlaceholder')}
-            rows={4}
-          />
+          <SegmentedControl {...editor.fit} />
+          <FormTextField {...fields.title} />
+          <FormTextField {...fields.autoAdvanceSec} />
+          <FormTextArea {...fields.notes} rows={4} />
         </Card>
       </EditorColumns>
     </RecordEditorPage>
