@@ -1,5 +1,6 @@
 export * from './languageOptions';
 export * from './textBinding';
+export * from './translateSchema';
 export * from './useArrangementMenu';
 export * from './useFocusOnError';
 export * from './useNameForm';
@@ -7,4 +8,3 @@ export * from './useSectionEditor';
 export * from './useSectionReferences';
 export * from './useSongEditor';
 export * from './useSongForm';
-export * from './useValidation';

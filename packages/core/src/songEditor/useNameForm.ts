@@ -1,7 +1,8 @@
-import { useForm, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useValidatedForm, type ValidatedForm } from '../forms';
 import { nameSchema } from '../songs';
-import { useValidation } from './useValidation';
+import { translateSchema } from './translateSchema';
 
 const nameFormSchema = z.object({ name: nameSchema });
 
@@ -12,22 +13,17 @@ export interface NamePrompt {
   onSubmit: (name: string) => void;
 }
 
-interface NameForm {
-  control: Control<{ name: string }>;
-  submit: () => Promise<void>;
-}
-
-export function useNameForm(prompt: NamePrompt, onSubmitted: () => void): NameForm {
-  const { resolver } = useValidation(nameFormSchema);
-  const { control, handleSubmit } = useForm({
+export function useNameForm(
+  prompt: NamePrompt,
+  onSubmitted: () => void,
+): ValidatedForm<{ name: string }> {
+  const { t } = useTranslation('songEditor');
+  return useValidatedForm({
+    schema: translateSchema(nameFormSchema, t),
     defaultValues: { name: prompt.initialName ?? '' },
-    resolver,
-  });
-  return {
-    control,
-    submit: handleSubmit(({ name }) => {
+    onSubmit({ name }) {
       onSubmitted();
       prompt.onSubmit(name);
-    }),
-  };
+    },
+  });
 }

@@ -1,10 +1,11 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { TextSlide } from '../api';
 import { useStoredRecord, type RecordEditor } from '../library';
 import { createId, recordSelectors, saveRecord } from '../records';
-import { bindSeconds, useValidation, type TextBinding } from '../songEditor';
+import { bindSeconds, translateSchema, type TextBinding } from '../songEditor';
 import { autoAdvanceSchema, notesSchema, songLimits, titleSchema } from '../songs';
 import { useAppDispatch, useAppSelector } from '../store';
 
@@ -25,11 +26,10 @@ export interface TextSlideEditor extends RecordEditor {
 
 /** Edits the text slide with `textSlideId`, or a new one if there is none. */
 export function useTextSlideEditor(textSlideId = ''): TextSlideEditor {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['songEditor', 'library']);
   const dispatch = useAppDispatch();
   const stored = useAppSelector(state => recordSelectors.textSlides.selectById(state, textSlideId));
   const storedRecord = useStoredRecord('text', stored);
-  const { resolver } = useValidation<TextSlide>(textSlideSchema);
   const { control, formState, handleSubmit, setValue, watch } = useForm<TextSlide>({
     defaultValues: stored ?? {
       id: createId(),
@@ -38,14 +38,14 @@ export function useTextSlideEditor(textSlideId = ''): TextSlideEditor {
       notes: '',
       autoAdvanceSec: null,
     },
-    resolver,
+    resolver: zodResolver(translateSchema<TextSlide>(textSlideSchema, t)),
   });
   const textSlide = watch();
   const setOptions = { shouldDirty: true, shouldValidate: formState.isSubmitted };
 
   return {
     ...storedRecord,
-    heading: t(stored ? 'textSlide.editTitle' : 'textSlide.newTitle'),
+    heading: t(stored ? 'library:textSlide.editTitle' : 'library:textSlide.newTitle'),
     control,
     textSlide,
     setText: text => setValue('text', text, setOptions),

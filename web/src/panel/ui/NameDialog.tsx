@@ -1,10 +1,9 @@
 import { useNameForm, type NamePrompt } from '@versicle/core/songEditor';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { Form } from './Form';
 import { FormTextField } from './FormTextField';
-import { Stack } from './Layout';
 
 interface NameDialogProps {
   prompt: NamePrompt;
@@ -13,15 +12,12 @@ interface NameDialogProps {
 
 export function NameDialog({ prompt, onClose }: NameDialogProps): ReactElement {
   const { t } = useTranslation(['songEditor', 'common']);
-  const { control, submit } = useNameForm(prompt, onClose);
+  const form = useNameForm(prompt, onClose);
   return (
     <Dialog title={prompt.title} onClose={onClose}>
-      <Stack as="form" gap="lg" onSubmit={submit}>
-        <FormTextField control={control} name="name" label={t('name')} />
-        <Button type="submit" variant="primary" size="large">
-          {t('common:save')}
-        </Button>
-      </Stack>
+      <Form form={form} submitLabel={t('common:save')}>
+        <FormTextField control={form.control} name="name" label={t('name')} />
+      </Form>
     </Dialog>
   );
 }
