@@ -1,27 +1,32 @@
-import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import { toRequestError, type SongWriteResult } from '../api';
 import { collectionPaths, type AnyRecord } from '../records/collections';
 import { createPutWrite, type Write } from '../records/writes';
 import type { Acknowledgement } from './actions';
 
-function buildRequest(write: Write): Pick<AxiosRequestConfig, 'method' | 'url' | 'data'> {
-  if (write.type === 'request') {
-    return { method: write.method, url: write.path, data: write.body };
-  }
-  const url = `${collectionPaths[write.collection]}/${write.recordId}`;
-  return write.type === 'put'
-    ? { method: 'PUT', url, data: write.record }
-    : { method: 'DELETE', url };
+function createEmptyAcknowledgement(write: Write): Acknowledgement {
+  return { write, storedWrites: write.type === 'delete' ? [write] : [] };
 }
 
-function parseResponse(write: Write, response: AxiosResponse): Acknowledgement {
-  if (write.type !== 'put') {
-    return { write, storedWrites: write.type === 'delete' ? [write] : [] };
+async function sendRequest(
+  http: AxiosInstance,
+  write: Write,
+  config: AxiosRequestConfig,
+): Promise<Acknowledgement> {
+  if (write.type === 'request') {
+    await http.request({ ...config, method: write.method, url: write.path, data: write.body });
+    return createEmptyAcknowledgement(write);
+  }
+  const url = `${collectionPaths[write.collection]}/${write.recordId}`;
+  if (write.type === 'delete') {
+    await http.delete(url, config);
+    return createEmptyAcknowledgement(write);
   }
   if (write.collection !== 'songs') {
-    return { write, storedWrites: [{ ...write, record: response.data as AnyRecord }] };
+    const { data: record } = await http.put<AnyRecord>(url, write.record, config);
+    return { write, storedWrites: [{ ...write, record }] };
   }
-  const songResult = response.data as SongWriteResult;
+  const { data: songResult } = await http.put<SongWriteResult>(url, write.record, config);
   const songs = songResult.conflictCopy
     ? [songResult.song, songResult.conflictCopy]
     : [songResult.song];
@@ -35,18 +40,16 @@ export async function sendWrite(
   signal: AbortSignal,
 ): Promise<Acknowledgement> {
   try {
-    const response = await http.request({
-      ...buildRequest(write),
+    return await sendRequest(http, write, {
       headers: { 'Idempotency-Key': write.id },
       params: { confirmedLiveItemId: write.confirmedLiveItemId },
       signal,
     });
-    return parseResponse(write, response);
   } catch (error) {
     const { code } = toRequestError(error);
     // Another device has deleted the record or its parent, which makes the write obsolete.
     if (code === 'record_deleted' || (code === 'not_found' && write.type === 'delete')) {
-      return { write, storedWrites: write.type === 'delete' ? [write] : [] };
+      return createEmptyAcknowledgement(write);
     }
     throw error;
   }
