@@ -431,6 +431,17 @@ components:
       required:
         - text
       type: object
+    FinalUses:
+      additionalProperties: false
+      properties:
+        uses:
+          items:
+            $ref: "#/components/schemas/SongUse"
+          maxItems: 1000
+          type: array
+      required:
+        - uses
+      type: object
     FollowerLanguage:
       additionalProperties: false
       properties:
@@ -4237,6 +4248,26 @@ paths:
         - session: []
       summary: List the uses of songs
       x-access: owner
+  /usage-logs/final:
+    post:
+      operationId: logFinalUses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/FinalUses"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+          description: Error
+      summary: Log the offline uses of the ended volunteer session whose token is the bearer token, once
+      x-access: public
   /usage-logs/{id}:
     delete:
       operationId: deleteUsageLog

@@ -50,6 +50,7 @@ func newAccessFixture(t *testing.T, server *apptest.Server) *accessFixture {
 	f := &accessFixture{ownerID: owner.User.ID, clients: map[string]*apptest.Client{
 		anonymous:           server.NewClient(""),
 		revokedSession:      createRevokedSession(t, server, owner),
+		revokedVolunteer:    logOut(owner.CreateVolunteer(room.ID)),
 		nonOwner:            server.CreateGuest(),
 		otherRoomsVolunteer: owner.CreateVolunteer(apptest.Save(owner, apptest.NewRoom()).ID),
 		pairedDisplay:       server.NewClient(livetest.GetLinkToken(link)),
@@ -64,6 +65,7 @@ func newAccessFixture(t *testing.T, server *apptest.Server) *accessFixture {
 		"PATCH /displays/{id}":            displayFields,
 		"POST /rooms/{id}/displays/claim": map[string]string{"code": pairing.Code},
 		"POST /rooms/{id}/usage-logs":     use,
+		"POST /usage-logs/final":          usage.FinalUses{Uses: []usage.SongUse{use}},
 		"PUT /rooms/{id}/rehearsal":       map[string]any{"until": nil},
 	}
 	for _, record := range []changefeed.Record{
@@ -85,7 +87,10 @@ func getResource(path string) string { return strings.Split(path, "/")[1] }
 func createRevokedSession(t *testing.T, server *apptest.Server, owner *apptest.Client) *apptest.Client {
 	grant, err := server.Sessions.Create(server.DB, owner.User)
 	require.NoError(t, err)
-	client := server.NewClient(grant.Token)
+	return logOut(server.NewClient(grant.Token))
+}
+
+func logOut(client *apptest.Client) *apptest.Client {
 	client.Post("/auth/logout", nil).RequireStatus(http.StatusNoContent)
 	return client
 }

@@ -28,13 +28,15 @@ var (
 		"uploadMedia", "downloadMedia", "getMediaLink", "importPdf", "getTranslationEngine", "draftTranslation",
 		"getCaptionEngine",
 	}
-	displayOperations = []string{"unpairOwnDisplay"}
-	roomResources     = []string{"rooms", "setlist-items", "styles", "displays"}
+	// exclusiveCallers holds the only caller of each operation that verifies its own bearer token.
+	exclusiveCallers = map[string]string{"unpairOwnDisplay": pairedDisplay, "logFinalUses": revokedVolunteer}
+	roomResources    = []string{"rooms", "setlist-items", "styles", "displays"}
 )
 
 const (
 	anonymous           = "no token"
 	revokedSession      = "revoked session"
+	revokedVolunteer    = "revoked volunteer"
 	nonOwner            = "non-owner"
 	otherRoomsVolunteer = "another room's volunteer"
 	pairedDisplay       = "display"
@@ -42,17 +44,17 @@ const (
 )
 
 // callers ends with those who may change the fixture.
-var callers = []string{anonymous, revokedSession, nonOwner, otherRoomsVolunteer, pairedDisplay, volunteer}
+var callers = []string{anonymous, revokedSession, revokedVolunteer, nonOwner, otherRoomsVolunteer, pairedDisplay, volunteer}
 
 // statusAdmitted stands for any response that is not a refusal of access.
 const statusAdmitted = 0
 
 func getExpectedStatus(operationID, caller string, request accessRequest) int {
-	isDisplayOperation := slices.Contains(displayOperations, operationID)
+	exclusiveCaller, isExclusive := exclusiveCallers[operationID]
 	switch {
-	case slices.Contains(publicOperations, operationID), isDisplayOperation && caller == pairedDisplay:
+	case slices.Contains(publicOperations, operationID), caller == exclusiveCaller:
 		return statusAdmitted
-	case isDisplayOperation, caller == anonymous, caller == revokedSession, caller == pairedDisplay:
+	case isExclusive, caller == anonymous, caller == revokedSession, caller == revokedVolunteer, caller == pairedDisplay:
 		return http.StatusUnauthorized
 	case caller != nonOwner && !slices.Contains(volunteerOperations, operationID):
 		return http.StatusForbidden

@@ -94,16 +94,24 @@ func (s *Sessions) IssueGrant(principal Principal, user User) (Grant, error) {
 	return grant, nil
 }
 
-// Authenticate resolves a token. Only an invalid or revoked token gives `unauthorized`; an outage does not.
-func (s *Sessions) Authenticate(ctx context.Context, token string) (Principal, error) {
+func (s *Sessions) parseSessionID(token string) (string, error) {
 	var claims jwt.RegisteredClaims
 	getKey := func(*jwt.Token) (any, error) { return s.signingKey, nil }
 	validMethods := jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()})
 	if _, err := jwt.ParseWithClaims(token, &claims, getKey, validMethods); err != nil {
-		return Principal{}, apierror.Unauthorized()
+		return "", apierror.Unauthorized()
+	}
+	return claims.ID, nil
+}
+
+// Authenticate resolves a token. Only an invalid or revoked token gives `unauthorized`; an outage does not.
+func (s *Sessions) Authenticate(ctx context.Context, token string) (Principal, error) {
+	sessionID, err := s.parseSessionID(token)
+	if err != nil {
+		return Principal{}, err
 	}
 	db := s.db.WithContext(ctx)
-	session, err := database.FindOne[Session](db.Where("id = ?", claims.ID))
+	session, err := database.FindOne[Session](db.Where("id = ?", sessionID))
 	if err != nil {
 		return Principal{}, fmt.Errorf("load session: %w", err)
 	}

@@ -37,7 +37,7 @@ func (tx *Tx) deleteSessions(query *gorm.DB) error {
 			events.Publish(tx.bus, events.SessionRevoked, session.ID)
 		}
 	})
-	return nil
+	return auth.RecordEndedVolunteers(tx.DB, sessions, tx.Now)
 }
 
 // MergeGuest moves a guest's records to the owner, and deletes the guest.

@@ -37,13 +37,14 @@ type offlineUseInput struct {
 }
 
 type handlers struct {
-	db    *gorm.DB
-	clock clockwork.Clock
+	db       *gorm.DB
+	clock    clockwork.Clock
+	sessions *auth.Sessions
 }
 
 // Register adds the usage operations.
-func Register(api *httpapi.API, db *gorm.DB, clock clockwork.Clock) {
-	h := handlers{db: db, clock: clock}
+func Register(api *httpapi.API, db *gorm.DB, clock clockwork.Clock, sessions *auth.Sessions) {
+	h := handlers{db: db, clock: clock, sessions: sessions}
 	httpapi.Register(api, httpapi.Operation{
 		ID: "getUsageReport", Method: http.MethodGet, Path: "/usage-report", Summary: "Count song uses by CCLI number",
 	}, h.getReport)
@@ -57,6 +58,10 @@ func Register(api *httpapi.API, db *gorm.DB, clock clockwork.Clock) {
 		ID: "logOfflineUse", Method: http.MethodPost, Path: "/rooms/{id}/usage-logs",
 		Summary: "Log a song that was shown offline, once per room and day", Access: httpapi.AccessVolunteer,
 	}, h.logOfflineUse)
+	httpapi.Register(api, httpapi.Operation{
+		ID: "logFinalUses", Method: http.MethodPost, Path: "/usage-logs/final", Access: httpapi.AccessPublic,
+		Summary: "Log the offline uses of the ended volunteer session whose token is the bearer token, once",
+	}, h.logFinalUses)
 }
 
 func (h handlers) getReport(ctx context.Context, filter *Filter) (*httpapi.Response[Report], error) {
@@ -103,7 +108,7 @@ func (h handlers) logOfflineUse(ctx context.Context, input *offlineUseInput) (*h
 	}
 	// A volunteer's session ends with their room, so a deleted room is never theirs.
 	if tombstone != nil && !auth.GetPrincipal(ctx).IsVolunteer() {
-		return nil, insertDeletedRoomLog(db, ownerID, input.ID, use)
+		return nil, insertReportedLog(db, ownerID, input.ID, use)
 	}
 	usedRoom, err := room.GetVisible(ctx, h.db, input.ID)
 	if err != nil {

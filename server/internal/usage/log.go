@@ -87,8 +87,8 @@ func insertLog(db *gorm.DB, roomID, timeZone string, use SongUse) error {
 	return nil
 }
 
-// insertDeletedRoomLog stores use with the room's details as the device knew them.
-func insertDeletedRoomLog(db *gorm.DB, ownerID, roomID string, use SongUse) error {
+// insertReportedLog stores use with the details in use.Room, without reading the room.
+func insertReportedLog(db *gorm.DB, ownerID, roomID string, use SongUse) error {
 	if use.Room == nil {
 		return apierror.RecordDeleted(string(changefeed.Rooms), roomID)
 	}
