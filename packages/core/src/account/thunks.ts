@@ -1,9 +1,10 @@
 import { ANONYMOUS_HEADERS, type AuthSession } from '../api';
 import { selectOwnerId } from '../session';
 import { getVisibleRecords } from '../session/adoptRecords';
+import { closeSession } from '../session/closeSession';
 import { removeOwner } from '../session/guestSession';
 import { authReceived, getIdentityKey } from '../session/sessionSlice';
-import { ownerClosed, ownerOpened, type AppThunk } from '../store';
+import { ownerOpened, type AppThunk } from '../store';
 import { loadDeviceGuest, openAccountWithGuest } from './guestTransfer';
 import { loadOwner } from './loadOwner';
 
@@ -70,7 +71,7 @@ export function signOut(): AppThunk {
   return (dispatch, _getState, { http }) => {
     // Signing out must work offline, and the device forgets the token either way.
     http.post('/auth/logout').catch(() => {});
-    dispatch(ownerClosed({ isRevoked: false }));
+    dispatch(closeSession({ isRevoked: false }));
   };
 }
 
@@ -81,7 +82,7 @@ export function deleteAccount(password: string | undefined): AppThunk<Promise<vo
     if (getState().session.auth !== null) {
       await http.post('/account/deletion', { password });
     }
-    dispatch(ownerClosed({ isRevoked: false }));
+    dispatch(closeSession({ isRevoked: false }));
     if (ownerId !== null) {
       await dispatch(removeOwner(ownerId));
     }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../feedback';
 import { selectIsGuest, selectIsVolunteer, selectUser } from '../session';
 import { useAppDispatch, useAppSelector, useAppStore, type RootState } from '../store';
+import { listSongUses } from '../usage/songUseWrites';
 import { signOut } from './thunks';
 
 export type AccountRole = 'guest' | 'volunteer' | 'account';
@@ -23,6 +24,13 @@ function selectAccountRole(state: RootState): AccountRole {
   return selectIsGuest(state) ? 'guest' : 'account';
 }
 
+/** Counts the writes that wait for the next session on this device. A volunteer's uses do not. */
+function selectUnsentCount(state: RootState): number {
+  const { writes, failedWrites } = state.outbox;
+  const finalUseCount = selectIsVolunteer(state) ? listSongUses(writes).length : 0;
+  return writes.length + failedWrites.length - finalUseCount;
+}
+
 export function useAccount(): Account {
   const { t } = useTranslation('account');
   const { confirm } = useFeedback();
@@ -33,11 +41,10 @@ export function useAccount(): Account {
   const action = role === 'volunteer' ? 'leaveRoom' : 'signOut';
 
   async function requestSignOut(): Promise<void> {
-    const { writes, failedWrites } = store.getState().outbox;
-    const count = writes.length + failedWrites.length;
+    const count = selectUnsentCount(store.getState());
     const isConfirmed = await confirm({
       title: t(`${action}Title`),
-      message: count > 0 ? t('signOutUnsent', { count }) : t(`${action}Message`),
+      message: count > 0 ? t(`${action}Unsent`, { count }) : t(`${action}Message`),
       confirmLabel: t(action),
       isDestructive: count > 0,
     });

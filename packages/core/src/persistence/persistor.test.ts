@@ -6,6 +6,7 @@ import { selectCurrentRoom, startGuestSession } from '../session';
 import { createOperator, defineLocalTable } from '../store';
 import { selectPendingWrites } from '../sync';
 import { buildSetlistItem, buildSong, createFakePlatform, createMemoryStorage } from '../testing';
+import { DEVICE_KEY } from './storageFormat';
 
 const drafts = defineLocalTable<string>('drafts');
 
@@ -37,6 +38,15 @@ test('reopens the last room', async () => {
   store.dispatch(openRoom(room.id));
 
   expect(selectCurrentRoom(await loadStoredState())).toEqual(room);
+});
+
+test('opens a device whose stored value has no final uses', async () => {
+  const { store, storage, loadStoredState } = await startGuest();
+  const { session, settings, outbox } = store.getState();
+
+  await storage.setMany({ [DEVICE_KEY]: JSON.stringify({ session, settings }) });
+
+  expect(await loadStoredState()).toMatchObject({ session, outbox, finalUses: [] });
 });
 
 test('restores the order of the outbox, whatever the order of the keys', async () => {

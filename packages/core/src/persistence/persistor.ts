@@ -44,9 +44,13 @@ export class Persistor {
     if (!previousState?.startup.isLoaded) {
       return;
     }
-    const { session, settings } = state;
-    if (session !== previousState.session || settings !== previousState.settings) {
-      this.unsavedValues.set(DEVICE_KEY, { session, settings } satisfies DeviceData);
+    const { session, settings, finalUses } = state;
+    if (
+      session !== previousState.session ||
+      settings !== previousState.settings ||
+      finalUses !== previousState.finalUses
+    ) {
+      this.unsavedValues.set(DEVICE_KEY, { session, settings, finalUses } satisfies DeviceData);
     }
     if (session.ownerId !== null) {
       const tables = splitIntoTables(state);

@@ -4,6 +4,7 @@ import { createId } from '../records/createId';
 import { applyRecordWrites } from '../records/recordsReducer';
 import { createPutWrite, isPutWrite, type Write } from '../records/writes';
 import type { OwnerData } from '../store/lifecycleActions';
+import { createSongUseWrite, listSongUses } from '../usage/songUseWrites';
 
 /** Returns the records of an owner that is not open, with its pending writes applied. */
 export function getVisibleRecords({ records, outbox }: OwnerData): RecordsState {
@@ -75,6 +76,9 @@ export function createAdoptionWrites(data: OwnerData): Write[] {
       const bg = style.bg.startsWith('media:') ? '#000000' : style.bg;
       return createPutWrite('styles', { ...style, id: `${roomId}_${style.role}`, roomId, bg });
     }),
+    ...listSongUses(data.outbox.writes).map(({ roomId, use }) =>
+      createSongUseWrite(getFreshId(roomId), { ...use, songId: getFreshId(use.songId) }),
+    ),
     ...copyRefusedContent(data.outbox.failedWrites),
   ];
 }

@@ -7,12 +7,12 @@ import { RoomSocket } from '../live/roomSocket';
 import { Persistor } from '../persistence/persistor';
 import type { Platform } from '../platform';
 import { addRoomListeners } from '../rooms/roomListeners';
+import { closeSession } from '../session/closeSession';
 import { selectServerUrl, selectSession } from '../session/selectors';
 import { addSettingsListeners } from '../settings/settingsListeners';
 import { SyncEngine } from '../sync/syncEngine';
 import { addSyncListeners } from '../sync/syncListeners';
 import { addUsageListeners } from '../usage/usageListeners';
-import { ownerClosed } from './lifecycleActions';
 import { appReducer } from './rootReducer';
 import { serverApi } from './serverApi';
 import type { AppDispatch, AppStartListening, RootState, Services, StoreAccess } from './types';
@@ -34,7 +34,7 @@ function createServices(platform: Platform, store: StoreAccess): Services {
     getServerUrl: () => selectServerUrl(store.getState()),
     getToken: () => selectSession(store.getState())?.token ?? null,
     getLanguage: () => i18n.language,
-    onUnauthorized: () => store.dispatch(ownerClosed({ isRevoked: true })),
+    onUnauthorized: () => store.dispatch(closeSession({ isRevoked: true })),
   });
   const persistor = new Persistor(store, platform.storage, () =>
     feedback.showToast({ tone: 'error', message: i18n.t('sync:storageFailed') }),

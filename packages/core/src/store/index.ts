@@ -1,6 +1,6 @@
 export * from './createOperator';
 export { useAppDispatch, useAppSelector, useAppStore, useOperator } from './hooks';
-export { ownerClosed, ownerOpened, storageLoaded } from './lifecycleActions';
+export { ownerOpened, storageLoaded } from './lifecycleActions';
 export * from './localTable';
 export * from './OperatorProvider';
 export { rootReducer } from './rootReducer';

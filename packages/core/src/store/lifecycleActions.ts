@@ -7,11 +7,13 @@ import type { SessionState } from '../session/sessionSlice';
 import type { SettingsState } from '../settings/settingsSlice';
 import type { FeedState } from '../sync/feedSlice';
 import type { OutboxState } from '../sync/outboxSlice';
+import type { FinalUseBatch } from '../usage/finalUsesSlice';
 
 /** The persisted slices that belong to the device. */
 export interface DeviceData {
   session: SessionState;
   settings: SettingsState;
+  finalUses: FinalUseBatch[];
 }
 
 /** The persisted slices that belong to one owner. */
@@ -36,5 +38,5 @@ export interface OpenedOwner {
 export const storageLoaded = createAction<Partial<DeviceData & OwnerData>>('app/storageLoaded');
 /** Resets every slice except the device's, including injected ones, and then applies `data`. */
 export const ownerOpened = createAction<OpenedOwner>('app/ownerOpened');
-/** Resets the same slices and returns to Welcome. The owner's stored data stays. */
+/** Dispatched by `closeSession`. Resets the same slices; the owner's stored data stays. */
 export const ownerClosed = createAction<{ isRevoked: boolean }>('app/ownerClosed');

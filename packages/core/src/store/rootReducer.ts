@@ -7,6 +7,7 @@ import { sessionSlice } from '../session/sessionSlice';
 import { settingsSlice } from '../settings/settingsSlice';
 import { feedSlice } from '../sync/feedSlice';
 import { outboxSlice } from '../sync/outboxSlice';
+import { finalUsesSlice } from '../usage/finalUsesSlice';
 import { ownerClosed, ownerOpened, storageLoaded } from './lifecycleActions';
 import { localTablesSlice } from './localTablesSlice';
 import { serverApi } from './serverApi';
@@ -17,6 +18,7 @@ export const rootReducer = combineSlices(
   startupSlice,
   sessionSlice,
   settingsSlice,
+  finalUsesSlice,
   { records: recordsReducer },
   outboxSlice,
   feedSlice,
@@ -33,11 +35,12 @@ function replaceSlices(state: Partial<RootState>, action: UnknownAction): Partia
   if (storageLoaded.match(action)) {
     return { ...state, ...action.payload };
   }
-  const { startup, session, settings } = state;
+  const { startup, session, settings, finalUses } = state;
+  const deviceSlices = { startup, session, settings, finalUses };
   if (ownerOpened.match(action)) {
-    return { startup, session, settings, ...action.payload.data };
+    return { ...deviceSlices, ...action.payload.data };
   }
-  return ownerClosed.match(action) ? { startup, session, settings } : state;
+  return ownerClosed.match(action) ? deviceSlices : state;
 }
 
 /** Wraps `rootReducer` so that no state of one owner outlives a switch to another. */

@@ -2,6 +2,7 @@ import { shallowEqual } from 'react-redux';
 import type { SocketTarget } from '../live/roomSocket';
 import type { Unsubscribe } from '../platform';
 import { selectCurrentRoomId, selectServerUrl } from '../session/selectors';
+import { startFinalUseSender } from '../usage/finalUses';
 import type { AppStore, Operator } from './createOperator';
 import { serverApi } from './serverApi';
 import type { RootState } from './types';
@@ -78,7 +79,7 @@ export function startOperator(operator: Operator): Unsubscribe {
   const abortController = new AbortController();
   void services.persistor.load(abortController.signal).then(() => {
     if (!abortController.signal.aborted) {
-      subscriptions.push(...connectServices(operator));
+      subscriptions.push(...connectServices(operator), startFinalUseSender(operator));
     }
   });
   return () => {

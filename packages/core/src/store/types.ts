@@ -33,5 +33,5 @@ export type AppStartListening = TypedStartListening<RootState, AppDispatch, Serv
 
 export interface StoreAccess {
   getState: () => RootState;
-  dispatch: (action: UnknownAction) => void;
+  dispatch: (action: UnknownAction | AppThunk) => void;
 }

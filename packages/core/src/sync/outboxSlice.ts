@@ -72,6 +72,10 @@ export const outboxSlice = createSlice({
       const nextSequence = (state.writes.at(-1)?.sequence ?? 0) + 1;
       return { ...state, writes: [...state.writes, ...numberWrites(rebasedWrites, nextSequence)] };
     },
+    writesRemoved(draft, { payload: writeIds }: PayloadAction<string[]>) {
+      const state = unwrapDraft(draft);
+      return { ...state, writes: state.writes.filter(write => !writeIds.includes(write.id)) };
+    },
     writeFailed(draft, { payload: failedWrite }: PayloadAction<FailedWrite>) {
       const state = unwrapDraft(draft);
       return {
@@ -102,4 +106,5 @@ export const outboxSlice = createSlice({
       }),
 });
 
-export const { writesQueued, writeFailed, failedWriteDiscarded } = outboxSlice.actions;
+export const { writesQueued, writesRemoved, writeFailed, failedWriteDiscarded } =
+  outboxSlice.actions;

@@ -2,8 +2,9 @@ import { signOut } from '../account';
 import { loadOwner } from '../account/loadOwner';
 import { ANONYMOUS_HEADERS, type AuthSession } from '../api';
 import { selectIsGuest, selectServerUrl, selectSession } from '../session';
+import { closeSession } from '../session/closeSession';
 import { settingsChanged } from '../settings';
-import { ownerClosed, ownerOpened, type AppThunk } from '../store';
+import { ownerOpened, type AppThunk } from '../store';
 
 export interface JoinRequest {
   code: string;
@@ -42,7 +43,7 @@ export function joinRoom({ code, name, serverUrl }: JoinRequest): AppThunk<Promi
     if (isSignedIn) {
       dispatch(signOut());
     } else {
-      dispatch(ownerClosed({ isRevoked: false }));
+      dispatch(closeSession({ isRevoked: false }));
     }
     if (isOtherServer) {
       dispatch(settingsChanged({ customServerUrl: serverUrl }));

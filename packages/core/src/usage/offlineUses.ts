@@ -1,9 +1,10 @@
-import type { SongUse } from '../api';
 import type { OfflineSongUse } from '../live';
-import { enqueueRequest, recordSelectors } from '../records';
+import { recordSelectors } from '../records';
 import type { AppThunk } from '../store/types';
-import { selectQueuedBodies } from './queuedBodies';
+import { writesQueued } from '../sync/outboxSlice';
+import { selectPendingWrites } from '../sync/selectors';
 import { isRehearsalOn, selectRehearsalUntil } from './rehearsal';
+import { createSongUseWrite, listSongUses } from './songUseWrites';
 
 function formatDay(time: string, timeZone: string): string {
   return new Date(time).toLocaleDateString('en', { timeZone });
@@ -18,15 +19,15 @@ export function queueOfflineUse({ roomId, songId, shownAt }: OfflineSongUse): Ap
     if (!room || !song || isRehearsalOn(selectRehearsalUntil(state, roomId))) {
       return;
     }
-    const path = `/rooms/${roomId}/usage-logs`;
-    const isQueued = selectQueuedBodies<SongUse>(state, path).some(
-      use =>
-        use.songId === songId &&
-        formatDay(use.usedAt, room.timeZone) === formatDay(shownAt, room.timeZone),
+    const isQueued = listSongUses(selectPendingWrites(state)).some(
+      queued =>
+        queued.roomId === roomId &&
+        queued.use.songId === songId &&
+        formatDay(queued.use.usedAt, room.timeZone) === formatDay(shownAt, room.timeZone),
     );
     if (!isQueued) {
       const { title, author, copyright, ccliNumber } = song;
-      const body: SongUse = {
+      const write = createSongUseWrite(roomId, {
         songId,
         title,
         author,
@@ -34,8 +35,8 @@ export function queueOfflineUse({ roomId, songId, shownAt }: OfflineSongUse): Ap
         ccliNumber,
         usedAt: shownAt,
         room: { name: room.name, timeZone: room.timeZone },
-      };
-      dispatch(enqueueRequest({ method: 'POST', path, body, isAutomatic: true }));
+      });
+      dispatch(writesQueued([write]));
     }
   };
 }

@@ -3,7 +3,7 @@ import type { Rehearsal } from '../api';
 import { enqueueRequest, recordSelectors } from '../records';
 import { defineLocalTable } from '../store/localTable';
 import type { AppThunk, RootState } from '../store/types';
-import { selectQueuedBodies } from './queuedBodies';
+import { selectPendingWrites } from '../sync/selectors';
 
 const REHEARSAL_DURATION_HOURS = 3;
 
@@ -12,6 +12,12 @@ const unconfirmedRehearsals = defineLocalTable<Rehearsal>('unconfirmedRehearsals
 
 function getRehearsalPath(roomId: string): string {
   return `/rooms/${roomId}/rehearsal`;
+}
+
+function selectIsSwitchPending(state: RootState, roomId: string): boolean {
+  return selectPendingWrites(state).some(
+    write => write.type === 'request' && write.path === getRehearsalPath(roomId),
+  );
 }
 
 /** The end of the room's latest rehearsal, which may have passed. */
@@ -38,7 +44,7 @@ export function switchRehearsal(roomId: string, isOn: boolean): AppThunk {
 export function removeConfirmedRehearsals(): AppThunk {
   return (dispatch, getState) => {
     for (const roomId of Object.keys(unconfirmedRehearsals.selectEntries(getState()))) {
-      if (selectQueuedBodies(getState(), getRehearsalPath(roomId)).length === 0) {
+      if (!selectIsSwitchPending(getState(), roomId)) {
         dispatch(unconfirmedRehearsals.removeEntry(roomId));
       }
     }

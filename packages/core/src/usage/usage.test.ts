@@ -5,7 +5,7 @@ import { selectPendingCount, showSlide } from '../live';
 import { collections, deleteRecord } from '../records';
 import { changesPulled, selectPendingWrites, writesAcknowledged } from '../sync';
 import { buildSetlistItem, buildSong, createTestOperator, testRoom } from '../testing';
-import { selectQueuedBodies } from './queuedBodies';
+import { listSongUses } from './songUseWrites';
 import { useRehearsal } from './useRehearsal';
 
 const HOUR_MS = 3_600_000;
@@ -26,7 +26,7 @@ function renderOfflineOperator() {
     isRehearsing: () => result.current.isOn,
     switchRehearsal: isOn => act(() => result.current.setIsOn(isOn)),
     tapSlide: slideIndex => dispatch(showSlide(item.id, slideIndex)),
-    listUses: () => selectQueuedBodies(store.getState(), `/rooms/${testRoom.id}/usage-logs`),
+    listUses: () => listSongUses(selectPendingWrites(store.getState())).map(({ use }) => use),
     acknowledgeWrites() {
       const writes = selectPendingWrites(store.getState());
       dispatch(writesAcknowledged(writes.map(write => ({ write, storedWrites: [] }))));

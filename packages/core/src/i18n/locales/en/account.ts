@@ -62,6 +62,10 @@ export default {
   leaveRoom: 'Leave room',
   leaveRoomTitle: 'Leave this room?',
   leaveRoomMessage: 'You’ll need a new invite to come back.',
+  leaveRoomUnsent_one:
+    '{{count}} change hasn’t been sent. The room won’t have it unless you join again here, with a new invite.',
+  leaveRoomUnsent_other:
+    '{{count}} changes haven’t been sent. The room won’t have them unless you join again here, with a new invite.',
   deleteAccount: 'Delete account',
   deleteGuestData: 'Delete my data',
   deleteWarning:

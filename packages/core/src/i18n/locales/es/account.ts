@@ -65,6 +65,10 @@ export default {
   leaveRoom: 'Salir de la sala',
   leaveRoomTitle: '¿Salir de esta sala?',
   leaveRoomMessage: 'Necesitarás otra invitación para volver.',
+  leaveRoomUnsent_one:
+    'Hay {{count}} cambio sin enviar. No llegará a la sala salvo que vuelvas a unirte aquí, con otra invitación.',
+  leaveRoomUnsent_other:
+    'Hay {{count}} cambios sin enviar. No llegarán a la sala salvo que vuelvas a unirte aquí, con otra invitación.',
   deleteAccount: 'Eliminar cuenta',
   deleteGuestData: 'Eliminar mis datos',
   deleteWarning:

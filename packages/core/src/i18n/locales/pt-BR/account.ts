@@ -66,6 +66,10 @@ export default {
   leaveRoom: 'Sair da sala',
   leaveRoomTitle: 'Sair desta sala?',
   leaveRoomMessage: 'Você vai precisar de outro convite para voltar.',
+  leaveRoomUnsent_one:
+    '{{count}} alteração não foi enviada. Ela só chega à sala se você entrar aqui de novo, com outro convite.',
+  leaveRoomUnsent_other:
+    '{{count}} alterações não foram enviadas. Elas só chegam à sala se você entrar aqui de novo, com outro convite.',
   deleteAccount: 'Excluir conta',
   deleteGuestData: 'Excluir meus dados',
   deleteWarning:
