@@ -6,25 +6,53 @@ import typescript from 'typescript-eslint';
 
 const testFiles = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
+// A `group` has gitignore syntax, in which braces do not expand.
 const developmentImports = {
-  group: ['**/dev/**', '@versicle/dev', '**/e2e/**', '**/testing', '**/testing/**'],
+  group: ['**/dev/**', '@versicle/dev', '**/e2e/**', '**/bench/**', '**/testing', '**/testing/**'],
   message: 'Shipped code must not import development or test code.',
 };
 const appImports = {
-  group: ['@versicle/mobile', '@versicle/tv', '@versicle/web', '**/{mobile,tv,web}/src/**'],
+  group: ['mobile', 'tv', 'web'].flatMap(app => [`@versicle/${app}`, `**/${app}/src/**`]),
   message: 'Apps import packages; packages and other apps must not import an app.',
 };
+const packageInternalImports = {
+  group: ['**/core/src/**', '**/native-ui/src/**'],
+  message: 'Import a package by its name, such as @versicle/core/FEATURE.',
+};
+const nodeImports = {
+  group: ['node:*'],
+  message: 'Shipped code does not run on Node.',
+};
 const nativeImports = {
-  group: ['react-native', 'react-native-*', '@react-native*/*', '@versicle/native-ui/*'],
+  group: [
+    'react-native',
+    'react-native-*',
+    '@react-native*/*',
+    '@react-navigation/*',
+    '@versicle/native-ui/*',
+  ],
   message: 'This directory must not depend on React Native.',
 };
 const domImports = {
   group: ['react-dom', 'react-native-web'],
   message: 'This directory must not depend on the DOM.',
 };
-const panelImports = {
-  group: ['**/panel/**', '@versicle/core/store', '@versicle/core/i18n'],
-  message: 'The display and follower bundles must not contain operator code.',
+const outputFeatures = [
+  'displayClient',
+  'objects',
+  'output',
+  'outputI18n',
+  'serverAddress',
+  'theme',
+];
+const operatorImports = {
+  group: [
+    '**/panel/**',
+    '@versicle/core/*',
+    ...outputFeatures.map(name => `!@versicle/core/${name}`),
+  ],
+  allowTypeImports: true,
+  message: 'The display, follower and TV bundles must not contain operator code.',
 };
 const lucideRootImport = {
   regex: '^lucide-react-native$',
@@ -39,7 +67,15 @@ function restrictImports(files, patterns) {
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { patterns: [developmentImports, appImports, ...patterns] },
+        {
+          patterns: [
+            developmentImports,
+            appImports,
+            packageInternalImports,
+            nodeImports,
+            ...patterns,
+          ],
+        },
       ],
     },
   };
@@ -89,9 +125,13 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   restrictImports(['packages/core/src/**'], [nativeImports, domImports]),
-  restrictImports(['{packages/native-ui,mobile,tv}/src/**'], [domImports, lucideRootImport]),
+  restrictImports(['mobile/src/**', 'mobile/{index,polyfills}.js'], [domImports, lucideRootImport]),
+  restrictImports(
+    ['{packages/native-ui,tv}/src/**', 'tv/index.js'],
+    [domImports, lucideRootImport, operatorImports],
+  ),
   restrictImports(['web/src/**'], [nativeImports]),
-  restrictImports(['web/src/{display,follower,output}/**'], [nativeImports, panelImports]),
+  restrictImports(['web/src/{display,follower,output}/**'], [nativeImports, operatorImports]),
   {
     files: ['{packages/*,mobile,tv}/src/**'],
     ignores: testFiles,
