@@ -1,2 +1,3 @@
+export * from './formatIsoDate';
 export * from './formatTimeOfDay';
 export * from './useDateFormatter';

@@ -48,6 +48,11 @@ export const collectionsByItemKind = {
   timer: 'timers',
 } as const satisfies Record<SetlistItem['kind'], Collection>;
 
+/** A room has one style per role, so two devices that save it offline write the same record. */
+export function getStyleId(roomId: string, role: Style['role']): string {
+  return `${roomId}_${role}`;
+}
+
 export function createEmptyRecords(): RecordsState {
   return {
     rooms: {},

@@ -1,12 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { endOfYear } from 'date-fns/endOfYear';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 import { subMonths } from 'date-fns/subMonths';
 import { subYears } from 'date-fns/subYears';
+import { formatIsoDate } from '../dates';
 
 /** Both ends are inclusive ISO dates, such as "2026-06-07". */
 export interface DateRange {
@@ -22,10 +22,6 @@ export const presetIds = [
   'lastYear',
 ] as const;
 export type PresetId = (typeof presetIds)[number];
-
-export function formatIsoDate(date: Date): string {
-  return lightFormat(date, 'yyyy-MM-dd');
-}
 
 function createRange(from: Date, to: Date): DateRange {
   return { from: formatIsoDate(from), to: formatIsoDate(to) };

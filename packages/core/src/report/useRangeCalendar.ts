@@ -6,8 +6,8 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatLocale } from '../dates';
-import { formatDay, formatIsoDate, formatRange, type DateRange } from './dateRanges';
+import { formatIsoDate, useFormatLocale } from '../dates';
+import { formatDay, formatRange, type DateRange } from './dateRanges';
 
 const DAYS_PER_WEEK = 7;
 /** Every month has this many rows, so that the month buttons stay in place. */

@@ -1,5 +1,5 @@
 import type { SetlistItem } from '../api';
-import type { RecordsState } from '../records/collections';
+import { getStyleId, type RecordsState } from '../records/collections';
 import { createId } from '../records/createId';
 import { applyRecordWrites } from '../records/recordsReducer';
 import { createPutWrite, isPutWrite, type Write } from '../records/writes';
@@ -74,7 +74,7 @@ export function createAdoptionWrites(data: OwnerData): Write[] {
     ...Object.values(records.styles).map(style => {
       const roomId = getFreshId(style.roomId);
       const bg = style.bg.startsWith('media:') ? '#000000' : style.bg;
-      return createPutWrite('styles', { ...style, id: `${roomId}_${style.role}`, roomId, bg });
+      return createPutWrite('styles', { ...style, id: getStyleId(roomId, style.role), roomId, bg });
     }),
     ...listSongUses(data.outbox.writes).map(({ roomId, use }) =>
       createSongUseWrite(getFreshId(roomId), { ...use, songId: getFreshId(use.songId) }),

@@ -1,8 +1,8 @@
-import { format } from 'date-fns/format';
 import { strToU8 } from 'fflate';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Song } from '../api';
+import { formatIsoDate } from '../dates';
 import { useFeedback, type MenuAction } from '../feedback';
 import { usePlatform, type SharedFile } from '../platform';
 import { recordSelectors } from '../records';
@@ -59,7 +59,7 @@ export function useLibraryExport(): LibraryExport {
   async function exportLibrary(): Promise<void> {
     setIsExporting(true);
     await shareFile(async () => ({
-      name: `versicle-songs-${format(new Date(), 'yyyy-MM-dd')}.zip`,
+      name: `versicle-songs-${formatIsoDate(new Date())}.zip`,
       mimeType: 'application/zip',
       bytes: await buildLibraryArchive(songs, typeNames),
     }));

@@ -1,14 +1,14 @@
-import { v4 as createUuid } from 'uuid';
 import type { Arrangement, Song } from '../api';
+import { createId } from '../records/createId';
 
 export function createArrangement(fields: Partial<Arrangement> = {}): Arrangement {
-  return { id: createUuid(), name: 'Default', sectionIds: [], isDefault: false, ...fields };
+  return { id: createId(), name: 'Default', sectionIds: [], isDefault: false, ...fields };
 }
 
 /** Creates an unsaved song. Without `arrangements`, it gets a default one in section order. */
 export function createSong(fields: Partial<Song> = {}): Song {
   return repairArrangements({
-    id: createUuid(),
+    id: createId(),
     title: '',
     author: '',
     key: '',

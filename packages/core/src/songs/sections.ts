@@ -1,5 +1,5 @@
-import { v4 as createUuid } from 'uuid';
 import type { Section } from '../api';
+import { createId } from '../records/createId';
 
 export type SectionType = Section['type'];
 export type SectionTypeNames = Record<SectionType, string>;
@@ -28,7 +28,7 @@ export const englishSectionTypeNames: SectionTypeNames = {
 
 export function createSection(fields: Partial<Section> = {}): Section {
   return {
-    id: createUuid(),
+    id: createId(),
     type: 'verse',
     label: '',
     text: '',

@@ -50,7 +50,7 @@ const translationSchema = z.object({
 });
 
 function countUtf8Bytes(text: string): number {
-  return encodeURIComponent(text).replace(/%../g, '_').length;
+  return new TextEncoder().encode(text).length;
 }
 
 /** Validates a song for saving, and trims its text fields. */

@@ -1,5 +1,5 @@
-import { v4 as createUuid } from 'uuid';
 import type { MediaSlide, Playlist, Room, SetlistItem, Song, TextSlide, Timer } from '../api';
+import { createId } from '../records/createId';
 import { createSection, createSong, numberSections } from '../songs';
 
 /** Builds "Blessed Assurance" with three slides: two of Verse 1, then one of the Chorus. */
@@ -23,12 +23,12 @@ export function buildSong(fields: Partial<Song> = {}): Song {
 }
 
 export function buildRoom(fields: Partial<Room> = {}): Room {
-  return { id: createUuid(), name: 'Sunday AM', timeZone: 'Europe/London', ...fields };
+  return { id: createId(), name: 'Sunday AM', timeZone: 'Europe/London', ...fields };
 }
 
 export function buildSetlistItem(fields: Partial<SetlistItem> & { refId: string }): SetlistItem {
   return {
-    id: createUuid(),
+    id: createId(),
     roomId: null,
     position: 0,
     kind: 'song',
@@ -40,13 +40,13 @@ export function buildSetlistItem(fields: Partial<SetlistItem> & { refId: string 
 }
 
 export function buildPlaylist(fields: Partial<Playlist> = {}): Playlist {
-  return { id: createUuid(), name: 'Harvest', items: [], ...fields };
+  return { id: createId(), name: 'Harvest', items: [], ...fields };
 }
 
 /** Builds a reading with two slides. */
 export function buildTextSlide(fields: Partial<TextSlide> = {}): TextSlide {
   return {
-    id: createUuid(),
+    id: createId(),
     title: 'Psalm 23',
     text: 'The Lord is my shepherd;\nI shall not want.\n\nHe maketh me to lie down in green pastures.',
     notes: '',
@@ -57,7 +57,7 @@ export function buildTextSlide(fields: Partial<TextSlide> = {}): TextSlide {
 
 export function buildMediaSlide(fields: Partial<MediaSlide> = {}): MediaSlide {
   return {
-    id: createUuid(),
+    id: createId(),
     kind: 'image',
     title: 'Welcome',
     storagePath: '',
@@ -70,7 +70,7 @@ export function buildMediaSlide(fields: Partial<MediaSlide> = {}): MediaSlide {
 
 export function buildTimer(fields: Partial<Timer> = {}): Timer {
   return {
-    id: createUuid(),
+    id: createId(),
     mode: 'down',
     durationSec: 300,
     label: 'Service starts in',
