@@ -25,7 +25,7 @@ export interface DeleteWrite extends BaseWrite {
 }
 
 export interface QueuedRequest {
-  method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  method: 'POST' | 'PUT';
   path: string;
   body?: unknown;
   /** Marks a request that the user did not make, which the pending count leaves out. */
