@@ -87,7 +87,8 @@ test.each([
 
 test('shows the stored slide when it starts without a server', async () => {
   const server = await startServer();
-  await server.sockets.close();
+  // The port stays bound, because a server of another test could take a free one.
+  server.sockets.httpServer.on('connection', connection => connection.destroy());
   const update = { rev: 3, role: 'main', slide: { text: 'Amen' } };
 
   const client = startClient(server.url, { session: { token: 'stored', pairing: null, update } });

@@ -83,7 +83,7 @@ test('applies the taps of a database outage as one change when it ends', async (
     .spyOn(server, 'handleCommand')
     .mockReturnValue({ rev: 0, error: { code: 'unavailable', message: '' } });
   [1, 2].forEach(slideIndex => store.dispatch(showSlide(item.id, slideIndex)));
-  await vi.waitUntil(() => server.receivedCommands.at(-1)?.move.slideIndex === 2, 5_000);
+  await expect.poll(() => server.receivedCommands.at(-1)?.move.slideIndex).toBe(2);
 
   handleCommand.mockRestore();
 

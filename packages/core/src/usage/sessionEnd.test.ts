@@ -10,12 +10,18 @@ import { buildSong } from '../testing';
 
 const reportWithOneUse = [{ title: 'Amazing Grace', useCount: 1 }];
 
-/** `owner` has an account with one song, and `volunteer` has joined its room. */
+/** `guest` has one song, `owner` is that guest after signing up, and `volunteer` is in its room. */
 const test = deviceTest.extend({
-  owner: async ({ startAccount }, provide) => {
-    const [owner] = await startAccount(1);
-    await addSong(owner);
-    await provide(owner);
+  guest: async ({ startDevice }, provide) => {
+    const guest = await startDevice();
+    await guest.startAsGuest();
+    guest.dispatch(saveRecord('songs', buildSong({ title: 'Amazing Grace' })));
+    await guest.synchronize();
+    await provide(guest);
+  },
+  owner: async ({ guest }, provide) => {
+    await guest.signUp();
+    await provide(guest);
   },
   volunteer: async ({ owner, startDevice }, provide) => {
     const volunteer = await startDevice();
@@ -23,11 +29,6 @@ const test = deviceTest.extend({
     await provide(volunteer);
   },
 });
-
-async function addSong(device) {
-  device.dispatch(saveRecord('songs', buildSong({ title: 'Amazing Grace' })));
-  await device.synchronize();
-}
 
 async function inviteVolunteer(owner, volunteer) {
   const path = `/rooms/${owner.select(selectCurrentRoomId)}/invitations`;
@@ -149,23 +150,22 @@ test('a new invitation does not restore a use that was removed', async ({
 
 test('a volunteer’s unsent edit is sent after a new invitation', async ({ owner, volunteer }) => {
   showSongOffline(volunteer);
-  volunteer.dispatch(saveRecord('songs', { ...volunteer.listRecords('songs')[0], key: 'D' }));
+  volunteer.dispatch(
+    saveRecord('songs', { ...volunteer.listRecords('songs')[0], title: 'Edited' }),
+  );
   volunteer.dispatch(signOut());
   reconnectDevice(volunteer);
 
   await inviteVolunteer(owner, volunteer);
   await owner.synchronize();
 
-  expect(owner.listRecords('songs')).toMatchObject([{ key: 'D' }]);
+  expect(owner.listRecords('songs')).toMatchObject([{ title: 'Edited' }]);
 });
 
 test('a revoked account’s offline use is logged at its next sign-in', async ({
   server,
-  startDevice,
+  guest: device,
 }) => {
-  const device = await startDevice();
-  await device.startAsGuest();
-  await addSong(device);
   const credentials = await device.signUp();
   showSongOffline(device);
   await revokeSession(server, device);
@@ -177,11 +177,8 @@ test('a revoked account’s offline use is logged at its next sign-in', async ({
 
 test('a revoked guest’s offline use is logged for the new guest’s copy of the song', async ({
   server,
-  startDevice,
+  guest: device,
 }) => {
-  const device = await startDevice();
-  await device.startAsGuest();
-  await addSong(device);
   showSongOffline(device);
   await revokeSession(server, device);
 
