@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { measureAudioLevel } from './audioLevel';
 
-it.each([
+test.each([
   ['no samples', [], 0],
   ['silence', [0, 0], 0],
   ['-30 dBFS', [1036, -1036], 0.5],

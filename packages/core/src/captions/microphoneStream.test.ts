@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createTestOperator } from '../testing';
 import { MAX_UNACKNOWLEDGED_FRAME_COUNT, START_RETRY_DELAY_MS } from './audioSender';
 import { FRAME_TIMEOUT_MS, startMicrophoneStream } from './microphoneStream';
@@ -31,7 +31,7 @@ function startStream(acknowledgeAudio = async () => ({})) {
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
-it('starts a stream before its first frame', async () => {
+test('starts a stream before its first frame', async () => {
   const { events, recordFrames } = startStream();
 
   await recordFrames(1);
@@ -42,7 +42,7 @@ it('starts a stream before its first frame', async () => {
   ]);
 });
 
-it('resumes a stream that the server has lost', async () => {
+test('resumes a stream that the server has lost', async () => {
   const { events, recordFrames } = startStream(async () => ({ error: { code: 'not_found' } }));
 
   await recordFrames(2);
@@ -50,7 +50,7 @@ it('resumes a stream that the server has lost', async () => {
   expect(events[2]).toEqual({ ...events[0], isResuming: true });
 });
 
-it('drops audio while the connection is congested', async () => {
+test('drops audio while the connection is congested', async () => {
   const { events, recordFrames } = startStream(() => new Promise(() => {}));
 
   await recordFrames(20);
@@ -58,7 +58,7 @@ it('drops audio while the connection is congested', async () => {
   expect(events.filter(({ pcm }) => pcm)).toHaveLength(MAX_UNACKNOWLEDGED_FRAME_COUNT);
 });
 
-it('stops recording and says why when another device takes over', async () => {
+test('stops recording and says why when another device takes over', async () => {
   const { stopRecording, feedback, recordFrames } = startStream(async () => ({
     error: { code: 'superseded' },
   }));
@@ -69,7 +69,7 @@ it('stops recording and says why when another device takes over', async () => {
   expect(feedback.getState().toast.message).toMatch(/Another operator/);
 });
 
-it('reports a microphone that delivers no audio', async () => {
+test('reports a microphone that delivers no audio', async () => {
   const { feedback } = startStream();
 
   await vi.advanceTimersByTimeAsync(FRAME_TIMEOUT_MS);
@@ -77,7 +77,7 @@ it('reports a microphone that delivers no audio', async () => {
   expect(feedback.getState().toast.message).toMatch(/no sound is coming/);
 });
 
-it('releases a microphone that opens after the stream was stopped', async () => {
+test('releases a microphone that opens after the stream was stopped', async () => {
   const { stopStream, stopRecording, events, recordFrames } = startStream();
 
   stopStream();

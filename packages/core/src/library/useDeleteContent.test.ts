@@ -1,5 +1,5 @@
 // @vitest-environment jsdom
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { renderWithSetlist } from '../setlistEditor/testing/renderWithSetlist';
 import { buildPlaylist, buildSetlistItem } from '../testing';
 import { useDeleteContent } from './useDeleteContent';
@@ -11,7 +11,7 @@ function requestDeletion(options = {}) {
 }
 
 describe('useDeleteContent', () => {
-  it('names the setlists and playlists that lose the song', () => {
+  test('names the setlists and playlists that lose the song', () => {
     const playlists = ['Easter', 'Harvest'].map(name =>
       buildPlaylist({ name, items: [buildSetlistItem({ refId: 'B' })] }),
     );
@@ -20,19 +20,19 @@ describe('useDeleteContent', () => {
     );
   });
 
-  it('warns that deleting the live song clears the screens', () => {
+  test('warns that deleting the live song clears the screens', () => {
     expect(requestDeletion({ liveUpdate: { itemId: 'item-B' } }).message).toContain(
       'the screens will clear',
     );
   });
 
-  it('removes the song from the setlist once confirmed', async () => {
+  test('removes the song from the setlist once confirmed', async () => {
     const { answerConfirmation, getSetlistTitles } = requestDeletion();
     await answerConfirmation(true);
     expect(getSetlistTitles()).toEqual(['A', 'C']);
   });
 
-  it('is unavailable to a volunteer', () => {
+  test('is unavailable to a volunteer', () => {
     expect(renderWithSetlist(useDeleteContent, { role: 'volunteer' }).result.current).toBeNull();
   });
 });

@@ -1,6 +1,6 @@
 // @vitest-environment jsdom
 import { act, renderHook } from '@testing-library/react';
-import { afterEach, expect, it, vi } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 import { buildSong, createTestOperator } from '../testing';
 import { useSongIndexPreload, useSongSearch } from './useSongSearch';
 
@@ -18,7 +18,7 @@ function createSlowLibrary(songs = Array.from({ length: 30 }, () => buildSong())
   return Wrapper;
 }
 
-it('completes a partial search once every slice of the index is built', () => {
+test('completes a partial search once every slice of the index is built', () => {
   const Wrapper = createSlowLibrary();
 
   const { result } = renderHook(() => useSongSearch('foretaste'), { wrapper: Wrapper });
@@ -28,7 +28,7 @@ it('completes a partial search once every slice of the index is built', () => {
   expect(result.current).toMatchObject({ isPartial: false, matches: { length: 30 } });
 });
 
-it('reads no song while the preloading component renders', () => {
+test('reads no song while the preloading component renders', () => {
   const song = buildSong();
   const getTitle = vi.spyOn(song, 'title', 'get');
 
@@ -37,7 +37,7 @@ it('reads no song while the preloading component renders', () => {
   expect(getTitle).not.toHaveBeenCalled();
 });
 
-it('gives a complete first search after preloading', () => {
+test('gives a complete first search after preloading', () => {
   const Wrapper = createSlowLibrary();
   renderHook(useSongIndexPreload, { wrapper: Wrapper });
   vi.runAllTimers();

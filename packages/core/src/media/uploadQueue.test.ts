@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { deleteRecord } from '../records';
 import { buildMediaSlide, createTestOperator } from '../testing';
 import { retainPickedFile } from './pickedFiles';
@@ -29,7 +29,7 @@ function suspendRequests({ http }) {
   return requests;
 }
 
-it('deletes the local copy after a successful upload', async () => {
+test('deletes the local copy after a successful upload', async () => {
   const { store, deleteFile, getUpload, sentRequests } = setUpQueue({ respond: () => ({}) });
 
   store.dispatch(queueUpload('first', file));
@@ -39,7 +39,7 @@ it('deletes the local copy after a successful upload', async () => {
   expect(deleteFile).toHaveBeenCalledWith(file);
 });
 
-it('starts an upload that was queued offline once connected', async () => {
+test('starts an upload that was queued offline once connected', async () => {
   const { store, getUpload, receiveLiveUpdate } = setUpQueue({
     liveUpdate: undefined,
     respond: () => ({}),
@@ -52,7 +52,7 @@ it('starts an upload that was queued offline once connected', async () => {
   await expect.poll(getUpload).toBeUndefined();
 });
 
-it.each([
+test.each([
   [undefined, 'interrupted'],
   [{ status: 413, body: { code: 'quota_exceeded', message: '' } }, 'quotaExceeded'],
   [{ status: 415, body: { code: 'unsupported_media', message: '' } }, 'unsupported'],
@@ -66,7 +66,7 @@ it.each([
   expect(deleteFile).not.toHaveBeenCalled();
 });
 
-it('continues with the next upload after a failure', async () => {
+test('continues with the next upload after a failure', async () => {
   const { store, sentRequests } = setUpQueue();
 
   store.dispatch(queueUpload('first', file));
@@ -77,7 +77,7 @@ it('continues with the next upload after a failure', async () => {
     .toEqual(['first', 'second']);
 });
 
-it('reports the progress of the active upload', async () => {
+test('reports the progress of the active upload', async () => {
   const { store, services } = setUpQueue();
   const requests = suspendRequests(services);
   store.dispatch(queueUpload('first', file));
@@ -88,7 +88,7 @@ it('reports the progress of the active upload', async () => {
   expect(selectUploadPercent(store.getState(), 'first')).toBe(40);
 });
 
-it('aborts the upload of a deleted slide and deletes its local copy', async () => {
+test('aborts the upload of a deleted slide and deletes its local copy', async () => {
   const { store, services, deleteFile } = setUpQueue();
   const requests = suspendRequests(services);
   store.dispatch(queueUpload('first', file));
@@ -100,7 +100,7 @@ it('aborts the upload of a deleted slide and deletes its local copy', async () =
   expect(deleteFile).toHaveBeenCalledWith(file);
 });
 
-it('sends the new file when a file is replaced during its upload', async () => {
+test('sends the new file when a file is replaced during its upload', async () => {
   const { store, services } = setUpQueue();
   const requests = suspendRequests(services);
   store.dispatch(queueUpload('first', file));
@@ -111,7 +111,7 @@ it('sends the new file when a file is replaced during its upload', async () => {
   await expect.poll(() => requests[1]?.data.get('file')).toBe('b');
 });
 
-it('fails an upload that stops making progress', async () => {
+test('fails an upload that stops making progress', async () => {
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());
   const { store, services, getUpload } = setUpQueue();
@@ -130,7 +130,7 @@ function relaunchAt(operator, time) {
   onTestFinished(startUploadQueue(operator));
 }
 
-it('deletes a picked file that a killed app left behind', () => {
+test('deletes a picked file that a killed app left behind', () => {
   const operator = setUpQueue();
   operator.store.dispatch(retainPickedFile(file));
 
@@ -139,7 +139,7 @@ it('deletes a picked file that a killed app left behind', () => {
   expect(operator.deleteFile).toHaveBeenCalledWith(file);
 });
 
-it('keeps a recently picked file, which another tab can hold', () => {
+test('keeps a recently picked file, which another tab can hold', () => {
   const operator = setUpQueue();
   operator.store.dispatch(retainPickedFile(file));
 
@@ -148,7 +148,7 @@ it('keeps a recently picked file, which another tab can hold', () => {
   expect(operator.deleteFile).not.toHaveBeenCalled();
 });
 
-it('keeps a picked file that was queued before the app was killed', () => {
+test('keeps a picked file that was queued before the app was killed', () => {
   const operator = setUpQueue({ liveUpdate: undefined });
   operator.store.dispatch(retainPickedFile(file));
   operator.store.dispatch(queueUpload('first', file));

@@ -1,4 +1,4 @@
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { showSlide, socketDisconnected } from '../live';
 import { buildSetlistItem, buildSong, buildTimer, createTestOperator, testRoom } from '../testing';
 import { startPadPlayback } from './padPlayback';
@@ -30,7 +30,7 @@ async function startPlayingPad() {
   return { ...operator, changePad, getSound: () => player.applySound.mock.lastCall[0] };
 }
 
-it.each([
+test.each([
   ['the live song’s key', 'song', 'D'],
   ['this week’s key', 'transposed', 'E'],
   ['the last song’s key during another kind of item', 'timer', 'D'],
@@ -43,7 +43,7 @@ it.each([
   expect(getSound()).toMatchObject({ isOn: true, key });
 });
 
-it('stops when another device takes the pad', async () => {
+test('stops when another device takes the pad', async () => {
   const { receiveLiveUpdate, getSound } = await startPlayingPad();
 
   receiveLiveUpdate({ pad: { ...playingPad, deviceId: 'laptop' } });
@@ -51,7 +51,7 @@ it('stops when another device takes the pad', async () => {
   expect(getSound().isOn).toBe(false);
 });
 
-it('keeps the key of a song that was shown offline', async () => {
+test('keeps the key of a song that was shown offline', async () => {
   const { store, getSound } = await startPlayingPad();
   store.dispatch(socketDisconnected());
 
@@ -61,7 +61,7 @@ it('keeps the key of a song that was shown offline', async () => {
   expect(getSound()).toMatchObject({ isOn: true, key: 'E' });
 });
 
-it('can be switched off while offline', async () => {
+test('can be switched off while offline', async () => {
   const { store, changePad, getSound } = await startPlayingPad();
   store.dispatch(socketDisconnected());
 
@@ -70,7 +70,7 @@ it('can be switched off while offline', async () => {
   expect(getSound().isOn).toBe(false);
 });
 
-it('sends offline changes as one command after reconnecting', async () => {
+test('sends offline changes as one command after reconnecting', async () => {
   const { store, changePad, receiveLiveUpdate, sentCommands } = await startPlayingPad();
   store.dispatch(socketDisconnected());
   changePad({ volume: 0.2 });

@@ -1,5 +1,5 @@
 import { OfflineAudioContext } from 'node-web-audio-api';
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createPadPlayer } from './padPlayer';
 
 const sound = { isOn: true, key: 'D', volume: 0.7, fadeSec: 4 };
@@ -16,7 +16,7 @@ function setUpPlayer() {
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
-it('opens no audio context while the pad is off', async () => {
+test('opens no audio context while the pad is off', async () => {
   const { player, audioOutput } = setUpPlayer();
 
   player.applySound({ ...sound, isOn: false });
@@ -25,7 +25,7 @@ it('opens no audio context while the pad is off', async () => {
   expect(audioOutput.openContext).not.toHaveBeenCalled();
 });
 
-it('opens one audio context for changes that arrive while it is opening', async () => {
+test('opens one audio context for changes that arrive while it is opening', async () => {
   const { player, audioOutput } = setUpPlayer();
 
   player.applySound(sound);
@@ -35,7 +35,7 @@ it('opens one audio context for changes that arrive while it is opening', async 
   expect(audioOutput.openContext).toHaveBeenCalledOnce();
 });
 
-it('closes the audio context only after the fade-out', async () => {
+test('closes the audio context only after the fade-out', async () => {
   const { player, audioOutput } = setUpPlayer();
   player.applySound(sound);
 
@@ -47,7 +47,7 @@ it('closes the audio context only after the fade-out', async () => {
   expect(audioOutput.closeContext).toHaveBeenCalledOnce();
 });
 
-it('keeps the audio context when the pad is switched on during its fade-out', async () => {
+test('keeps the audio context when the pad is switched on during its fade-out', async () => {
   const { player, audioOutput } = setUpPlayer();
   player.applySound(sound);
   player.applySound({ ...sound, isOn: false });
@@ -58,7 +58,7 @@ it('keeps the audio context when the pad is switched on during its fade-out', as
   expect(audioOutput.closeContext).not.toHaveBeenCalled();
 });
 
-it('reports an audio context that fails to open', async () => {
+test('reports an audio context that fails to open', async () => {
   const { player, audioOutput, onError } = setUpPlayer();
   audioOutput.openContext.mockRejectedValue(new Error('audio session is unavailable'));
 

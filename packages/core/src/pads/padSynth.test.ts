@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   findPeakNotes,
   getNoteName,
@@ -26,13 +26,13 @@ function findLowestLevelDb(audio, startSec, endSec) {
 }
 
 describe('a sustained pad', () => {
-  it.each(keys)('in $key has its spectral peaks on $triad', async ({ key, triad }) => {
+  test.each(keys)('in $key has its spectral peaks on $triad', async ({ key, triad }) => {
     const audio = await renderPad(2, { 0: synth => synth.setKey(key, 1) });
 
     expect(findPeakNotes(sliceAudio(audio, 1.5, 2), 13)).toEqual(new Set(triad));
   });
 
-  it('plays on unchanged when the next key is the same chord', async () => {
+  test('plays on unchanged when the next key is the same chord', async () => {
     const expected = await renderPad(3, { 0: synth => synth.setKey('F#', 1) });
 
     const audio = await renderPad(3, {
@@ -45,7 +45,7 @@ describe('a sustained pad', () => {
     ).toBeLessThan(1e-5);
   });
 
-  it('is 12 dB quieter at half volume', async () => {
+  test('is 12 dB quieter at half volume', async () => {
     const fullVolume = await renderPad(3, { 0: synth => synth.setKey('D', 1) });
 
     const halfVolume = await renderPad(3, {
@@ -58,7 +58,7 @@ describe('a sustained pad', () => {
     expect(differenceDb).toBeCloseTo(-12, 0);
   });
 
-  it.each([null, '', 'H7'])('fades to silence for the key %j', async key => {
+  test.each([null, '', 'H7'])('fades to silence for the key %j', async key => {
     const audio = await renderPad(4, {
       0: synth => synth.setKey('C', 1),
       2: synth => synth.setKey(key, 1),
@@ -70,7 +70,7 @@ describe('a sustained pad', () => {
 });
 
 describe('a crossfade', () => {
-  it.each(keys)('from C to $key has no dip beyond 3 dB, click or clipping', async ({ key }) => {
+  test.each(keys)('from C to $key has no dip beyond 3 dB, click or clipping', async ({ key }) => {
     const audio = await renderPad(8, {
       0: synth => synth.setKey('C', 1),
       3: synth => synth.setKey(key, 4),
@@ -83,7 +83,7 @@ describe('a crossfade', () => {
     expect(measurePeak(audio)).toBeLessThan(1);
   });
 
-  it('plays both keys halfway and only the new key after fadeSec', async () => {
+  test('plays both keys halfway and only the new key after fadeSec', async () => {
     const audio = await renderPad(7, {
       0: synth => synth.setKey('C', 1),
       2: synth => synth.setKey('D', 4),
@@ -95,7 +95,7 @@ describe('a crossfade', () => {
     expect(findPeakNotes(sliceAudio(audio, 6.1, 6.6), 13)).toEqual(new Set(['D', 'F#', 'A']));
   });
 
-  it('stays smooth when quick key changes interrupt it', async () => {
+  test('stays smooth when quick key changes interrupt it', async () => {
     const audio = await renderPad(10, {
       0: synth => synth.setKey('C', 1),
       3: synth => synth.setKey('E', 4),
@@ -110,7 +110,7 @@ describe('a crossfade', () => {
     expect(measureDiscontinuity(audio)).toBeLessThan(CLICK_THRESHOLD);
   });
 
-  it('has no click when fadeSec is 0', async () => {
+  test('has no click when fadeSec is 0', async () => {
     const audio = await renderPad(3, {
       0: synth => synth.setKey('C', 1),
       2: synth => synth.setKey('E', 0),
@@ -120,7 +120,7 @@ describe('a crossfade', () => {
   });
 });
 
-it('counts a pad that is cut off as a click', async () => {
+test('counts a pad that is cut off as a click', async () => {
   const audio = await renderPad(3, { 0: synth => synth.setKey('C', 1) });
 
   sliceAudio(audio, 2, 3).forEach(samples => samples.fill(0));

@@ -1,6 +1,6 @@
 // @vitest-environment jsdom
 import { act } from '@testing-library/react';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { selectSetlistItems } from '../setlist';
 import { renderWithSetlist } from '../setlistEditor/testing/renderWithSetlist';
 import { buildPlaylist, buildSetlistItem } from '../testing';
@@ -23,7 +23,7 @@ describe('useLoadPlaylist', () => {
     return context;
   }
 
-  it('appends the playlist to the setlist', async () => {
+  test('appends the playlist to the setlist', async () => {
     expect((await loadPlaylist('append')).getSetlistTitles()).toEqual([
       'A',
       'B',
@@ -33,7 +33,7 @@ describe('useLoadPlaylist', () => {
     ]);
   });
 
-  it('replaces the setlist with the playlist’s items and their keys', async () => {
+  test('replaces the setlist with the playlist’s items and their keys', async () => {
     const { answerConfirmation, store } = await loadPlaylist('replace');
     await answerConfirmation(true);
     expect(selectSetlistItems(store.getState())).toMatchObject([
@@ -42,7 +42,7 @@ describe('useLoadPlaylist', () => {
     ]);
   });
 
-  it('keeps the setlist when replacing is not confirmed', async () => {
+  test('keeps the setlist when replacing is not confirmed', async () => {
     const { answerConfirmation, getSetlistTitles } = await loadPlaylist('replace');
     await answerConfirmation(false);
     expect(getSetlistTitles()).toEqual(['A', 'B', 'C']);
@@ -50,7 +50,7 @@ describe('useLoadPlaylist', () => {
 });
 
 describe('usePlaylistEditor', () => {
-  it('keeps a later addition when a removal is undone', () => {
+  test('keeps a later addition when a removal is undone', () => {
     const { result, pressUndo } = renderWithSetlist(() => usePlaylistEditor(playlist.id)!, {
       records: { playlists: [playlist] },
     });
@@ -62,7 +62,7 @@ describe('usePlaylistEditor', () => {
 });
 
 describe('useSetlistActions', () => {
-  it('does not offer a volunteer to save a playlist', () => {
+  test('does not offer a volunteer to save a playlist', () => {
     const { result } = renderWithSetlist(() => useSetlistActions(vi.fn()), { role: 'volunteer' });
     expect(result.current.map(action => action.label)).toEqual(['Clear setlist']);
   });

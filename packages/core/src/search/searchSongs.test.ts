@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { Song } from '../api';
 import { createSection } from '../songs';
 import { buildSong } from '../testing/recordBuilders';
@@ -30,12 +30,12 @@ function findLines(song: Song, query: string) {
 }
 
 describe('searchSongs', () => {
-  it('lists every song in title order for an empty query', () => {
+  test('lists every song in title order for an empty query', () => {
     const songs = ['Zion', 'Él vive', '’Tis So Sweet', 'abide'].map(title => buildSong({ title }));
     expect(findTitles(songs, ' ')).toEqual(['abide', 'Él vive', '’Tis So Sweet', 'Zion']);
   });
 
-  it('ranks title matches above author matches above lyric matches', () => {
+  test('ranks title matches above author matches above lyric matches', () => {
     const songs = [
       buildSongWithLyrics('A Lyric Match', 'Saved by grace'),
       buildSong({ title: 'An Author Match', author: 'Grace Hill' }),
@@ -50,7 +50,7 @@ describe('searchSongs', () => {
     ]);
   });
 
-  it('ranks a lyric phrase above its scattered words', () => {
+  test('ranks a lyric phrase above its scattered words', () => {
     const songs = [
       buildSongWithLyrics('Scattered', 'story of my life'),
       buildSongWithLyrics('Whole', 'this is my story'),
@@ -58,16 +58,16 @@ describe('searchSongs', () => {
     expect(findTitles(songs, 'my story')).toEqual(['Whole', 'Scattered']);
   });
 
-  it('finds a song by its CCLI number', () => {
+  test('finds a song by its CCLI number', () => {
     const songs = [buildSong({ title: 'Numbered', ccliNumber: '22324' }), buildSong()];
     expect(findTitles(songs, '22324')).toEqual(['Numbered']);
   });
 
-  it('combines words of the title and the author', () => {
+  test('combines words of the title and the author', () => {
     expect(findTitles([buildSong()], 'crosby blessed')).toEqual(['Blessed Assurance']);
   });
 
-  it.each([
+  test.each([
     ['Señor, mi Dios', 'SENOR MI'],
     ['O’er the hills', "o'er the"],
     ['O’er the hills', 'oer'],
@@ -84,41 +84,41 @@ describe('searchSongs', () => {
     expect(findLines(buildSongWithLyrics('Song', `First\n...\n${line}`), query)).toEqual([line]);
   });
 
-  it('finds a phrase that spans a line break', () => {
+  test('finds a phrase that spans a line break', () => {
     expect(findLines(buildSong(), 'is mine o what')).toEqual(['Blessed assurance, Jesus is mine!']);
   });
 
-  it('finds a line from some of its words', () => {
+  test('finds a line from some of its words', () => {
     expect(findLines(buildSong(), 'washed blood')).toEqual([
       'Born of His Spirit, washed in His blood.',
     ]);
   });
 
-  it('finds a line from words of one and two characters', () => {
+  test('finds a line from words of one and two characters', () => {
     expect(findLines(buildSongWithLyrics('Psalm', '耶和華是我的牧者'), '牧者 我')).toEqual([
       '耶和華是我的牧者',
     ]);
   });
 
-  it('ignores words that occur only on different lines', () => {
+  test('ignores words that occur only on different lines', () => {
     expect(findTitles([buildSong()], 'foretaste blood')).toEqual([]);
   });
 
-  it('identifies the slide of the matched line', () => {
+  test('identifies the slide of the matched line', () => {
     const [line] = findMatches([buildSong()], 'heir of').map(getMatchedLine);
     expect(line).toMatchObject({ section: { label: 'Verse 1' }, sectionSlideIndex: 1 });
   });
 
-  it('matches titles before the lyrics are indexed', () => {
+  test('matches titles before the lyrics are indexed', () => {
     expect(searchSongs(createSongIndex([buildSong()]), 'blessed')).toHaveLength(1);
   });
 
-  it('limits the number of lyric matches', () => {
+  test('limits the number of lyric matches', () => {
     const songs = Array.from({ length: MAX_LYRIC_MATCH_COUNT + 1 }, () => buildSong());
     expect(findMatches(songs, 'story')).toHaveLength(MAX_LYRIC_MATCH_COUNT);
   });
 
-  it('finds any line by its own text', () => {
+  test('finds any line by its own text', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'grapheme' }), line => {
         expect(findMatches([buildSongWithLyrics('Song', line)], line)).toHaveLength(1);

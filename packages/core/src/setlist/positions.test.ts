@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { SetlistItem } from '../api';
 import { moveElement } from '../songs';
 import { buildSetlistItem } from '../testing/recordBuilders';
@@ -21,17 +21,17 @@ function applyWrites(items: SetlistItem[], writes: SetlistItem[]) {
 const itemsArbitrary = fc.array(fc.nat(12), { minLength: 1 }).map(buildItems);
 
 describe('setlist positions', () => {
-  it('writes only the moved item when the gap is large enough', () => {
+  test('writes only the moved item when the gap is large enough', () => {
     expect(planMove(buildItems([1024, 2048, 3072]), 'item-2', 1)).toMatchObject([
       { id: 'item-2', position: 1536 },
     ]);
   });
 
-  it('writes nothing for a move past the end', () => {
+  test('writes nothing for a move past the end', () => {
     expect(planMove(buildItems([1024, 2048]), 'item-1', 2)).toEqual([]);
   });
 
-  it('gives the requested order after any move', () => {
+  test('gives the requested order after any move', () => {
     fc.assert(
       fc.property(itemsArbitrary, fc.nat(), fc.nat(), (items, from, to) => {
         const [fromIndex, toIndex] = [from % items.length, to % items.length];
@@ -44,7 +44,7 @@ describe('setlist positions', () => {
     );
   });
 
-  it('gives the requested order after any insertion', () => {
+  test('gives the requested order after any insertion', () => {
     const newItems = ['new-1', 'new-0'].map(id => buildSetlistItem({ id, refId: 'song' }));
     fc.assert(
       fc.property(itemsArbitrary, fc.nat(), (items, offset) => {

@@ -1,6 +1,6 @@
 // @vitest-environment jsdom
 import { act } from '@testing-library/react';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { MAX_ITEM_COUNT } from '../setlist';
 import { renderWithSetlist } from './testing/renderWithSetlist';
 import { useSetlist } from './useSetlist';
@@ -15,23 +15,23 @@ async function removeSecondEntry(options = {}) {
 describe('useSetlist', () => {
   const liveUpdate = { itemId: 'item-B' };
 
-  it('removes an item that is not live without asking', async () => {
+  test('removes an item that is not live without asking', async () => {
     expect((await removeSecondEntry()).getSetlistTitles()).toEqual(['A', 'C']);
   });
 
-  it('restores a removed item at its index on Undo', async () => {
+  test('restores a removed item at its index on Undo', async () => {
     const { pressUndo, getSetlistTitles } = await removeSecondEntry();
     pressUndo();
     expect(getSetlistTitles()).toEqual(['A', 'B', 'C']);
   });
 
-  it('keeps the live item when its removal is not confirmed', async () => {
+  test('keeps the live item when its removal is not confirmed', async () => {
     const { answerConfirmation, getSetlistTitles } = await removeSecondEntry({ liveUpdate });
     await answerConfirmation(false);
     expect(getSetlistTitles()).toEqual(['A', 'B', 'C']);
   });
 
-  it('tells the server that removing the live item was confirmed', async () => {
+  test('tells the server that removing the live item was confirmed', async () => {
     const { answerConfirmation, store } = await removeSecondEntry({ liveUpdate });
     await answerConfirmation(true);
     expect(store.getState().outbox.writes).toMatchObject([
@@ -39,14 +39,14 @@ describe('useSetlist', () => {
     ]);
   });
 
-  it('refuses items beyond the limit', () => {
+  test('refuses items beyond the limit', () => {
     const { result, feedback, getSetlistTitles } = renderWithSetlist(useSetlist);
     result.current.addItems(Array(MAX_ITEM_COUNT - 2).fill({ kind: 'song', refId: 'A' }));
     expect(getSetlistTitles()).toHaveLength(3);
     expect(feedback.getState().toast?.message).toContain('up to 500 items');
   });
 
-  it('keeps the identity of the entries that an update does not affect', () => {
+  test('keeps the identity of the entries that an update does not affect', () => {
     const { result } = renderWithSetlist(useSetlist);
     const [first, second] = result.current.entries;
     act(() => result.current.updateItem({ ...second!.item, keyOverride: 'E' }));

@@ -1,6 +1,6 @@
 // @vitest-environment jsdom
 import { act } from '@testing-library/react';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { selectLivePosition } from '../live';
 import { recordSelectors } from '../records';
 import { createArrangement } from '../songs';
@@ -24,14 +24,14 @@ async function showChorus(
 }
 
 describe('useShowSongMatch', () => {
-  it('inserts the song after the live item and shows the matched slide', async () => {
+  test('inserts the song after the live item and shows the matched slide', async () => {
     expect(await showChorus('Unplanned')).toEqual({
       liveSlide: 'Unplanned: Chorus',
       titles: ['A', 'Unplanned', 'B', 'C'],
     });
   });
 
-  it.each([
+  test.each([
     ['live', 'A'],
     ['next', 'B'],
   ])('reuses the %s item if it is that song', async (_description, songId) => {
@@ -41,14 +41,14 @@ describe('useShowSongMatch', () => {
     });
   });
 
-  it('inserts the song first when offline with nothing live', async () => {
+  test('inserts the song first when offline with nothing live', async () => {
     expect(await showChorus('Unplanned', {})).toEqual({
       liveSlide: 'Unplanned: Chorus',
       titles: ['Unplanned', 'A', 'B', 'C'],
     });
   });
 
-  it('shows a section that no arrangement contains', async () => {
+  test('shows a section that no arrangement contains', async () => {
     const song = buildSong();
     song.arrangements = [
       createArrangement({ isDefault: true, sectionIds: [song.sections[0]!.id] }),

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import cases from '../../../../server/internal/slides/testdata/cases.json';
 import type { Song } from '../api';
 import { createArrangement, createSection } from '../songs';
@@ -20,32 +20,32 @@ function buildCaseSlides(song: { order: string[]; texts: Record<string, string |
 }
 
 describe('splitSlides', () => {
-  it.each(cases.split)('$name', ({ text, expected }) => {
+  test.each(cases.split)('$name', ({ text, expected }) => {
     expect(splitSlides(text)).toEqual(expected);
   });
 });
 
 describe('buildSongSlides', () => {
-  it.each(cases.expand)('$name', ({ song, arrangementId, expected }) => {
+  test.each(cases.expand)('$name', ({ song, arrangementId, expected }) => {
     const structure = song as Pick<Song, 'sections' | 'arrangements'>;
     expect(buildSongSlides(structure, arrangementId)).toMatchObject(expected);
   });
 });
 
 describe('findAdjacentPosition', () => {
-  it.each(cases.adjacent)('$name', ({ items, position, direction, expected }) => {
+  test.each(cases.adjacent)('$name', ({ items, position, direction, expected }) => {
     expect(findAdjacentPosition(items, position, direction as 1 | -1)).toEqual(expected);
   });
 });
 
 describe('resolveSlideIndex', () => {
-  it.each(cases.resolve)('$name', ({ song, move, expected }) => {
+  test.each(cases.resolve)('$name', ({ song, move, expected }) => {
     expect(resolveSlideIndex(buildCaseSlides(song), move)).toBe(expected);
   });
 });
 
 describe('remapSlideIndex', () => {
-  it.each(cases.remap)('$name', ({ before, after, slideIndex, expected }) => {
+  test.each(cases.remap)('$name', ({ before, after, slideIndex, expected }) => {
     expect(remapSlideIndex(buildCaseSlides(before), buildCaseSlides(after), slideIndex)).toBe(
       expected,
     );
@@ -53,7 +53,7 @@ describe('remapSlideIndex', () => {
 });
 
 describe('buildMove', () => {
-  it('anchors a move to the occurrence of its section', () => {
+  test('anchors a move to the occurrence of its section', () => {
     const slides = buildCaseSlides({ order: ['c', 'c'], texts: { c: 'A\n\nB' } });
     expect(buildMove(slides, { itemId: 'a', slideIndex: 2 })).toEqual({
       itemId: 'a',
@@ -64,7 +64,7 @@ describe('buildMove', () => {
     });
   });
 
-  it('omits the anchor for a text slide', () => {
+  test('omits the anchor for a text slide', () => {
     const position = { itemId: 'a', slideIndex: 1 };
     expect(buildMove(buildTextSlides(buildTextSlide()), position)).toEqual(position);
   });

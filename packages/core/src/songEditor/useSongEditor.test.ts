@@ -1,6 +1,6 @@
 // @vitest-environment jsdom
 import { act, renderHook } from '@testing-library/react';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { recordSelectors, saveRecord } from '../records';
 import { moveSection, updateSection } from '../songs';
 import { buildSong, createTestOperator } from '../testing';
@@ -27,39 +27,39 @@ function openEditor() {
 }
 
 describe('useSongEditor', () => {
-  it('restores unsaved edits when reopened', () => {
+  test('restores unsaved edits when reopened', () => {
     const { editTitle, reopenEditor } = openEditor();
     editTitle();
     expect(reopenEditor()).toMatchObject({ hasRestoredDraft: true, song: { title: 'Mine' } });
   });
 
-  it('forgets a discarded draft', () => {
+  test('forgets a discarded draft', () => {
     const { result, editTitle, reopenEditor } = openEditor();
     editTitle();
     act(() => result.current.discardDraft());
     expect(reopenEditor().song).toEqual(song);
   });
 
-  it('leaves no draft after a save', async () => {
+  test('leaves no draft after a save', async () => {
     const { editTitle, saveSong, reopenEditor } = openEditor();
     editTitle();
     await saveSong();
     expect(reopenEditor()).toMatchObject({ isDirty: false, song: { title: 'Mine' } });
   });
 
-  it('writes nothing for an unchanged song', async () => {
+  test('writes nothing for an unchanged song', async () => {
     const { saveSong, store } = openEditor();
     await saveSong();
     expect(store.getState().outbox.writes).toEqual([]);
   });
 
-  it('follows a stored edit while the form is untouched', () => {
+  test('follows a stored edit while the form is untouched', () => {
     const { result, receiveEdit } = openEditor();
     receiveEdit();
     expect(result.current.song.title).toBe('Theirs');
   });
 
-  it('saves with the version that the edit started from', async () => {
+  test('saves with the version that the edit started from', async () => {
     const { editTitle, receiveEdit, saveSong, store } = openEditor();
     editTitle();
     receiveEdit();
@@ -70,7 +70,7 @@ describe('useSongEditor', () => {
     });
   });
 
-  it('keeps an error with its section when sections are reordered', async () => {
+  test('keeps an error with its section when sections are reordered', async () => {
     const { result, saveSong } = openEditor();
     act(() =>
       result.current.editSong(current =>

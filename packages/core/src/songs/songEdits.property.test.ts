@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { Song } from '../api';
 import { buildSongSlides, remapSlideIndex } from '../slides';
 import { buildSong } from '../testing/recordBuilders';
@@ -64,20 +64,20 @@ function assertAfterEveryEdit(assertInvariant: (after: Song, before: Song) => vo
 }
 
 describe('any sequence of song edits', () => {
-  it('leaves no dangling section reference', () => {
+  test('leaves no dangling section reference', () => {
     assertAfterEveryEdit(song => {
       const references = song.arrangements.flatMap(arrangement => arrangement.sectionIds);
       expect(song.sections.map(section => section.id)).toEqual(expect.arrayContaining(references));
     });
   });
 
-  it('leaves exactly one default arrangement', () => {
+  test('leaves exactly one default arrangement', () => {
     assertAfterEveryEdit(song => {
       expect(song.arrangements.filter(arrangement => arrangement.isDefault)).toHaveLength(1);
     });
   });
 
-  it('keeps the live slide index in range', () => {
+  test('keeps the live slide index in range', () => {
     assertAfterEveryEdit((editedSong, song) => {
       const before = buildSongSlides(song, null);
       const after = buildSongSlides(editedSong, null);
@@ -86,7 +86,7 @@ describe('any sequence of song edits', () => {
     });
   });
 
-  it('keeps the live text while its section is unedited and still arranged', () => {
+  test('keeps the live text while its section is unedited and still arranged', () => {
     assertAfterEveryEdit((editedSong, song) => {
       const before = buildSongSlides(song, null);
       const after = buildSongSlides(editedSong, null);

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { Song } from '../api';
 import { expandArrangement } from '../slides';
 import {
@@ -32,11 +32,11 @@ const getOrder = (song: Song, arrangementId: string | null = null) =>
 const shortArrangement = createArrangement({ id: 'short', sectionIds: ['c'] });
 
 describe('section labels', () => {
-  it('numbers verses but not a single chorus', () => {
+  test('numbers verses but not a single chorus', () => {
     expect(getLabels(buildHymn())).toEqual(['Verse 1', 'Chorus', 'Verse 2']);
   });
 
-  it('numbers the choruses once there are two', () => {
+  test('numbers the choruses once there are two', () => {
     expect(getLabels(changeSectionType(buildHymn(), 'v2', 'chorus'))).toEqual([
       'Verse 1',
       'Chorus 1',
@@ -44,18 +44,18 @@ describe('section labels', () => {
     ]);
   });
 
-  it('renumbers after a deletion', () => {
+  test('renumbers after a deletion', () => {
     expect(getLabels(removeSection(buildHymn(), 'v1'))).toEqual(['Chorus', 'Verse 1']);
   });
 
-  it('keeps a custom label when the type changes', () => {
+  test('keeps a custom label when the type changes', () => {
     const song = updateSection(buildHymn(), 'c', { label: 'Refrain' });
     expect(getLabels(changeSectionType(song, 'c', 'tag'))).toContain('Refrain');
   });
 });
 
 describe('arrangements', () => {
-  it('appends a new section to the default arrangement only', () => {
+  test('appends a new section to the default arrangement only', () => {
     const song = addSection(
       addArrangement(buildHymn(), shortArrangement),
       createSection({ id: 'v3' }),
@@ -66,11 +66,11 @@ describe('arrangements', () => {
     ]);
   });
 
-  it('reorders a default arrangement that was in section order', () => {
+  test('reorders a default arrangement that was in section order', () => {
     expect(getOrder(moveSection(buildHymn(), 1, 0))).toEqual(['c', 'v1', 'v2']);
   });
 
-  it('keeps a customised arrangement when sections are reordered', () => {
+  test('keeps a customised arrangement when sections are reordered', () => {
     expect(getOrder(moveSection(buildHymn(['v1', 'c', 'v2', 'c']), 1, 0))).toEqual([
       'v1',
       'c',
@@ -79,7 +79,7 @@ describe('arrangements', () => {
     ]);
   });
 
-  it('promotes another arrangement when the default is deleted', () => {
+  test('promotes another arrangement when the default is deleted', () => {
     const song = removeArrangement(addArrangement(buildHymn(), shortArrangement), 'full');
     expect(song.arrangements).toMatchObject([{ id: 'short', isDefault: true }]);
   });

@@ -1,10 +1,10 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { Song } from '../api';
 import { buildSong } from '../testing/recordBuilders';
 import { createSection, songSchema } from '.';
 
 describe('songSchema', () => {
-  it.each<[string, Partial<Song>, string, string]>([
+  test.each<[string, Partial<Song>, string, string]>([
     ['a blank title', { title: '  ' }, 'title', 'titleRequired'],
     ['a song without sections', { sections: [] }, 'sections', 'sectionRequired'],
     [
@@ -37,7 +37,7 @@ describe('songSchema', () => {
     expect({ path: issue?.path.join('.'), message: issue?.message }).toEqual({ path, message });
   });
 
-  it('stores a blank CCLI number as null', () => {
+  test('stores a blank CCLI number as null', () => {
     expect(songSchema.parse(buildSong({ ccliNumber: ' ' })).ccliNumber).toBeNull();
   });
 });

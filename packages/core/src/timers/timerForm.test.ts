@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { createOperatorI18n } from '../i18n';
 import { buildTimer } from '../testing';
 import { buildTimerRecord, createTimerSchema, getTimerFormValues } from './timerForm';
@@ -10,7 +10,7 @@ function listInvalidFields(changes) {
   return error?.issues.flatMap(issue => issue.path) ?? [];
 }
 
-it.each([{ durationSec: 305 }, { mode: 'up', durationSec: 5400 }, { targetTime: '09:05' }])(
+test.each([{ durationSec: 305 }, { mode: 'up', durationSec: 5400 }, { targetTime: '09:05' }])(
   'saves an unedited timer with %j unchanged',
   fields => {
     const timer = buildTimer(fields);
@@ -19,7 +19,7 @@ it.each([{ durationSec: 305 }, { mode: 'up', durationSec: 5400 }, { targetTime: 
   },
 );
 
-it.each([
+test.each([
   [{ label: ' ' }, 'label'],
   [{ minutes: '', seconds: '0' }, 'minutes'],
   [{ minutes: '1440', seconds: '1' }, 'minutes'],
@@ -31,6 +31,6 @@ it.each([
   expect(listInvalidFields(changes)).toEqual([expected]);
 });
 
-it('ignores the fields that the selected type hides', () => {
+test('ignores the fields that the selected type hides', () => {
   expect(listInvalidFields({ type: 'target', minutes: 'five' })).toEqual([]);
 });
