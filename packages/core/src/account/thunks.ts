@@ -1,5 +1,5 @@
 import { ANONYMOUS_HEADERS, type AuthSession } from '../api';
-import { selectOwnerId } from '../session';
+import { selectIsVolunteer, selectOwnerId } from '../session';
 import { getVisibleRecords } from '../session/adoptRecords';
 import { closeSession } from '../session/closeSession';
 import { removeOwner } from '../session/guestSession';
@@ -50,10 +50,14 @@ function confirmGuestTransfer(auth: AuthSession): AppThunk<Promise<boolean>> {
 }
 
 export function signIn(credentials: Credentials): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { http }) => {
+  return async (dispatch, getState, { http }) => {
     const { data: auth } = await http.post<AuthSession>('/auth/login', credentials, {
       headers: ANONYMOUS_HEADERS,
     });
+    // The sign-in page is reachable from a volunteer's session, whose final uses must be sent.
+    if (selectIsVolunteer(getState())) {
+      dispatch(signOut());
+    }
     // The guest is loaded again, because it may have synced while the dialog was open.
     const guest = (await dispatch(confirmGuestTransfer(auth)))
       ? await dispatch(loadDeviceGuest())
@@ -69,7 +73,7 @@ export function signIn(credentials: Credentials): AppThunk<Promise<void>> {
 /** Returns to Welcome. The owner's data, with its unsent writes, stays for the next sign-in. */
 export function signOut(): AppThunk {
   return (dispatch, _getState, { http }) => {
-    // Signing out must work offline, and the device forgets the token either way.
+    // Signing out must work offline, so the session closes whatever the response.
     http.post('/auth/logout').catch(() => {});
     dispatch(closeSession({ isRevoked: false }));
   };

@@ -108,6 +108,19 @@ describe('a volunteer’s offline use is logged', () => {
     await expect.poll(() => fetchReportRows(owner)).toMatchObject(reportWithOneUse);
   });
 
+  test('after they sign in without leaving', async ({ owner, volunteer, startDevice }) => {
+    const otherDevice = await startDevice();
+    await otherDevice.startAsGuest();
+    const credentials = await otherDevice.signUp();
+    showSongOffline(volunteer);
+    volunteer.operator.services.sync.stop();
+    volunteer.isOffline = false;
+
+    await volunteer.signIn(credentials);
+
+    await expect.poll(() => fetchReportRows(owner)).toMatchObject(reportWithOneUse);
+  });
+
   test('on its own server after the address changes', async ({ server, owner, volunteer }) => {
     showSongOffline(volunteer);
     volunteer.dispatch(signOut());
