@@ -21,6 +21,7 @@ import {
 import { createSong, getButton, getTextbox } from './pages/planning';
 import { createHymn, demoAccount, expect, seedRoom, test as baseTest } from './support';
 import { testWithMail } from './support/mailbox';
+import { waitUntilStored } from './support/storage';
 
 const test = baseTest.extend({
   /** A phone that is signed in to an account with "Blessed Assurance" in its setlist. */
@@ -136,6 +137,7 @@ test('the app reopens in its last room', async ({ owner }) => {
   await submitRoomName(owner, 'Youth');
   await waitUntilConnected(owner);
 
+  await waitUntilStored(owner, 'Youth');
   await owner.reload();
 
   await expect(owner.getByRole('heading', { name: 'Youth' })).toBeVisible();

@@ -14,6 +14,7 @@ import {
 import { getButton } from './pages/planning';
 import { demoAccount, expect } from './support';
 import { IMAGE_WIDTH, imageFile, test, videoFile } from './support/mediaRoom';
+import { waitUntilStored } from './support/storage';
 
 async function addAndShowItem(phone: Page, title: string) {
   await getButton(phone, `Add ${title} to setlist`).click();
@@ -76,6 +77,7 @@ test('retries a cut-off upload after a restart of the app', async ({ phone, serv
   await expect(getButton(phone, /Notices.*Upload failed/)).toBeVisible();
   await expect.poll(() => readdir(server.mediaDirectory)).toEqual([]);
 
+  await waitUntilStored(phone, 'interrupted');
   await phone.reload();
   await openLibrarySegment(phone, 'Media');
   await getButton(phone, 'Retry').click();

@@ -16,17 +16,11 @@ import {
 } from './pages/planning';
 import { seedLibrary } from './pages/planningRecords';
 import { demoAccount, expect, test } from './support';
+import { waitUntilStored } from './support/storage';
 
 async function openSongEditor(phone: Page, title: string) {
   await openTab(phone, 'Library');
   await getButton(phone, new RegExp(`^${title}.*CCLI`)).click();
-}
-
-/** Waits until `text` is in the device's storage, which is written asynchronously. */
-async function waitUntilStored(phone: Page, text: string) {
-  const readStorage = async () =>
-    JSON.stringify(await phone.context().storageState({ indexedDB: true }));
-  await expect.poll(readStorage).toContain(text);
 }
 
 async function expectForwardSequence(phone: Page, display: Page, texts: string[]) {

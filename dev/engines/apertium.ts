@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs';
 import { execa } from 'execa';
-import getPort from 'get-port';
-import { isResponding, resolveProjectPath, waitUntil } from '../harness';
+import { findFreePort, isResponding, resolveProjectPath, waitUntil } from '../harness';
 
 // Debian's Python packages are visible only to Debian's own interpreter.
 const PYTHON_PATH = '/usr/bin/python3';
@@ -20,7 +19,7 @@ export interface TranslationEngine {
 
 /** Starts Apertium on a free loopback port. It also stops when this process exits. */
 export async function startApertium(): Promise<TranslationEngine> {
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const subprocess = execa(
     PYTHON_PATH,

@@ -1,7 +1,6 @@
 import { execa } from 'execa';
-import getPort from 'get-port';
 import { existsSync } from 'node:fs';
-import { resolveProjectPath, waitUntil } from '../harness';
+import { findFreePort, resolveProjectPath, waitUntil } from '../harness';
 
 // Debian's Python packages are visible only to Debian's own interpreter.
 const PYTHON_PATH = '/usr/bin/python3';
@@ -21,7 +20,7 @@ export interface SpeechEngine {
 
 /** Starts PocketSphinx on a loopback port. It also stops when this process exits. */
 export async function startPocketSphinx(port?: number): Promise<SpeechEngine> {
-  port ??= await getPort({ host: '127.0.0.1' });
+  port ??= await findFreePort();
   const scriptPath = resolveProjectPath('dev/engines/pocketsphinx_server.py');
   const subprocess = execa(PYTHON_PATH, [scriptPath, String(port)], {
     stderr: 'inherit',

@@ -1,6 +1,7 @@
 export * from './apiClient';
 export * from './database';
 export * from './environment';
+export * from './port';
 export * from './previewServer';
 export * from './serverProcess';
 export * from './smtpSink';
