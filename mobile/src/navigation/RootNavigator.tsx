@@ -1,7 +1,8 @@
 import type { ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useCaptionStreaming } from '@versicle/core/captions';
-import { useMediaPlayback } from '@versicle/core/media';
+import { useUploadQueue } from '@versicle/core/media';
+import { usePadPlayback } from '@versicle/core/pads';
 import { usePushNotifications } from '@versicle/core/push';
 import { selectAppPhase } from '@versicle/core/session';
 import { useAppSelector } from '@versicle/core/store';
@@ -45,7 +46,8 @@ const screensByPhase = {
 export function RootNavigator(): ReactElement {
   usePushNotifications();
   const phase = useAppSelector(selectAppPhase);
-  useMediaPlayback();
+  usePadPlayback();
+  useUploadQueue();
   useCaptionStreaming();
   if (phase === 'loading') {
     return <LaunchScreen />;

@@ -1,2 +1,2 @@
-export * from './padPlayback';
 export * from './usePadControl';
+export * from './usePadPlayback';
