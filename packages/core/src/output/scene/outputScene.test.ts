@@ -92,6 +92,17 @@ test('names the next item and its key at the end of a song', () => {
   );
 });
 
+test('writes the keys on the stage with musical signs', () => {
+  const layers = buildLayers({
+    role: 'stage',
+    slide: { ...slide, key: 'Eb' },
+    nextSlide: { ...slide, itemId: 'next', key: 'F#m' },
+  });
+
+  expect(getText(layers.header)).toContain('Key E♭');
+  expect(getText(layers.next)).toContain('Key F♯m');
+});
+
 test('does not move the stage lyrics for a message', () => {
   const layers = buildLayers({ role: 'stage', stageMessage: 'Repeat chorus' });
 

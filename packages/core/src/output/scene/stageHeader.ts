@@ -1,4 +1,5 @@
 import type { LiveSlide } from '../../api';
+import { formatKey } from '../../songs/keys';
 import { colors, sectionColors } from '../../theme';
 import { formatClock } from '../clock';
 import type { OutputUpdate } from '../outputState';
@@ -50,7 +51,7 @@ function getSlideLabels(context: SceneContext, slide: LiveSlide, width: number):
     sectionLabels.push(truncateLabel(context, label, width / 3));
   }
   const detailLabels = [
-    slide.key && context.t('stage.key', { key: slide.key }),
+    slide.key && context.t('stage.key', { key: formatKey(slide.key) }),
     slide.slideCount > 1 && `${slide.slideIndex + 1}/${slide.slideCount}`,
   ]
     .filter(Boolean)

@@ -1,4 +1,5 @@
 import type { LiveSlide } from '../../api';
+import { formatKey } from '../../songs/keys';
 import { colors, sectionColors } from '../../theme';
 import type { StyleSettings } from '../defaultStyles';
 import type { OutputState, OutputUpdate } from '../outputState';
@@ -28,7 +29,7 @@ function formatNextHeading({ t }: SceneContext, update: OutputUpdate, next: Live
   const details =
     next.itemId === update.slide?.itemId
       ? [next.label]
-      : [next.title, next.key && t('stage.key', { key: next.key })];
+      : [next.title, next.key && t('stage.key', { key: formatKey(next.key) })];
   return [t('stage.next'), ...details].filter(Boolean).join(' · ');
 }
 
