@@ -7,13 +7,13 @@ import { formatGradient } from './formatGradient';
 import { ImageNodeView } from './ImageNodeView';
 import styles from './output.module.css';
 import { TextNodeView } from './TextNodeView';
-import { VideoNodeView } from './VideoNodeView';
+import { VideoNodeView, type VideoCallbacks } from './VideoNodeView';
 
-interface SoundProps {
-  onSoundBlockedChange?: (isSoundBlocked: boolean) => void;
+interface LayerViewProps extends Pick<VideoCallbacks, 'onSoundBlockedChange'> {
+  layer: SceneLayer;
 }
 
-function NodeView({ node, onSoundBlockedChange }: SoundProps & { node: SceneNode }): ReactElement {
+function NodeView({ node, ...videoCallbacks }: VideoCallbacks & { node: SceneNode }): ReactElement {
   switch (node.type) {
     case 'box':
       return (
@@ -34,9 +34,7 @@ function NodeView({ node, onSoundBlockedChange }: SoundProps & { node: SceneNode
     case 'image':
       return <ImageNodeView key={node.url} node={node} />;
     case 'video':
-      return (
-        <VideoNodeView key={node.url} node={node} onSoundBlockedChange={onSoundBlockedChange} />
-      );
+      return <VideoNodeView key={node.url} node={node} {...videoCallbacks} />;
     case 'qrCode':
       return (
         <QRCodeSVG
@@ -50,23 +48,28 @@ function NodeView({ node, onSoundBlockedChange }: SoundProps & { node: SceneNode
   }
 }
 
-export function LayerView({
-  layer,
-  onSoundBlockedChange,
-}: SoundProps & { layer: SceneLayer }): ReactElement[] {
+export function LayerView({ layer, onSoundBlockedChange }: LayerViewProps): ReactElement[] {
   const { t } = useTranslation('output');
   const isAnimated = layer.contentKey !== undefined;
 
-  return useCrossfade(layer).map(({ key, layer: { name, nodes }, isOutgoing }) => (
+  return useCrossfade(layer).map(entry => (
     <div
-      key={key}
+      key={entry.key}
       role="group"
-      aria-label={t(`layers.${name}`)}
-      aria-hidden={isOutgoing}
-      className={clsx(styles.layer, isAnimated && (isOutgoing ? styles.outgoing : styles.incoming))}
+      aria-label={t(`layers.${layer.name}`)}
+      aria-hidden={entry.isOutgoing}
+      className={clsx(
+        styles.layer,
+        isAnimated && (entry.isVisible ? styles.visible : styles.hidden),
+      )}
     >
-      {nodes.map((node, nodeIndex) => (
-        <NodeView key={nodeIndex} node={node} onSoundBlockedChange={onSoundBlockedChange} />
+      {entry.layer.nodes.map((node, nodeIndex) => (
+        <NodeView
+          key={nodeIndex}
+          node={node}
+          onVideoReady={entry.onVideoReady}
+          onSoundBlockedChange={onSoundBlockedChange}
+        />
       ))}
     </div>
   ));

@@ -4,8 +4,8 @@ import styles from './output.module.css';
 
 const activationEvents = ['click', 'keydown'];
 
-interface VideoNodeViewProps {
-  node: VideoNode;
+export interface VideoCallbacks {
+  onVideoReady?: () => void;
   onSoundBlockedChange?: (isSoundBlocked: boolean) => void;
 }
 
@@ -31,8 +31,9 @@ async function playVideo(video: HTMLVideoElement, hasSound: boolean): Promise<bo
 
 export function VideoNodeView({
   node,
+  onVideoReady,
   onSoundBlockedChange,
-}: VideoNodeViewProps): ReactElement | null {
+}: VideoCallbacks & { node: VideoNode }): ReactElement | null {
   const { hasFailed, handleError } = useLoadRetry();
   const [loadedVideo, setLoadedVideo] = useState<HTMLVideoElement | null>(null);
   const { hasSound } = node;
@@ -82,6 +83,7 @@ export function VideoNodeView({
       muted
       playsInline
       onLoadedMetadata={event => handleLoadedMetadata(event.currentTarget)}
+      onCanPlay={onVideoReady}
       onError={handleError}
     />
   );

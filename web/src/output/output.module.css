@@ -34,11 +34,11 @@
   white-space: pre;
 }
 
-.incoming {
+.visible {
   animation: fade-in var(--duration-crossfade) ease-out;
 }
 
-.outgoing {
+.hidden {
   opacity: 0;
   transition: opacity var(--duration-crossfade) ease-in;
 }
@@ -50,8 +50,8 @@
 }
 
 @media (prefers-reduced-motion: reduce) {
-  .incoming,
-  .outgoing {
+  .visible,
+  .hidden {
     animation: none;
     transition: none;
   }

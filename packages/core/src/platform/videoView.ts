@@ -7,5 +7,7 @@ export interface VideoViewProps {
   isPaused?: boolean;
   /** Returns the position to seek to. It is called once, when the video has loaded. */
   getStartPositionSec?: (durationSec: number) => number;
+  /** Called when the frame at the start position can be shown. */
+  onReady?: () => void;
   onError?: () => void;
 }

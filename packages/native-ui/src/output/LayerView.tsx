@@ -1,21 +1,22 @@
-import { useCrossfade, type SceneLayer } from '@versicle/core/output';
+import { useCrossfade, type CrossfadeEntry, type SceneLayer } from '@versicle/core/output';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import { NodeContent, type VideoProps } from './NodeContent';
 import { useFadeOpacity } from './useFadeOpacity';
 
-interface LayerViewProps extends VideoProps {
+interface LayerViewProps extends Pick<VideoProps, 'VideoView'> {
   layer: SceneLayer;
 }
 
 function FadingLayer({
   layer,
   isOutgoing,
-  VideoView,
-}: LayerViewProps & { isOutgoing: boolean }): ReactElement {
+  isVisible,
+  ...videoProps
+}: LayerViewProps & Omit<CrossfadeEntry, 'key'>): ReactElement {
   const { t } = useTranslation('output');
-  const opacity = useFadeOpacity(layer.contentKey !== undefined, isOutgoing);
+  const opacity = useFadeOpacity(layer.contentKey !== undefined, isVisible);
 
   return (
     <Animated.View
@@ -26,7 +27,7 @@ function FadingLayer({
     >
       {layer.nodes.map((node, nodeIndex) => (
         <View key={nodeIndex} style={[styles.node, node.frame]}>
-          <NodeContent node={node} VideoView={VideoView} />
+          <NodeContent node={node} {...videoProps} />
         </View>
       ))}
     </Animated.View>

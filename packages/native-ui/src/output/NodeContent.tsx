@@ -10,6 +10,7 @@ import { TextContent } from './TextContent';
 export interface VideoProps {
   /** Absent for a scene that has no video, such as pairing. */
   VideoView?: ComponentType<VideoViewProps>;
+  onVideoReady?: () => void;
 }
 
 function ImageContent({ node }: { node: ImageNode }): ReactElement | null {
@@ -31,7 +32,11 @@ function ImageContent({ node }: { node: ImageNode }): ReactElement | null {
   );
 }
 
-function VideoContent({ node, VideoView }: VideoProps & { node: VideoNode }): ReactElement | null {
+function VideoContent({
+  node,
+  VideoView,
+  onVideoReady,
+}: VideoProps & { node: VideoNode }): ReactElement | null {
   const { hasFailed, handleError } = useLoadRetry();
   if (hasFailed || !VideoView) {
     return null;
@@ -43,13 +48,17 @@ function VideoContent({ node, VideoView }: VideoProps & { node: VideoNode }): Re
       isMuted={!node.hasSound}
       isLooping={node.startedAtMs === null}
       getStartPositionSec={durationSec => getVideoPositionSec(node, durationSec)}
+      onReady={onVideoReady}
       onError={handleError}
     />
   );
 }
 
 /** Draws `node` into a parent that has the node's frame. */
-export function NodeContent({ node, VideoView }: VideoProps & { node: SceneNode }): ReactElement {
+export function NodeContent({
+  node,
+  ...videoProps
+}: VideoProps & { node: SceneNode }): ReactElement {
   switch (node.type) {
     case 'box':
       return (
@@ -62,7 +71,7 @@ export function NodeContent({ node, VideoView }: VideoProps & { node: SceneNode 
     case 'image':
       return <ImageContent key={node.url} node={node} />;
     case 'video':
-      return <VideoContent key={node.url} node={node} VideoView={VideoView} />;
+      return <VideoContent key={node.url} node={node} {...videoProps} />;
     case 'qrCode':
       return (
         <View role="img" aria-label={node.description}>

@@ -2,8 +2,8 @@ import { durationsMs } from '@versicle/core/theme';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated } from 'react-native';
 
-/** Returns an opacity that fades in on mount if `isAnimated`, and out when `isOutgoing`. */
-export function useFadeOpacity(isAnimated: boolean, isOutgoing: boolean): Animated.Value {
+/** Returns an opacity that starts at 0 and fades to follow `isVisible`, or 1 unless `isAnimated`. */
+export function useFadeOpacity(isAnimated: boolean, isVisible: boolean): Animated.Value {
   const [opacity] = useState(() => new Animated.Value(isAnimated ? 0 : 1));
 
   useEffect(() => {
@@ -16,7 +16,7 @@ export function useFadeOpacity(isAnimated: boolean, isOutgoing: boolean): Animat
         ? 0
         : durationsMs.crossfade;
       if (isCurrent) {
-        const toValue = isOutgoing ? 0 : 1;
+        const toValue = isVisible ? 1 : 0;
         Animated.timing(opacity, { toValue, duration, useNativeDriver: true }).start();
       }
     }
@@ -25,7 +25,7 @@ export function useFadeOpacity(isAnimated: boolean, isOutgoing: boolean): Animat
       isCurrent = false;
       opacity.stopAnimation();
     };
-  }, [opacity, isAnimated, isOutgoing]);
+  }, [opacity, isAnimated, isVisible]);
 
   return opacity;
 }

@@ -1,5 +1,5 @@
 import type { VideoViewProps } from '@versicle/core/platform';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Video, { type OnLoadData, type VideoRef } from 'react-native-video';
 
@@ -10,13 +10,26 @@ export function VideoView({
   isLooping,
   isPaused,
   getStartPositionSec,
+  onReady,
   onError,
 }: VideoViewProps): ReactElement {
   const videoRef = useRef<VideoRef>(null);
+  const [hasFrame, setHasFrame] = useState(false);
+  const [isAtStartPosition, setIsAtStartPosition] = useState(false);
+
+  // Android reports the first frame before onLoad, and therefore before any seek.
+  useEffect(() => {
+    if (hasFrame && isAtStartPosition) {
+      onReady?.();
+    }
+  }, [hasFrame, isAtStartPosition, onReady]);
 
   function seekToStartPosition({ duration }: OnLoadData): void {
-    if (getStartPositionSec !== undefined) {
-      videoRef.current?.seek(getStartPositionSec(duration));
+    const positionSec = getStartPositionSec?.(duration) ?? 0;
+    if (positionSec > 0) {
+      videoRef.current?.seek(positionSec);
+    } else {
+      setIsAtStartPosition(true);
     }
   }
 
@@ -33,6 +46,8 @@ export function VideoView({
       // A video must not take Android's audio focus from a playing pad.
       disableFocus
       onLoad={seekToStartPosition}
+      onSeek={() => setIsAtStartPosition(true)}
+      onReadyForDisplay={() => setHasFrame(true)}
       onError={onError}
       style={StyleSheet.absoluteFill}
     />

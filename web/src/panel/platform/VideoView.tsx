@@ -8,6 +8,7 @@ export function VideoView({
   isLooping,
   isPaused,
   getStartPositionSec,
+  onReady,
   onError,
 }: VideoViewProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
@@ -36,6 +37,7 @@ export function VideoView({
       playsInline
       preload="metadata"
       onLoadedMetadata={seekToStartPosition}
+      onCanPlay={onReady}
       onError={onError}
       style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: fit }}
     />
