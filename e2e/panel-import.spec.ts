@@ -1,3 +1,4 @@
+import { signIn } from './pages/account';
 import {
   chooseFiles,
   createFile,
@@ -9,6 +10,8 @@ import {
 import { openPanel } from './pages/panel';
 import { getButton } from './pages/planning';
 import { demoAccount, expect, findAccessibilityViolations, seedRoom, test } from './support';
+
+const IMPORT_CHUNK_URL = /importChunk.*\.js$/;
 
 test.beforeEach(({ server }) => seedRoom(server.url, [], demoAccount));
 
@@ -38,6 +41,36 @@ test('reads a dropped directory at every depth and skips its media', async ({
   await dropDirectory();
 
   await expect(panel.getByRole('main').getByRole('status')).toHaveText('2 songs found');
+});
+
+test('reads a file when the connection dropped before Import was opened', async ({
+  openPage,
+  server,
+}) => {
+  const panel = await openPage('/');
+  await panel.waitForLoadState('networkidle');
+  await signIn(panel, demoAccount);
+  await server.process.kill();
+
+  await panel.getByRole('link', { name: 'Library' }).click();
+  await getButton(panel, /^Import/)
+    .first()
+    .click();
+  await chooseFiles(panel, songFiles.text);
+
+  await expect(getPreviewSlides(panel)).toHaveCount(3);
+});
+
+test('offers a reload when the import chunk failed to download', async ({ openPage }) => {
+  const panel = await openPanel(openPage, demoAccount);
+  await panel.route(IMPORT_CHUNK_URL, route => route.abort());
+  await panel.goto('/app/import');
+  await expect(panel.getByText('Import didn’t finish loading')).toBeVisible();
+  await panel.unroute(IMPORT_CHUNK_URL);
+
+  await getButton(panel, 'Reload').click();
+
+  await expect(getButton(panel, 'Choose files')).toBeVisible();
 });
 
 test('has no accessibility violation at any step', async ({ openPage }) => {

@@ -1,65 +1,37 @@
-import { useFeedback } from '@versicle/core/feedback';
-import { isSongCandidate } from '@versicle/core/songFormats';
-import { useFileImport } from '@versicle/core/songImport';
-import { FolderInput } from 'lucide-react';
-import { useEffect, useState, type ReactElement } from 'react';
-import { useDropzone, type FileWithPath } from 'react-dropzone';
-import { useTranslation } from 'react-i18next';
-import { useMatch, useNavigate } from 'react-router';
-import { paths } from '../../paths';
-import { convertFileToDocument } from '../../platform/documentPicker';
-import { EmptyState, IconTile } from '../../ui';
-import styles from './DropToImport.module.css';
+import { Suspense, useEffect, useState, type ReactElement } from 'react';
+import { DropTarget } from './lazyComponents';
+
+function hasFiles({ dataTransfer }: DragEvent): boolean {
+  return dataTransfer?.types.includes('Files') ?? false;
+}
 
 /** Covers the window with a drop target while files are dragged. Dragged text is not affected. */
 export function DropToImport(): ReactElement {
-  const { t } = useTranslation('import');
-  const { showToast } = useFeedback();
-  const { importDocuments } = useFileImport();
-  const navigate = useNavigate();
-  const isOnImportPage = useMatch(paths.import) !== null;
   const [isDragging, setIsDragging] = useState(false);
 
   useEffect(() => {
-    function showTarget({ dataTransfer }: DragEvent): void {
-      if (dataTransfer?.types.includes('Files')) {
+    function showTarget(event: DragEvent): void {
+      if (hasFiles(event)) {
         setIsDragging(true);
       }
     }
-    window.addEventListener('dragenter', showTarget);
-    return () => window.removeEventListener('dragenter', showTarget);
+    // Until the target has loaded, a dropped file would replace the panel.
+    function preventFileNavigation(event: DragEvent): void {
+      if (hasFiles(event)) {
+        event.preventDefault();
+      }
+    }
+    const controller = new AbortController();
+    const { signal } = controller;
+    window.addEventListener('dragenter', showTarget, { signal });
+    window.addEventListener('dragover', preventFileNavigation, { signal });
+    window.addEventListener('drop', preventFileNavigation, { signal });
+    return () => controller.abort();
   }, []);
 
-  async function importFiles(files: FileWithPath[]): Promise<void> {
-    const songFiles = files.filter(file => isSongCandidate(file.path ?? file.name));
-    if (songFiles.length === 0) {
-      showToast({ message: t('dropWithoutSongs'), tone: 'error' });
-      return;
-    }
-    await navigate(paths.import, { replace: isOnImportPage });
-    await importDocuments(songFiles.map(convertFileToDocument));
-  }
-
-  const { getRootProps } = useDropzone({
-    noClick: true,
-    noKeyboard: true,
-    preventDropOnDocument: false,
-    onDrop: importFiles,
-  });
-  const hideTarget = (): void => setIsDragging(false);
-
   return (
-    <div
-      {...getRootProps({ onDrop: hideTarget, onDragLeave: hideTarget, onMouseMove: hideTarget })}
-      className={isDragging ? styles.target : undefined}
-    >
-      {isDragging && (
-        <EmptyState
-          illustration={<IconTile icon={FolderInput} />}
-          title={t('dropTitle')}
-          message={t('dropMessage')}
-        />
-      )}
-    </div>
+    <Suspense>
+      <DropTarget isVisible={isDragging} onHide={() => setIsDragging(false)} />
+    </Suspense>
   );
 }

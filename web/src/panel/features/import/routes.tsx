@@ -1,9 +1,19 @@
-import type { RouteObject } from 'react-router';
+import { Suspense } from 'react';
+import { Outlet, type RouteObject } from 'react-router';
 import { paths } from '../../paths';
-import { ImportPage } from './ImportPage';
-import { ImportPreviewPage } from './ImportPreviewPage';
+import { LoadingState } from '../../ui';
+import { ImportPage, ImportPreviewPage } from './lazyComponents';
 
 export const importRoutes: RouteObject[] = [
-  { path: paths.import, Component: ImportPage },
-  { path: `${paths.import}/:entryId`, Component: ImportPreviewPage },
+  {
+    element: (
+      <Suspense fallback={<LoadingState />}>
+        <Outlet />
+      </Suspense>
+    ),
+    children: [
+      { path: paths.import, Component: ImportPage },
+      { path: `${paths.import}/:entryId`, Component: ImportPreviewPage },
+    ],
+  },
 ];

@@ -9,6 +9,8 @@ export default {
   dropTitle: 'Drop to import',
   dropMessage: 'You can check everything before it’s saved.',
   dropWithoutSongs: 'There are no song files in what you dropped',
+  unavailableTitle: 'Import didn’t finish loading',
+  unavailableMessage: 'Reload the page once you’re connected. Everything else keeps working.',
   pickerFailed: 'Couldn’t open your files. Try again.',
   pasteLabel: 'Or paste lyrics',
   pasteInstead: 'Paste lyrics instead',

@@ -11,6 +11,8 @@ export default {
   dropTitle: 'Suelta para importar',
   dropMessage: 'Podrás revisarlo todo antes de guardar.',
   dropWithoutSongs: 'No hay archivos de canciones en lo que soltaste',
+  unavailableTitle: 'La importación no terminó de cargar',
+  unavailableMessage: 'Recarga la página cuando tengas conexión. Todo lo demás sigue funcionando.',
   pickerFailed: 'No se pudieron abrir tus archivos. Inténtalo de nuevo.',
   pasteLabel: 'O pega la letra',
   pasteInstead: 'Pegar la letra',

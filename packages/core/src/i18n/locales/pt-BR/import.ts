@@ -11,6 +11,9 @@ export default {
   dropTitle: 'Solte para importar',
   dropMessage: 'Você pode conferir tudo antes de salvar.',
   dropWithoutSongs: 'Não há arquivos de música no que você soltou',
+  unavailableTitle: 'A importação não terminou de carregar',
+  unavailableMessage:
+    'Recarregue a página quando tiver conexão. Todo o resto continua funcionando.',
   pickerFailed: 'Não foi possível abrir seus arquivos. Tente de novo.',
   pasteLabel: 'Ou cole a letra',
   pasteInstead: 'Colar a letra',
