@@ -1,7 +1,7 @@
 import { useVirtualizer } from '@tanstack/react-virtual';
 import { spacing } from '@versicle/core/theme';
 import { SearchX } from 'lucide-react';
-import { useRef, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styles from './RowList.module.css';
 import { EmptyState, LoadingState } from './States';
@@ -52,6 +52,14 @@ export function NoMatches({ isPartial }: { isPartial?: boolean }): ReactElement 
   );
 }
 
+/** Scrolling renders the list on almost every frame; this limits that work to the entering rows. */
+function MemoizedRow<Row>({
+  row,
+  renderRow,
+}: Pick<VirtualRowsProps<Row>, 'renderRow'> & { row: Row }): ReactElement {
+  return useMemo(() => renderRow(row), [row, renderRow]);
+}
+
 export function VirtualRows<Row>({ rows, getKey, renderRow }: VirtualRowsProps<Row>): ReactElement {
   const viewportRef = useRef<HTMLDivElement>(null);
   const virtualizer = useVirtualizer({
@@ -77,7 +85,7 @@ export function VirtualRows<Row>({ rows, getKey, renderRow }: VirtualRowsProps<R
               className={styles.row}
               style={{ top: start }}
             >
-              {renderRow(row)}
+              <MemoizedRow row={row} renderRow={renderRow} />
             </li>
           );
         })}
