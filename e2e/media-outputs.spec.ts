@@ -17,6 +17,16 @@ test('a display preloads the next item’s media', async ({ liveRoom, setlist, o
   expect((await mediaResponse).status()).toBe(200);
 });
 
+test('a display fades from the lyrics to a video', async ({ liveRoom, setlist, openDisplay }) => {
+  await liveRoom.showSlide(0, 0);
+  const display = await openDisplay('main');
+
+  await (await setlist.addMedia(videoFile)).showItem();
+
+  await expect(display.getByText(VERSE_LINE)).toBeHidden();
+  await expect(getCurrentSlide(display)).toHaveCSS('opacity', '1');
+});
+
 test('a display that joins late starts the video part-way through', async ({
   setlist,
   openDisplay,

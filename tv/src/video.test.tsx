@@ -1,6 +1,8 @@
-import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { durationsMs } from '@versicle/core/theme';
 import { VideoView } from '@versicle/native-ui/video';
 import Video from 'react-native-video';
+import { chorusSlide, launchPairedTv } from './testing';
 
 const mockSeek = jest.fn();
 
@@ -49,4 +51,20 @@ test('a video that starts late is ready only after its seek', async () => {
   await emitPlayerEvent('seek');
 
   expect(onReady).toHaveBeenCalled();
+});
+
+test('the lyrics stay until the next video has a frame', async () => {
+  const queryLyrics = () => screen.queryByText('This is my story', { includeHiddenElements: true });
+  const advanceByCrossfade = () => act(() => jest.advanceTimersByTimeAsync(durationsMs.crossfade));
+  const media = { kind: 'video', url: '/media/1', fit: 'cover' } as const;
+  const tv = await launchPairedTv({}, { VideoView });
+  await tv.receiveUpdate({ slide: { ...chorusSlide, kind: 'video', text: '', media } });
+  await advanceByCrossfade();
+  expect(queryLyrics()).not.toBeNull();
+
+  await emitPlayerEvent('readyForDisplay');
+  await emitPlayerEvent('load', { duration: 60 });
+  await advanceByCrossfade();
+
+  expect(queryLyrics()).toBeNull();
 });
