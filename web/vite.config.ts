@@ -14,7 +14,14 @@ const legacyBuild = { ...additionalBuild, target: 'chrome53', cssCodeSplit: fals
 
 const buildEnvironments: UserConfig['environments'] = {
   // The default environment, `client`, builds the control panel from index.html.
-  client: {},
+  client: {
+    build: {
+      rollupOptions: {
+        // These rarely change, so a browser keeps their chunk cached across releases.
+        output: { manualChunks: { react: ['react', 'react-dom/client', 'react-router'] } },
+      },
+    },
+  },
   // A separate build shares no chunk with the panel, and can target a congregation's older phones.
   follower: {
     consumer: 'client',
