@@ -32,7 +32,7 @@ function estimateCharacterWidth(character: string, asciiWidths: number[]): numbe
   if ('‘’·¡'.includes(character)) {
     return PUNCTUATION_WIDTH_EM;
   }
-  if (baseCode >= FIRST_WIDE_CODE && !'“”–'.includes(character)) {
+  if (baseCode >= FIRST_WIDE_CODE && !'“”–♭♯'.includes(character)) {
     return WIDE_WIDTH_EM;
   }
   return character === character.toLowerCase() ? LOWERCASE_WIDTH_EM : UPPERCASE_WIDTH_EM;

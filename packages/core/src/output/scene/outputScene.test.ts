@@ -92,6 +92,12 @@ test('names the next item and its key at the end of a song', () => {
   );
 });
 
+test('keeps the key of a next song whose title is too long', () => {
+  const nextSlide = { ...slide, itemId: 'next', title: 'Holy '.repeat(40), key: 'C', text: '' };
+
+  expect(getText(buildLayers({ role: 'stage', nextSlide }).next)).toMatch(/… · Key C$/);
+});
+
 test('writes the keys on the stage with musical signs', () => {
   const layers = buildLayers({
     role: 'stage',

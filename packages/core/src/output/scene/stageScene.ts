@@ -1,9 +1,8 @@
-import type { LiveSlide } from '../../api';
 import { formatKey } from '../../songs/keys';
 import { colors, sectionColors } from '../../theme';
 import type { StyleSettings } from '../defaultStyles';
 import type { OutputState, OutputUpdate } from '../outputState';
-import { layoutLabels, truncateLabel } from '../text/layoutLabels';
+import { layoutLabels, measureLabels, truncateLabel, type Label } from '../text/layoutLabels';
 import { boldTypeface, layoutText, mediumTypeface, splitTextLines } from '../text/layoutText';
 import { buildBackgroundLayer } from './backgroundLayer';
 import { buildCaptionLayer, reserveCaptionFrame } from './captionLayer';
@@ -25,12 +24,21 @@ function scaleToWidth(context: SceneContext): SceneContext {
   return context.isPortrait ? context : { ...context, unit };
 }
 
-function formatNextHeading({ t }: SceneContext, update: OutputUpdate, next: LiveSlide): string {
-  const details =
-    next.itemId === update.slide?.itemId
-      ? [next.label]
-      : [next.title, next.key && t('stage.key', { key: formatKey(next.key) })];
-  return [t('stage.next'), ...details].filter(Boolean).join(' · ');
+/** Shortens a long title rather than the key, which the band needs. */
+function getNextHeading(context: SceneContext, update: OutputUpdate, width: number): Label {
+  const { t } = context;
+  const next = update.nextSlide;
+  const color = next?.sectionType ? sectionColors[next.sectionType] : colors.textMuted;
+  const style = { typeface: boldTypeface, fontSize: 36, color };
+  if (!next) {
+    return { ...style, text: t('stage.endOfSetlist') };
+  }
+  const isNewItem = next.itemId !== update.slide?.itemId;
+  const name = [t('stage.next'), isNewItem ? next.title : next.label].filter(Boolean).join(' · ');
+  const keyText = isNewItem && next.key ? ` · ${t('stage.key', { key: formatKey(next.key) })}` : '';
+  const nameWidth = width - measureLabels(context, [{ ...style, text: keyText }]);
+  const nameLabel = truncateLabel(context, { ...style, text: name }, nameWidth);
+  return { ...style, text: nameLabel.text + keyText };
 }
 
 function buildNextLayer(
@@ -39,19 +47,13 @@ function buildNextLayer(
   style: StyleSettings,
   frame: Frame,
 ): SceneLayer {
-  const { unit, t } = context;
+  const { unit } = context;
   const next = update.nextSlide;
   const [ruleFrame, belowRule] = splitTop(frame, Math.max(1, 2 * unit), GAP * unit);
   const [headingFrame, textFrame] = splitTop(belowRule, 48 * unit, 8 * unit);
-  const heading = {
-    text: next ? formatNextHeading(context, update, next) : t('stage.endOfSetlist'),
-    typeface: boldTypeface,
-    fontSize: 36,
-    color: next?.sectionType ? sectionColors[next.sectionType] : colors.textMuted,
-  };
   const nodes: SceneNode[] = [
     { type: 'box', frame: ruleFrame, color: colors.borderStrong, radius: 0 },
-    ...layoutLabels(context, [truncateLabel(context, heading, frame.width)], headingFrame),
+    ...layoutLabels(context, [getNextHeading(context, update, frame.width)], headingFrame),
     ...layoutText(context, {
       lines: splitTextLines(next?.text ?? '').slice(0, NEXT_LINE_COUNT),
       frame: textFrame,
