@@ -202,3 +202,12 @@ test('has no accessibility violation on an unknown page', async ({ panel }) => {
 
   expect(await findAccessibilityViolations(panel)).toEqual([]);
 });
+
+test('scrolls the setlist to the live item', async ({ panel, liveRoom }) => {
+  const lastRow = panel.getByRole('region', { name: 'Setlist' }).getByRole('listitem').last();
+  await expect(lastRow).not.toBeInViewport();
+
+  await liveRoom.showSlide(liveRoom.items.length - 1, 0);
+
+  await expect(lastRow).toBeInViewport({ ratio: 1 });
+});

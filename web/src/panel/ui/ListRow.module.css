@@ -27,6 +27,7 @@
   min-height: 70px;
   padding: var(--space-md) var(--space-sm) var(--space-md) 14px;
   border-radius: inherit;
+  scroll-margin-block: var(--space-lg);
 }
 
 .labels {

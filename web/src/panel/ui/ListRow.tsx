@@ -5,7 +5,7 @@ import { Text } from './Text';
 
 interface ListRowProps extends Pick<
   ComponentProps<'button'>,
-  'onClick' | 'role' | 'aria-checked' | 'aria-current'
+  'ref' | 'onClick' | 'role' | 'aria-checked' | 'aria-current'
 > {
   title: string;
   subtitle?: ReactNode;

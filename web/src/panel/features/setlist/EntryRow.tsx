@@ -2,7 +2,7 @@ import { useUploadStatus } from '@versicle/core/media';
 import type { SetlistEntry } from '@versicle/core/setlist';
 import { useEntrySummary } from '@versicle/core/setlistEditor';
 import { RotateCw, Timer, Type } from 'lucide-react';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, IconTile, ListRow, SongTile, Text } from '../../ui';
 import type { RowProps } from '../library/SongRow';
@@ -17,12 +17,22 @@ export function EntryRow({ entry, highlight, trailing, ...rowProps }: EntryRowPr
   const { t } = useTranslation(['setlist', 'common']);
   const { isLive, description } = useEntrySummary(entry);
   const upload = useUploadStatus(entry.mediaSlide);
+  const rowRef = useRef<HTMLButtonElement>(null);
+
+  useEffect(() => {
+    // The rows must not move under the pointer.
+    if (isLive && !rowRef.current?.closest('ul:hover')) {
+      rowRef.current?.scrollIntoView({ block: 'nearest' });
+    }
+  }, [isLive]);
+
   const retryButton = upload?.retryUpload && (
     <IconButton icon={RotateCw} label={t('common:retry')} onClick={upload.retryUpload} />
   );
   return (
     <ListRow
       {...rowProps}
+      ref={rowRef}
       title={entry.title}
       subtitle={
         <Text as="span" variant="caption" tone={retryButton && 'error'}>

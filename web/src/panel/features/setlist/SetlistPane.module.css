@@ -1,4 +1,5 @@
 .pane {
+  height: 100%;
   padding: var(--space-lg);
 }
 

@@ -11,6 +11,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { KeyBadge, NoMatches, Row, SearchField, Stack, Text } from '../../ui';
 import { AddSongButton, SongRow } from '../library/SongRow';
+import styles from './SongFinder.module.css';
 
 const MAX_RESULT_COUNT = 30;
 
@@ -79,28 +80,30 @@ export function SongFinder({ inputRef, children }: SongFinderProps): ReactElemen
         onChange={event => changeQuery(event.target.value)}
         onKeyDown={handleKeyDown}
       />
-      {!hasQuery && children}
-      {hasQuery && results.length === 0 && <NoMatches isPartial={isPartial} />}
-      {results.length > 0 && (
-        <>
-          <Row role="status" justify="space-between">
-            <Text variant="overline">{t('library:resultCount', { count: matches.length })}</Text>
-            <Text variant="caption">{t('findSongKeys')}</Text>
-          </Row>
-          <Stack as="ul" gap="sm">
-            {results.map((match, index) => (
-              <li key={match.song.id} ref={index === activeIndex ? scrollIntoView : undefined}>
-                <SongRow
-                  match={match}
-                  highlight={index === activeIndex ? 'selected' : undefined}
-                  trailing={<AddSongButton song={match.song} />}
-                  onClick={() => showMatch(match)}
-                />
-              </li>
-            ))}
-          </Stack>
-        </>
-      )}
+      <Stack className={styles.content}>
+        {!hasQuery && children}
+        {hasQuery && results.length === 0 && <NoMatches isPartial={isPartial} />}
+        {results.length > 0 && (
+          <>
+            <Row role="status" justify="space-between">
+              <Text variant="overline">{t('library:resultCount', { count: matches.length })}</Text>
+              <Text variant="caption">{t('findSongKeys')}</Text>
+            </Row>
+            <Stack as="ul" gap="sm">
+              {results.map((match, index) => (
+                <li key={match.song.id} ref={index === activeIndex ? scrollIntoView : undefined}>
+                  <SongRow
+                    match={match}
+                    highlight={index === activeIndex ? 'selected' : undefined}
+                    trailing={<AddSongButton song={match.song} />}
+                    onClick={() => showMatch(match)}
+                  />
+                </li>
+              ))}
+            </Stack>
+          </>
+        )}
+      </Stack>
     </>
   );
 }
