@@ -1,4 +1,5 @@
 import { selectSongCount } from '@versicle/core/library';
+import { recordSelectors } from '@versicle/core/records';
 import { useAppSelector } from '@versicle/core/store';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { useNavigate } from 'react-router';
 import { paths } from '../../paths';
 import { Columns, Page, SearchField, SegmentedControl } from '../../ui';
 import { MediaSegment } from '../media/MediaSegment';
+import { NewButton } from '../media/NewButton';
 import { TimersSegment } from '../media/TimersSegment';
 import { CreateSongButtons, SongsSegment } from './SongsSegment';
 
@@ -14,11 +16,36 @@ const pathsBySegment = { songs: paths.library, media: paths.media, timers: paths
 
 type Segment = (typeof segments)[number];
 
+function SegmentActions({ segment }: { segment: Segment }): ReactElement {
+  const { t } = useTranslation(['library', 'media', 'timers']);
+  switch (segment) {
+    case 'songs':
+      return <CreateSongButtons importLabel={t('import')} createLabel={t('newSong')} />;
+    case 'media':
+      return (
+        <>
+          <NewButton kind="text">{t('media:newText')}</NewButton>
+          <NewButton kind="media">{t('media:newMedia')}</NewButton>
+        </>
+      );
+    case 'timers':
+      return <NewButton kind="timer">{t('timers:newTimer')}</NewButton>;
+  }
+}
+
 export function LibraryPage({ segment }: { segment: Segment }): ReactElement {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['library', 'setlist']);
   const navigate = useNavigate();
   const [query, setQuery] = useState('');
   const songCount = useAppSelector(selectSongCount);
+  const mediaSlides = useAppSelector(recordSelectors.mediaSlides.selectAll);
+  const textSlides = useAppSelector(recordSelectors.textSlides.selectAll);
+  const timers = useAppSelector(recordSelectors.timers.selectAll);
+  const subtitlesBySegment = {
+    songs: t('songCount', { count: songCount }),
+    media: t('setlist:itemCount', { count: mediaSlides.length + textSlides.length }),
+    timers: t('setlist:itemCount', { count: timers.length }),
+  };
 
   function selectSegment(nextSegment: Segment): void {
     setQuery('');
@@ -28,12 +55,8 @@ export function LibraryPage({ segment }: { segment: Segment }): ReactElement {
   return (
     <Page
       title={t('title')}
-      subtitle={t('songCount', { count: songCount })}
-      actions={
-        segment === 'songs' && (
-          <CreateSongButtons importLabel={t('import')} createLabel={t('newSong')} />
-        )
-      }
+      subtitle={subtitlesBySegment[segment]}
+      actions={<SegmentActions segment={segment} />}
       hasFixedHeight
     >
       <Columns align="center">

@@ -1,12 +1,12 @@
 import { useUploadStatus, type MediaLibraryRow } from '@versicle/core/media';
 import { useAddToSetlist } from '@versicle/core/setlistEditor';
 import type { TimerLibraryRow } from '@versicle/core/timers';
-import { Plus, Search } from 'lucide-react';
-import type { ReactElement, ReactNode } from 'react';
+import { Plus } from 'lucide-react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { getEditorPath } from '../../paths';
-import { Button, EmptyState, IconButton, IconTile, Row, Text } from '../../ui';
+import { Button, IconButton, NoMatches, Text } from '../../ui';
 import styles from './ContentGrid.module.css';
 import { MediaThumbnail } from './MediaThumbnail';
 import { TimerFace } from './TimerFace';
@@ -58,32 +58,16 @@ function ContentCard({ row }: { row: LibraryRow }): ReactElement {
   );
 }
 
-/** The cards of the Library's Media and Timers segments, below the buttons in `children`. */
-export function ContentGrid({
-  rows,
-  children,
-}: {
-  rows: LibraryRow[];
-  children: ReactNode;
-}): ReactElement {
-  const { t } = useTranslation('library');
+/** The cards of the Library's Media and Timers segments. */
+export function ContentGrid({ rows }: { rows: LibraryRow[] }): ReactElement {
   if (rows.length === 0) {
-    return (
-      <EmptyState
-        illustration={<IconTile icon={Search} />}
-        title={t('noMatchesTitle')}
-        message={t('noMatchesMessage')}
-      />
-    );
+    return <NoMatches />;
   }
   return (
-    <>
-      <Row>{children}</Row>
-      <ul className={styles.grid}>
-        {rows.map(row => (
-          <ContentCard key={row.id} row={row} />
-        ))}
-      </ul>
-    </>
+    <ul className={styles.grid}>
+      {rows.map(row => (
+        <ContentCard key={row.id} row={row} />
+      ))}
+    </ul>
   );
 }

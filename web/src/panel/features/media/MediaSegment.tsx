@@ -9,21 +9,15 @@ import { NewButton } from './NewButton';
 export function MediaSegment({ query }: { query: string }): ReactElement {
   const { t } = useTranslation('media');
   const rows = useMediaLibrary(query);
-  const buttons = (
-    <>
-      <NewButton kind="media">{t('newMedia')}</NewButton>
-      <NewButton kind="text">{t('newText')}</NewButton>
-    </>
-  );
   return rows.length === 0 && query.trim() === '' ? (
     <EmptyState
       illustration={<IconTile icon={Images} />}
       title={t('emptyTitle')}
       message={t('emptyMessage')}
     >
-      {buttons}
+      <NewButton kind="media">{t('addFirst')}</NewButton>
     </EmptyState>
   ) : (
-    <ContentGrid rows={rows}>{buttons}</ContentGrid>
+    <ContentGrid rows={rows} />
   );
 }

@@ -9,16 +9,15 @@ import { NewButton } from './NewButton';
 export function TimersSegment({ query }: { query: string }): ReactElement {
   const { t } = useTranslation('timers');
   const rows = useTimerLibrary(query);
-  const button = <NewButton kind="timer">{t('newTimer')}</NewButton>;
   return rows.length === 0 && query.trim() === '' ? (
     <EmptyState
       illustration={<IconTile icon={Timer} />}
       title={t('emptyTitle')}
       message={t('emptyMessage')}
     >
-      {button}
+      <NewButton kind="timer">{t('addFirst')}</NewButton>
     </EmptyState>
   ) : (
-    <ContentGrid rows={rows}>{button}</ContentGrid>
+    <ContentGrid rows={rows} />
   );
 }

@@ -6,6 +6,7 @@ export default {
   newMedia: 'Image or video',
   newText: 'Text slide',
   addToSetlist: 'Add {{title}} to setlist',
+  addFirst: 'Add an image or video',
   emptyTitle: 'Add notices, photos and videos',
   emptyMessage: 'Show them between songs, or use one as the background behind your lyrics.',
   editor: {

@@ -1,6 +1,7 @@
 export default {
   newTimer: 'New timer',
   editTimer: 'Edit timer',
+  addFirst: 'Add a timer',
   emptyTitle: 'Start on time',
   emptyMessage: 'Count down to the service on the main screen, or time the sermon on stage.',
   type: 'Type',

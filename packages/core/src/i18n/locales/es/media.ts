@@ -8,6 +8,7 @@ export default {
   newMedia: 'Imagen o vídeo',
   newText: 'Texto',
   addToSetlist: 'Añadir {{title}} al repertorio',
+  addFirst: 'Añadir una imagen o un vídeo',
   emptyTitle: 'Añade avisos, fotos y vídeos',
   emptyMessage: 'Muéstralos entre canciones o usa uno como fondo de la letra.',
   editor: {

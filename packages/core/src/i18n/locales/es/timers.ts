@@ -3,6 +3,7 @@ import type english from '../en/timers';
 export default {
   newTimer: 'Nuevo temporizador',
   editTimer: 'Editar temporizador',
+  addFirst: 'Añadir un temporizador',
   emptyTitle: 'Empieza a tiempo',
   emptyMessage:
     'Muestra una cuenta atrás en la pantalla principal o cronometra el sermón en el escenario.',

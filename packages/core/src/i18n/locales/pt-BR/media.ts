@@ -8,6 +8,7 @@ export default {
   newMedia: 'Imagem ou vídeo',
   newText: 'Texto',
   addToSetlist: 'Adicionar {{title}} ao repertório',
+  addFirst: 'Adicionar imagem ou vídeo',
   emptyTitle: 'Adicione avisos, fotos e vídeos',
   emptyMessage: 'Mostre-os entre as músicas ou use um como fundo da letra.',
   editor: {

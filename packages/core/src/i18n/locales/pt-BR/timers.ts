@@ -3,6 +3,7 @@ import type english from '../en/timers';
 export default {
   newTimer: 'Novo cronômetro',
   editTimer: 'Editar cronômetro',
+  addFirst: 'Adicionar um cronômetro',
   emptyTitle: 'Comece na hora',
   emptyMessage: 'Mostre uma contagem regressiva na tela principal ou cronometre o sermão no palco.',
   type: 'Tipo',
