@@ -3,6 +3,7 @@ import { useAppSelector } from '@versicle/core/store';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Page, Row, Stack, StatusDot } from '../../ui';
+import { NextSlideSummary } from '../live/NextSlideSummary';
 import { StepButtons } from '../live/StepButtons';
 import styles from './EditorPage.module.css';
 
@@ -34,7 +35,12 @@ export function EditorPage({
     <Page {...pageProps} subtitle={isLive && liveSubtitle} isWide>
       {children}
       <Row className={styles.dock}>
-        {isRoomLive && <StepButtons />}
+        {isRoomLive && (
+          <>
+            <StepButtons />
+            <NextSlideSummary />
+          </>
+        )}
         <Button variant="primary" size="large" className={styles.saveButton} onClick={onSave}>
           {t('common:save')}
         </Button>

@@ -1,14 +1,13 @@
 import { useBlankControl } from '@versicle/core/liveControl';
-import { useAppSelector } from '@versicle/core/store';
-import { selectNextSlideSummary } from '@versicle/core/transport';
 import { Eraser, EyeOff, Keyboard, type LucideIcon } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, Row, Text } from '../../ui';
+import { Button, IconButton, Row } from '../../ui';
 import { CaptionsButton } from '../captions/CaptionsButton';
 import { AutoAdvanceButton } from '../media/AutoAdvanceButton';
 import { PadButton } from '../media/PadButton';
 import { RehearsalButton } from '../report/RehearsalButton';
+import { NextSlideSummary } from './NextSlideSummary';
 import { StepButtons } from './StepButtons';
 import styles from './Transport.module.css';
 
@@ -28,20 +27,10 @@ function BlankButton({ mode, icon }: { mode: 'clear' | 'black'; icon: LucideIcon
 
 export function Transport({ onOpenHelp }: { onOpenHelp: () => void }): ReactElement {
   const { t } = useTranslation('panel');
-  const nextSlide = useAppSelector(selectNextSlideSummary);
   return (
     <div className={styles.transport}>
       <StepButtons />
-      <div className={styles.nextSlide}>
-        {nextSlide && (
-          <>
-            <Text variant="overline" isSingleLine>
-              {t('nextSlide', { label: nextSlide.label })}
-            </Text>
-            <Text isSingleLine>{nextSlide.firstLine}</Text>
-          </>
-        )}
-      </div>
+      <NextSlideSummary />
       <Row className={styles.controls}>
         <BlankButton mode="clear" icon={Eraser} />
         <BlankButton mode="black" icon={EyeOff} />
