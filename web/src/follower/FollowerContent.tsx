@@ -34,13 +34,15 @@ function ImageSlide({ slide }: { slide: LiveSlide }): ReactElement {
   );
 }
 
-function CurrentSlide({ feed }: { feed: FeedState }): ReactElement | null {
+function CurrentSlide({ feed }: { feed: FeedState }): ReactElement {
   const { t } = useTranslation('output');
   const { update } = feed;
   if (update === null) {
     return feed.isOffline ? (
       <Notice title={t('follower.offlineTitle')} message={t('follower.offlineMessage')} />
-    ) : null;
+    ) : (
+      <Notice title={t('follower.connectingTitle')} message={t('follower.connectingMessage')} />
+    );
   }
   const slide = update.blanked ? null : update.slide;
   if (slide?.timer) {

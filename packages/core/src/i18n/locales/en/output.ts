@@ -82,6 +82,8 @@ export default {
     originalLanguage: 'Original',
     readIn: 'Read in {{language}}',
     machineTranslation: 'Automatic translation',
+    connectingTitle: 'One moment',
+    connectingMessage: 'We’re joining the room.',
     idleTitle: 'You’re in the right place',
     idleMessage: 'The words will appear here as soon as they’re on screen.',
     offlineTitle: 'Can’t connect yet',

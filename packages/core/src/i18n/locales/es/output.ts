@@ -84,6 +84,8 @@ export default {
     originalLanguage: 'Original',
     readIn: 'Leer en {{language}}',
     machineTranslation: 'Traducción automática',
+    connectingTitle: 'Un momento',
+    connectingMessage: 'Estamos entrando en la sala.',
     idleTitle: 'Estás en el lugar correcto',
     idleMessage: 'La letra aparecerá aquí en cuanto esté en pantalla.',
     offlineTitle: 'Aún no hay conexión',

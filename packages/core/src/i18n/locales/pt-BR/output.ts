@@ -84,6 +84,8 @@ export default {
     originalLanguage: 'Original',
     readIn: 'Ler em {{language}}',
     machineTranslation: 'Tradução automática',
+    connectingTitle: 'Um momento',
+    connectingMessage: 'Estamos entrando na sala.',
     idleTitle: 'Você está no lugar certo',
     idleMessage: 'A letra vai aparecer aqui assim que estiver na tela.',
     offlineTitle: 'Ainda sem conexão',
