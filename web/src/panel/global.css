@@ -101,6 +101,11 @@ svg {
   outline-offset: 2px;
 }
 
+::selection {
+  background: var(--color-primary);
+  color: var(--color-on-primary);
+}
+
 ::placeholder {
   color: var(--color-text-muted);
   opacity: 1;

@@ -45,7 +45,7 @@
   color: var(--color-text);
 }
 
-.link[aria-current='page'] {
+.link.active {
   background: var(--color-primary-tint);
   color: var(--color-primary);
 }

@@ -1,10 +1,11 @@
 import { selectPresence } from '@versicle/core/live';
 import { selectIsVolunteer } from '@versicle/core/session';
 import { useAppSelector } from '@versicle/core/store';
+import clsx from 'clsx';
 import { Settings, Users } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavLink, useNavigate } from 'react-router';
+import { NavLink, useMatch, useNavigate } from 'react-router';
 import { paths } from '../paths';
 import { Button, IconButton, LogoTile, Text } from '../ui';
 import { ConnectionPill } from './ConnectionPill';
@@ -19,6 +20,7 @@ export function TopBar(): ReactElement {
   const navigate = useNavigate();
   const sections = useAppSelector(selectIsVolunteer) ? volunteerSections : ownerSections;
   const followerCount = useAppSelector(state => selectPresence(state).followerCount);
+  const parentSection = useMatch(`${paths.import}/*`) && 'library';
   return (
     <header className={styles.bar}>
       <div className={styles.side}>
@@ -30,7 +32,13 @@ export function TopBar(): ReactElement {
       </div>
       <nav className={styles.navigation}>
         {sections.map(section => (
-          <NavLink key={section} to={paths[section]} className={styles.link}>
+          <NavLink
+            key={section}
+            to={paths[section]}
+            className={({ isActive }) =>
+              clsx(styles.link, (isActive || section === parentSection) && styles.active)
+            }
+          >
             {t(`sections.${section}`)}
           </NavLink>
         ))}

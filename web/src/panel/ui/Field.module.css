@@ -31,6 +31,7 @@
   min-width: 0;
   min-height: 46px;
   color: var(--color-text);
+  text-overflow: ellipsis;
 }
 
 .control:focus-visible {

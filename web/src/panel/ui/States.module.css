@@ -9,3 +9,15 @@
   padding: var(--space-xxl) var(--space-lg);
   text-align: center;
 }
+
+.state > :is(h2, p) {
+  text-wrap: balance;
+}
+
+.state > h2 + p {
+  margin-top: calc(-1 * var(--space-sm));
+}
+
+.actions {
+  margin-top: var(--space-sm);
+}

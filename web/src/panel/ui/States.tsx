@@ -30,7 +30,11 @@ export function EmptyState({
         {title}
       </Text>
       {message && <Text tone="muted">{message}</Text>}
-      {children && <Row justify="center">{children}</Row>}
+      {children && (
+        <Row justify="center" className={styles.actions}>
+          {children}
+        </Row>
+      )}
     </div>
   );
 }

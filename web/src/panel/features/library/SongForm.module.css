@@ -1,13 +1,20 @@
 .fieldRow {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) minmax(220px, 1fr);
+  grid-template-columns: repeat(2, minmax(0, 1fr));
   align-items: start;
   gap: var(--space-md);
 }
 
 .keyRow {
   composes: fieldRow;
-  grid-template-columns: minmax(90px, 1fr) minmax(118px, 1fr);
+  grid-template-columns: minmax(0, 1fr) minmax(0, 2fr);
+}
+
+/* A wrapped label would push its field out of line with the others. */
+@media (width < 1200px) {
+  .fieldRow:not(.keyRow) {
+    grid-template-columns: minmax(0, 1fr);
+  }
 }
 
 div.section {

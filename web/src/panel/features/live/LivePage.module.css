@@ -11,7 +11,7 @@
   position: relative;
   grid-area: setlist;
   container-type: inline-size;
-  overflow-y: auto;
+  min-height: 0;
   border-right: 1px solid var(--color-border);
 }
 
@@ -43,13 +43,14 @@
   .page {
     grid-template:
       'setlist slides' minmax(0, 1fr)
-      'outputs outputs' 190px
+      'outputs outputs' 200px
       'transport transport' auto
       / 290px minmax(0, 1fr);
   }
 
   .outputs {
     grid-auto-flow: column;
+    padding-bottom: 0;
     border-top: 1px solid var(--color-border);
     border-left: 0;
   }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, KeyBadge, Row, Stack, Text } from '../../ui';
 import { shortcutKeys, shortcutNames } from './shortcuts';
+import styles from './ShortcutsDialog.module.css';
 
 export function ShortcutsDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('panel', { keyPrefix: 'shortcuts' });
@@ -14,9 +15,9 @@ export function ShortcutsDialog({ onClose }: { onClose: () => void }): ReactElem
   };
   return (
     <Dialog title={t('title')} description={t('description')} isWide onClose={onClose}>
-      <Stack as="ul" gap="sm">
+      <Stack as="ul" gap="xs">
         {shortcutNames.map(name => (
-          <Row key={name} as="li" justify="space-between">
+          <Row key={name} as="li" justify="space-between" className={styles.shortcut}>
             <Text>{t(`actions.${name}`)}</Text>
             <Row gap="xs">
               {shortcutKeys[name].map(key => (

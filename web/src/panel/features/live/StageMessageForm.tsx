@@ -3,6 +3,7 @@ import { SendHorizontal, X } from 'lucide-react';
 import { useRef, type ReactElement, type SyntheticEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Row, Stack, Text, TextField } from '../../ui';
+import styles from './StageMessageForm.module.css';
 
 export function StageMessageForm(): ReactElement {
   const { t } = useTranslation('live', { keyPrefix: 'stageMessage' });
@@ -23,7 +24,13 @@ export function StageMessageForm(): ReactElement {
   }
 
   return (
-    <Stack as="form" gap="sm" aria-label={t('title')} onSubmit={submitDraft}>
+    <Stack
+      as="form"
+      gap="sm"
+      aria-label={t('title')}
+      className={styles.form}
+      onSubmit={submitDraft}
+    >
       <Text as="h2" variant="overline">
         {t('title')}
       </Text>
@@ -37,7 +44,7 @@ export function StageMessageForm(): ReactElement {
         hint={composer.warning}
         trailing={
           <>
-            <Text as="span" variant="caption">
+            <Text as="span" variant="caption" className={styles.counter}>
               {composer.lengthText}
             </Text>
             {composer.canSend && (
@@ -48,7 +55,7 @@ export function StageMessageForm(): ReactElement {
         onChange={event => composer.setDraft(event.target.value)}
         onKeyDown={event => event.key === 'Escape' && releaseFocus()}
       />
-      <Row>
+      <Row className={styles.presets}>
         {hasTypedMessage && (
           <Button
             variant="primary"
