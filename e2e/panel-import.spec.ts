@@ -68,7 +68,7 @@ test('offers a reload when the import chunk failed to download', async ({ openPa
   await expect(panel.getByText('Import didn’t finish loading')).toBeVisible();
   await panel.unroute(IMPORT_CHUNK_URL);
 
-  await getButton(panel, 'Reload').click();
+  await getButton(panel, 'Reload Versicle').click();
 
   await expect(getButton(panel, 'Choose files')).toBeVisible();
 });

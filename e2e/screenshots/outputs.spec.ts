@@ -1,6 +1,6 @@
 import { displayRoles } from '@versicle/core/output';
 import { getCurrentSlide, getLayer } from '../pages/displays';
-import { expect, saveScreenshot, viewports } from '../support';
+import { expect, saveScreenshot } from '../support';
 import { fittingSamples, screenSizes } from '../support/fittingSamples';
 import { CHORUS_SLIDE_INDEX, FIRST_SAMPLE_ITEM_INDEX, test } from '../support/liveRoom';
 
@@ -47,24 +47,31 @@ test('follower code and offline states', async ({ liveRoom, openDisplay, openPag
   await saveScreenshot(unpairedDisplay, 'outputs/pairing-offline');
 });
 
-test('follower page', async ({ liveRoom, openPage, server }) => {
-  const follower = await openPage('/f', { viewport: viewports.phone });
-  await saveScreenshot(follower, 'follower/code-entry');
-  await follower.goto('/f/222222');
-  await follower.getByText('We can’t find that code').waitFor();
-  await saveScreenshot(follower, 'follower/unknown-code');
+test('idle and blanked outputs', async ({ liveRoom, openDisplay }) => {
+  const stage = await openDisplay('stage');
+  await saveScreenshot(stage, 'outputs/stage-idle');
+  const main = await openDisplay('main');
+  await main.mouse.move(200, 200);
+  await main.getByRole('button', { name: 'Full screen' }).waitFor();
+  await saveScreenshot(main, 'outputs/main-idle');
 
-  await follower.goto(liveRoom.followUrl);
-  await follower.getByText('You’re in the right place').waitFor();
-  await saveScreenshot(follower, 'follower/idle');
-  await liveRoom.showSlide(0, CHORUS_SLIDE_INDEX);
-  await getCurrentSlide(follower).waitFor();
-  await saveScreenshot(follower, 'follower/live');
+  await liveRoom.showSlide(0, 0);
+  await liveRoom.sendRequest('PUT', `/setlist-items/${liveRoom.items[0].id}`, {
+    ...liveRoom.items[0],
+    keyOverride: 'Eb',
+  });
+  await liveRoom.sendCommand({ blank: 'black' });
+  await expect(getLayer(stage, 'Song and time')).toContainText(/Key E♭.*Black/s);
+  await saveScreenshot(stage, 'outputs/stage-black');
+});
 
-  await follower.setViewportSize(viewports.smallPhone);
-  await follower.getByRole('button', { name: 'Text size' }).click();
-  await follower.getByRole('button', { name: 'Huge' }).click();
-  await server.process.kill();
-  await follower.getByText('Offline').waitFor();
-  await saveScreenshot(follower, 'follower/offline-huge-text');
+test('unpaired stream output', async ({ liveRoom, openPage }) => {
+  const link = await liveRoom.createDisplayLink('stream');
+  const stream = await openPage(link.url);
+  await getLayer(stream, 'Background').waitFor();
+  await liveRoom.sendRequest('DELETE', `/displays/${link.display.id}`);
+  await getLayer(stream, 'Background').waitFor({ state: 'hidden' });
+  await stream.mouse.move(300, 300);
+  await stream.getByRole('button', { name: 'Connect it again' }).waitFor();
+  await saveScreenshot(stream, 'outputs/stream-unpaired');
 });

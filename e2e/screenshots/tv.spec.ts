@@ -1,6 +1,7 @@
 import { getLayer } from '../pages/displays';
 import { getPairingCode, pairTv, selectWithRemote } from '../pages/tv';
-import { expect, saveScreenshot } from '../support';
+import { createScreenshotSaver, expect, saveScreenshot } from '../support';
+import { fittingSamples, LONG_NAME } from '../support/fittingSamples';
 import { CHORUS_SLIDE_INDEX } from '../support/liveRoom';
 import { test, tvViewports } from '../support/tv';
 
@@ -66,4 +67,44 @@ test('TV outputs beside the browser’s at 1080p', async ({
     await liveRoom.sendRequest('PATCH', `/displays/${id}`, { role: 'stage' });
   }
   await saveScreenshotPair('stage', 'Stage message', 'Repeat chorus');
+});
+
+test('TV with long text', async ({ openTv, liveRoom, setlist }) => {
+  const { room, items } = liveRoom;
+  await liveRoom.sendRequest('PUT', `/rooms/${room.id}`, { ...room, name: LONG_NAME });
+  const tv = await openTv({ deviceScaleFactor: 2 });
+  const captureScreen = createScreenshotSaver(tv, 'tv/long-text-');
+  const display = await pairTv(tv, liveRoom);
+
+  await (await setlist.addText({ text: fittingSamples.paragraph })).showItem();
+  await captureScreen('main', 'foretaste');
+  await liveRoom.sendRequest('PATCH', `/displays/${display.id}`, {
+    role: 'stage',
+    name: LONG_NAME,
+  });
+  await liveRoom.sendRequest('PUT', `/setlist-items/${items[0].id}`, {
+    ...items[0],
+    keyOverride: 'Eb',
+  });
+  await liveRoom.showSlide(0, 0);
+  await liveRoom.sendCommand({ stageMessage: `${LONG_NAME}. ${LONG_NAME}` });
+  await getLayer(tv, 'Stage message').waitFor();
+  await captureScreen('stage', 'Key E♭');
+  await selectWithRemote(tv, 'Open the menu');
+  await captureScreen('menu', 'Unpair');
+  await selectWithRemote(tv, 'Unpair');
+  await captureScreen('unpair', 'Cancel');
+});
+
+test('TV launch without a connection', async ({ tv, server }) => {
+  await getPairingCode(tv).waitFor();
+  await tv.evaluate(() => localStorage.clear());
+  await tv.route(`${server.url}/**`, () => {});
+  await tv.reload();
+  const captureScreen = createScreenshotSaver(tv, 'tv/');
+  await captureScreen('launch', 'Versicle');
+
+  await tv.route(`${server.url}/**`, route => route.abort());
+  await tv.reload();
+  await captureScreen('pairing-offline', 'Waiting for');
 });

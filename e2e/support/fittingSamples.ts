@@ -8,6 +8,9 @@ export const screenSizes = {
   portrait: { width: 1080, height: 1920 },
 };
 
+/** Nearly the 60 characters that the name of a room may have. */
+export const LONG_NAME = 'St Bartholomew and All Angels Sunday Evening Youth Service';
+
 const hymn = createHymn('Blessed Assurance');
 const hymnLines = hymn.sections.flatMap(section => section.text.split(/\n+/));
 
