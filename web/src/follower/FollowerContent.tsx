@@ -41,7 +41,11 @@ function CurrentSlide({ feed }: { feed: FeedState }): ReactElement {
     return feed.isOffline ? (
       <Notice title={t('follower.offlineTitle')} message={t('follower.offlineMessage')} />
     ) : (
-      <Notice title={t('follower.connectingTitle')} message={t('follower.connectingMessage')} />
+      <Notice
+        headingTag="p"
+        title={t('follower.connectingTitle')}
+        message={t('follower.connectingMessage')}
+      />
     );
   }
   const slide = update.blanked ? null : update.slide;

@@ -4,7 +4,7 @@ import styles from './Notice.module.css';
 interface NoticeProps {
   title: string;
   message: string;
-  headingTag?: 'h1' | 'h2';
+  headingTag?: 'h1' | 'h2' | 'p';
 }
 
 export function Notice({ title, message, headingTag: Heading = 'h2' }: NoticeProps): ReactElement {
