@@ -34,8 +34,6 @@ export const gradients = {
   slate: createGradient('#0f1114', '#39424f', '#262b33'),
 };
 
-export type GradientName = keyof typeof gradients;
-
 export const gradientNames = listKeys(gradients);
 
 /** The app's own background, behind pairing and follow codes. */
