@@ -59,7 +59,7 @@ test('phone, signed out', async ({ server, phone }) => {
   await pressRow(phone, 'Sign in');
   await captureScreen('first-sync-error', 'Retry');
   await phone.route('**/changes?*', () => {});
-  await phone.route('**/changes?cursor=0', async route => {
+  await phone.route('**/changes?cursor=0&*', async route => {
     const page = await (await route.fetch()).json();
     await route.fulfill({ json: { ...page, hasMore: true, remainingCount: 5 } });
   });
