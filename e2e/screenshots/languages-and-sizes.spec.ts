@@ -5,6 +5,7 @@ import { pressRow } from '../pages/account';
 import { getButton, getTextbox } from '../pages/planning';
 import { createHymn, demoAccount, saveScreenshot, viewports } from '../support';
 import { imageFile, test, videoFile } from '../support/mediaRoom';
+import { emulateSafeArea, safeAreas } from './safeArea';
 
 const longTitle = 'O for a Thousand Tongues to Sing My Great Redeemer’s Praise';
 
@@ -67,15 +68,21 @@ async function addFailedUpload(phone: Page, t) {
 const phoneVariants = [
   { prefix: 'phone/es', locale: 'es', viewport: viewports.smallPhone },
   { prefix: 'phone/pt', locale: 'pt-BR', viewport: viewports.smallPhone },
-  { prefix: 'phone/landscape', locale: 'en-GB', viewport: { width: 844, height: 390 } },
-  { prefix: 'ipad/portrait', locale: 'en-GB', viewport: viewports.tabletPortrait },
-  { prefix: 'ipad/landscape', locale: 'en-GB', viewport: viewports.tabletLandscape },
+  { prefix: 'phone/iphone', viewport: viewports.phone, insets: safeAreas.iPhone },
+  {
+    prefix: 'phone/landscape',
+    viewport: viewports.phoneLandscape,
+    insets: safeAreas.iPhoneLandscape,
+  },
+  { prefix: 'ipad/portrait', viewport: viewports.tabletPortrait, insets: safeAreas.iPad },
+  { prefix: 'ipad/landscape', viewport: viewports.tabletLandscape, insets: safeAreas.iPad },
 ];
 
-for (const { prefix, locale, viewport } of phoneVariants) {
+for (const { prefix, locale = 'en-GB', viewport, insets = {} } of phoneVariants) {
   test(`main screens as ${prefix}`, async ({ openPhone }) => {
     const { t } = createOperatorI18n(locale);
     const phone = await openPhone({ locale, viewport });
+    await emulateSafeArea(phone, insets);
     await getButton(phone, t('welcome:signIn')).waitFor();
     await saveScreenshot(phone, `${prefix}-welcome`);
     await signInLocalized(phone, t);
@@ -105,13 +112,15 @@ async function captureTabs(phone: Page, prefix: string, t) {
   }
 }
 
+const { signIn, forgotPassword, resetPassword, join, pair, ...roomPaths } = paths;
+
 for (const locale of ['es', 'pt-BR']) {
   test(`narrow panel pages in ${locale}`, async ({ openPage, liveRoom }) => {
     const { t } = createOperatorI18n(locale);
     const panel = await openPage('/', { locale });
     await signInLocalized(panel, t);
     const editor = getEditorPath('song', liveRoom.items[0].refId);
-    for (const [pageName, path] of Object.entries({ ...paths, editor })) {
+    for (const [pageName, path] of Object.entries({ ...roomPaths, editor })) {
       await panel.goto(path);
       await waitUntilConnectedLocalized(panel, t);
       for (const width of [768, 1024]) {

@@ -20,7 +20,7 @@ import {
 
 const viewportsByName = {
   'phone/NAME-360': viewports.smallPhone,
-  'phone/NAME-landscape': { width: viewports.phone.height, height: viewports.phone.width },
+  'phone/NAME-landscape': viewports.phoneLandscape,
   'ipad/NAME-portrait': viewports.tabletPortrait,
   'ipad/NAME': viewports.tabletLandscape,
   'phone/NAME': viewports.phone,

@@ -10,6 +10,7 @@ import { startPreviewServer, startTestServer, type TestServer } from '../../dev/
 export const viewports = {
   smallPhone: { width: 360, height: 740 },
   phone: { width: 390, height: 844 },
+  phoneLandscape: { width: 844, height: 390 },
   tabletPortrait: { width: 820, height: 1180 },
   tabletLandscape: { width: 1180, height: 820 },
   desktop: { width: 1440, height: 860 },
@@ -18,6 +19,8 @@ export const viewports = {
 
 interface PhoneOptions extends BrowserContextOptions {
   deniedPermission?: 'camera' | 'microphone';
+  /** System behaviour that the preview emulates. `keyboardHeight` is in points. */
+  emulation?: { fontScale?: number; keyboardHeight?: number };
 }
 
 interface TestFixtures {
@@ -73,8 +76,11 @@ export const test = base.extend<TestFixtures, { phonePreviewUrl: string }>({
   },
 
   openPhone: async ({ openPage, phonePreviewUrl, server }, use) => {
-    await use(({ deniedPermission = '', ...options } = {}) => {
+    await use(({ deniedPermission = '', emulation = {}, ...options } = {}) => {
       const query = new URLSearchParams({ server: server.url, deny: deniedPermission });
+      for (const [name, value] of Object.entries(emulation)) {
+        query.set(name, String(value));
+      }
       return openPage(`${phonePreviewUrl}/?${query}`, {
         viewport: viewports.phone,
         reducedMotion: 'reduce',
