@@ -39,6 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         style={[commonStyles.floating, isAtSide ? styles.sideBar : styles.bottomBar]}
       >
         {state.routes.map((route, index) => {
+          // BottomTabBarProps types a route's name as a string, whatever the navigator's param list.
           const name = route.name as keyof TabParamList;
           return (
             <DockButton

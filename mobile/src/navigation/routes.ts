@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { AccountParamList } from '../features/account/screens';
 import type { DisplaysParamList } from '../features/displays/screens';
 import type { ImportParamList } from '../features/import/screens';
@@ -30,9 +31,9 @@ export type RootStackParamList = {
   ReportParamList &
   SetlistParamList;
 
-declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads the types of useNavigation() from this namespace.
-  namespace ReactNavigation {
-    interface RootParamList extends RootStackParamList {}
-  }
+type RootStack = ReturnType<typeof createNativeStackNavigator<RootStackParamList>>;
+
+// Types the route names and parameters of useNavigation().
+declare module '@react-navigation/core' {
+  interface RootNavigator extends RootStack {}
 }
