@@ -3,7 +3,7 @@ import { formatKey, songLanguageNames } from '@versicle/core/songs';
 import { spacing } from '@versicle/core/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   BottomSheet,
   Card,
@@ -18,11 +18,18 @@ import {
 } from '../../ui';
 import { KeyOptions } from './KeyOptions';
 
+// At font scale 1. A row of fields wraps when its minimum widths do not fit.
+const MIN_AUTHOR_WIDTH = 130;
+const MIN_CCLI_NUMBER_WIDTH = 126;
+const MIN_COPYRIGHT_WIDTH = 170;
+const MIN_LANGUAGE_WIDTH = 120;
+
 /** Title, author, key and CCLI number. */
 export function SongDetailsCard({ editor }: { editor: SongFormState }): ReactElement {
   const { t } = useTranslation('songEditor');
   const { control, song, editSong } = editor;
   const keySheet = useSheet();
+  const { fontScale } = useWindowDimensions();
 
   function selectKey(key: string): void {
     editSong(current => ({ ...current, key }));
@@ -32,24 +39,32 @@ export function SongDetailsCard({ editor }: { editor: SongFormState }): ReactEle
   return (
     <Card>
       <FormTextField control={control} name="title" label={t('title')} autoCapitalize="words" />
-      <FormTextField control={control} name="author" label={t('author')} autoCapitalize="words" />
-      <View style={styles.row}>
-        <Field label={t('key')}>
-          <Touchable
-            aria-label={`${t('key')}: ${formatKey(song.key) || t('noKey')}`}
-            style={[fieldStyles.box, styles.keyButton]}
-            onPress={keySheet.open}
-          >
-            <Text>{formatKey(song.key) || t('noKeyShort')}</Text>
-          </Touchable>
-        </Field>
+      <View style={styles.wrappingRow}>
         <FormTextField
           control={control}
-          name="ccliNumber"
-          label={t('ccliNumber')}
-          inputMode="numeric"
-          style={styles.wideField}
+          name="author"
+          label={t('author')}
+          autoCapitalize="words"
+          style={[styles.wideField, { width: MIN_AUTHOR_WIDTH * fontScale }]}
         />
+        <View style={styles.keyAndNumber}>
+          <Field label={t('key')}>
+            <Touchable
+              aria-label={`${t('key')}: ${formatKey(song.key) || t('noKey')}`}
+              style={[fieldStyles.box, styles.keyButton]}
+              onPress={keySheet.open}
+            >
+              <Text>{formatKey(song.key) || t('noKeyShort')}</Text>
+            </Touchable>
+          </Field>
+          <FormTextField
+            control={control}
+            name="ccliNumber"
+            label={t('ccliNumber')}
+            inputMode="numeric"
+            style={[styles.narrowField, { width: MIN_CCLI_NUMBER_WIDTH * fontScale }]}
+          />
+        </View>
       </View>
       <BottomSheet title={t('key')} isVisible={keySheet.isVisible} onClose={keySheet.close}>
         <KeyOptions value={song.key} emptyLabel={t('noKey')} onSelect={selectKey} />
@@ -64,18 +79,19 @@ export function SongCopyrightCard({ editor }: { editor: SongFormState }): ReactE
   const { control, song } = editor;
   const languageSheet = useSheet();
   const languageOptions = listLanguageOptions(editor);
+  const { fontScale } = useWindowDimensions();
   return (
-    <Card style={styles.row}>
+    <Card style={styles.wrappingRow}>
       <FormTextField
         control={control}
         name="copyright"
         label={t('copyright')}
-        style={styles.wideField}
+        style={[styles.wideField, { width: MIN_COPYRIGHT_WIDTH * fontScale }]}
       />
       <SelectField
         label={t('language')}
         value={songLanguageNames[song.language] ?? song.language}
-        style={styles.narrowField}
+        style={[styles.narrowField, { width: MIN_LANGUAGE_WIDTH * fontScale }]}
         onPress={languageSheet.open}
       />
       <MenuSheet sheet={languageSheet} title={t('language')} actions={languageOptions} />
@@ -84,8 +100,14 @@ export function SongCopyrightCard({ editor }: { editor: SongFormState }): ReactE
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  wideField: { flex: 3 },
-  keyButton: { minWidth: 96 },
-  narrowField: { flex: 2 },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    rowGap: spacing.md,
+  },
+  keyAndNumber: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: spacing.sm },
+  wideField: { flexGrow: 4, flexShrink: 1 },
+  narrowField: { flexGrow: 1, flexShrink: 1 },
+  keyButton: { minWidth: 58, justifyContent: 'center', paddingHorizontal: spacing.sm },
 });
