@@ -1,12 +1,13 @@
 import type { MenuAction } from '@versicle/core/feedback';
 import { colors, radii, spacing } from '@versicle/core/theme';
-import { Text, type ColorName } from '@versicle/native-ui/text';
+import type { ColorName } from '@versicle/native-ui/text';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 import { commonStyles } from './commonStyles';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ActionSheetProps extends Pick<

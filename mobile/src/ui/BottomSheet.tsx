@@ -1,5 +1,4 @@
 import { colors, radii, spacing } from '@versicle/core/theme';
-import { Text } from '@versicle/native-ui/text';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { commonStyles } from './commonStyles';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';
+import { Text } from './Text';
 
 export interface BottomSheetProps {
   isVisible: boolean;

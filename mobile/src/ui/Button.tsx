@@ -1,9 +1,11 @@
 import { colors, radii, sizes, spacing } from '@versicle/core/theme';
-import { Text, type ColorName } from '@versicle/native-ui/text';
+import type { ColorName } from '@versicle/native-ui/text';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { commonStyles } from './commonStyles';
+import { useIsLargeFont } from './fontScale';
+import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const labelColors = {
@@ -38,6 +40,7 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactElement {
   const labelColor = labelColors[variant];
+  const areIconsVisible = !useIsLargeFont();
   return (
     <Touchable
       aria-label={label}
@@ -47,7 +50,7 @@ export function Button({
       style={[styles.button, styles[variant], size === 'small' && styles.small, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-      {Icon && !isLoading && <Icon size={20} color={colors[labelColor]} />}
+      {Icon && areIconsVisible && !isLoading && <Icon size={20} color={colors[labelColor]} />}
       <Text
         variant="label"
         color={labelColor}
@@ -57,7 +60,7 @@ export function Button({
       >
         {label}
       </Text>
-      {TrailingIcon && <TrailingIcon size={20} color={colors[labelColor]} />}
+      {TrailingIcon && areIconsVisible && <TrailingIcon size={20} color={colors[labelColor]} />}
     </Touchable>
   );
 }

@@ -1,10 +1,12 @@
 import { colors, radii, sizes } from '@versicle/core/theme';
-import { Text, type ColorName } from '@versicle/native-ui/text';
+import type { ColorName } from '@versicle/native-ui/text';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
-import { BAR_MAX_FONT_SCALE, commonStyles } from './commonStyles';
+import { commonStyles } from './commonStyles';
 import { Dot } from './Dot';
+import { BAR_MAX_FONT_SCALE } from './fontScale';
+import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const CHIP_HEIGHT = 38;

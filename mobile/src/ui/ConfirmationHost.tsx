@@ -1,12 +1,12 @@
 import { useFeedbackState } from '@versicle/core/feedback';
 import { colors, radii, spacing } from '@versicle/core/theme';
-import { Text } from '@versicle/native-ui/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';
+import { Text } from './Text';
 
 /** Renders the dialog that `useFeedback().confirm()` opens. */
 export function ConfirmationHost(): ReactElement {

@@ -1,9 +1,10 @@
 import { colors, radii } from '@versicle/core/theme';
-import { Text, type ColorName } from '@versicle/native-ui/text';
+import type { ColorName } from '@versicle/native-ui/text';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { BAR_MAX_FONT_SCALE } from './commonStyles';
+import { BAR_MAX_FONT_SCALE } from './fontScale';
+import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const activeLabelColors = { tinted: 'primary', solid: 'onPrimary' } satisfies Record<

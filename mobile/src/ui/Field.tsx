@@ -1,7 +1,9 @@
 import { colors, fontSizes, radii, spacing } from '@versicle/core/theme';
-import { fontFamilies, Text } from '@versicle/native-ui/text';
+import { fontFamilies } from '@versicle/native-ui/text';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { MAX_FONT_SCALE } from './fontScale';
+import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
@@ -46,7 +48,8 @@ export function Field({
   );
 }
 
-export const inputColorProps = {
+export const commonInputProps = {
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
   keyboardAppearance: 'dark',
   placeholderTextColor: colors.textMuted,
   // Android paints selectionColor opaque behind the text; its theme supplies a translucent amber.
@@ -65,6 +68,8 @@ export const fieldStyles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surfaceInset,
   },
+  // Makes a box around a Text as high as one around an input, at every font scale.
+  selectBox: { paddingVertical: 9 },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.error },
   // The box shows the focus state, so the input has no outline.

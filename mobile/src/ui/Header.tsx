@@ -1,13 +1,14 @@
 import { colors, radii, sizes, spacing } from '@versicle/core/theme';
-import { Text } from '@versicle/native-ui/text';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BAR_MAX_FONT_SCALE, commonStyles } from './commonStyles';
+import { commonStyles } from './commonStyles';
 import { Dot } from './Dot';
+import { BAR_MAX_FONT_SCALE } from './fontScale';
 import { IconButton } from './IconButton';
+import { Text } from './Text';
 
 interface HeaderProps {
   title: string;

@@ -1,9 +1,9 @@
 import { formatKey } from '@versicle/core/songs';
 import { colors, radii } from '@versicle/core/theme';
-import { Text } from '@versicle/native-ui/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BAR_MAX_FONT_SCALE } from './commonStyles';
+import { BAR_MAX_FONT_SCALE } from './fontScale';
+import { Text } from './Text';
 
 /** Shows a song's key. It renders nothing when `musicalKey` is empty. */
 export function KeyBadge({ musicalKey }: { musicalKey?: string | null }): ReactElement | null {

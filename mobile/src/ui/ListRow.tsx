@@ -1,11 +1,13 @@
 import { colors, spacing } from '@versicle/core/theme';
-import { Text, textStyles } from '@versicle/native-ui/text';
+import { textStyles } from '@versicle/native-ui/text';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from './Card';
 import { commonStyles } from './commonStyles';
 import { Dot } from './Dot';
+import { useFontScale, useIsLargeFont } from './fontScale';
+import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
@@ -16,7 +18,10 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   isSubtitleSingleLine?: boolean;
   /** Colour of a dot before `subtitle`. */
   dotColor?: string;
+  /** A decorative tile. A large font takes its space. */
   leading?: ReactNode;
+  /** Shows the checked state at the start of the row, at every font scale. */
+  checkMark?: ReactNode;
   /** Non-interactive content at the end of the pressable area, such as a KeyBadge. */
   accessory?: ReactNode;
   /** Controls after the pressable area. Screen readers cannot reach nested controls. */
@@ -32,6 +37,7 @@ export function ListRow({
   isSubtitleSingleLine = false,
   dotColor,
   leading,
+  checkMark,
   accessory,
   trailing,
   hasChevron = false,
@@ -39,24 +45,31 @@ export function ListRow({
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
-  const lineHeight = textStyles.caption.lineHeight * useWindowDimensions().fontScale;
+  const lineHeight = textStyles.caption.lineHeight * useFontScale();
+  const isLargeFont = useIsLargeFont();
   const contentStyle = [styles.content, Boolean(trailing) && styles.contentBeforeTrailing];
   const content = (
     <>
-      {leading}
+      {checkMark}
+      {!isLargeFont && leading}
       <View style={commonStyles.fill}>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={isLargeFont ? 3 : 1}>
           {title}
         </Text>
         {subtitle ? (
           <View
             style={[
               styles.subtitle,
-              isSubtitleSingleLine && [styles.clipped, { height: lineHeight }],
+              isSubtitleSingleLine && !isLargeFont && [styles.clipped, { height: lineHeight }],
             ]}
           >
             {dotColor ? <Dot color={dotColor} /> : null}
-            <Text variant="caption" color="textMuted" numberOfLines={3} style={commonStyles.shrink}>
+            <Text
+              variant="caption"
+              color="textMuted"
+              numberOfLines={isLargeFont ? 5 : 3}
+              style={commonStyles.shrink}
+            >
               {subtitle}
             </Text>
           </View>

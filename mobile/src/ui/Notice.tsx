@@ -1,5 +1,4 @@
 import { colors, radii, spacing } from '@versicle/core/theme';
-import { Text } from '@versicle/native-ui/text';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
@@ -7,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { commonStyles } from './commonStyles';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 

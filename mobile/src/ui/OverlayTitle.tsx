@@ -1,7 +1,8 @@
 import { durationsMs } from '@versicle/core/theme';
-import { Text, type TextProps } from '@versicle/native-ui/text';
+import type { TextProps } from '@versicle/native-ui/text';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, type Text as NativeText } from 'react-native';
+import { Text } from './Text';
 
 /** The heading of a sheet or dialog. It takes the screen reader's focus, as a native modal would. */
 export function OverlayTitle(props: TextProps): ReactElement {

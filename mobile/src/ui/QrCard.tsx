@@ -1,9 +1,9 @@
 import { colors, radii, spacing } from '@versicle/core/theme';
-import { Text } from '@versicle/native-ui/text';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Card } from './Card';
+import { Text } from './Text';
 
 interface QrCardProps {
   /** The encoded text. */

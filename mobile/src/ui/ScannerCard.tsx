@@ -1,6 +1,5 @@
 import { usePlatform } from '@versicle/core/platform';
 import { colors, radii, spacing } from '@versicle/core/theme';
-import { Text } from '@versicle/native-ui/text';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
+import { Text } from './Text';
 
 type CameraStatus = 'requesting' | 'ready' | 'denied' | 'inSettings' | 'unavailable';
 

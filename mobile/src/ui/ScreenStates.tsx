@@ -1,13 +1,14 @@
 import { colors, spacing } from '@versicle/core/theme';
-import { Text } from '@versicle/native-ui/text';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
+import { useIsLargeFont } from './fontScale';
 import { IconTile } from './IconTile';
 import { SongTile } from './SongTile';
+import { Text } from './Text';
 import { useIsShortWindow } from './windowLayout';
 
 const TILE_SIZE = 82;
@@ -29,6 +30,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   const isShort = useIsShortWindow();
+  const isLargeFont = useIsLargeFont();
   const tile = icon ? (
     <IconTile icon={icon} color="primary" size={TILE_SIZE} />
   ) : (
@@ -36,7 +38,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
   );
   return (
     <View style={styles.state}>
-      {!isShort && tile}
+      {!isShort && !isLargeFont && tile}
       <Text role="heading" variant="title" isCentered>
         {title}
       </Text>

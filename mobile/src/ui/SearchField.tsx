@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsLargeFont } from './fontScale';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -12,12 +13,14 @@ interface SearchFieldProps extends TextFieldProps {
   onChangeText: (query: string) => void;
 }
 
-export function SearchField(props: SearchFieldProps): ReactElement {
+export function SearchField({ placeholder, ...props }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeFont = useIsLargeFont();
   return (
     <TextField
       role="searchbox"
       isLabelHidden
+      placeholder={isLargeFont ? props.label : placeholder}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -1,7 +1,7 @@
 import { spacing } from '@versicle/core/theme';
-import { Text } from '@versicle/native-ui/text';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Text } from './Text';
 
 /** The heading of a group of rows or cards. */
 export function SectionLabel({ children }: { children: string }): ReactElement {

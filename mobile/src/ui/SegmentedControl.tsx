@@ -1,8 +1,9 @@
 import { colors, radii, sizes } from '@versicle/core/theme';
-import { Text } from '@versicle/native-ui/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BAR_MAX_FONT_SCALE, commonStyles } from './commonStyles';
+import { commonStyles } from './commonStyles';
+import { BAR_MAX_FONT_SCALE } from './fontScale';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {

@@ -1,9 +1,9 @@
 import { colors } from '@versicle/core/theme';
-import { Text } from '@versicle/native-ui/text';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { commonStyles } from './commonStyles';
 import { Field, fieldStyles, type FieldProps } from './Field';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface SelectFieldProps extends FieldProps {
@@ -17,7 +17,7 @@ export function SelectField({ value, onPress, ...fieldProps }: SelectFieldProps)
     <Field {...fieldProps}>
       <Touchable
         aria-label={`${fieldProps.label}: ${value}`}
-        style={fieldStyles.box}
+        style={[fieldStyles.box, fieldStyles.selectBox]}
         onPress={onPress}
       >
         <Text numberOfLines={1} style={commonStyles.fill}>

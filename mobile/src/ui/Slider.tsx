@@ -2,10 +2,10 @@ import NativeSlider, {
   type SliderProps as NativeSliderProps,
 } from '@react-native-community/slider';
 import { colors, sizes } from '@versicle/core/theme';
-import { Text } from '@versicle/native-ui/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStyles } from './commonStyles';
+import { Text } from './Text';
 
 interface SliderProps extends Pick<
   NativeSliderProps,

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { Field, fieldStyles, inputColorProps, type FieldProps } from './Field';
+import { commonInputProps, Field, fieldStyles, type FieldProps } from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -37,7 +37,7 @@ export function TextField({
           aria-label={label}
           // iOS scrolls the caret above the keyboard only if a multiline input does not scroll itself.
           scrollEnabled={inputProps.multiline ? false : undefined}
-          {...inputColorProps}
+          {...commonInputProps}
           {...inputProps}
           style={[fieldStyles.input, inputProps.multiline && fieldStyles.multiline, inputStyle]}
           onFocus={event => {

@@ -4,9 +4,6 @@ import { StyleSheet } from 'react-native';
 /** Maximum width of a single column of content on a tablet. */
 const READABLE_WIDTH = 680;
 
-/** Font scale limit for text in fixed-height bars, such as the header, dock and tab bar. */
-export const BAR_MAX_FONT_SCALE = 1.3;
-
 export const commonStyles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },

@@ -31,7 +31,7 @@ export function SongEntryRow({ entry, onToggle, onPreview }: SongEntryRowProps):
           {fileName}
         </>
       }
-      leading={
+      checkMark={
         isSelected ? (
           <CircleCheck size={30} color={colors.onPrimary} fill={colors.primary} />
         ) : (

@@ -6,7 +6,6 @@ import {
   type SongFormState,
 } from '@versicle/core/songEditor';
 import { colors, radii, sectionColors, sizes, spacing } from '@versicle/core/theme';
-import { Text } from '@versicle/native-ui/text';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -16,6 +15,7 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { usePlatform } from '@versicle/core/platform';
 import {
+  BAR_MAX_FONT_SCALE,
   Card,
   Chip,
   commonStyles,
@@ -23,6 +23,7 @@ import {
   IconButton,
   MenuSheet,
   NameSheet,
+  Text,
   Touchable,
   useSheet,
 } from '../../ui';
@@ -45,7 +46,12 @@ export function ArrangementCard({ editor }: { editor: SongFormState }): ReactEle
   return (
     <Card style={[commonStyles.floating, styles.card]}>
       <View style={commonStyles.row}>
-        <Text role="heading" variant="overline" color="textMuted">
+        <Text
+          role="heading"
+          variant="overline"
+          color="textMuted"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
           {t('arrangement')}
         </Text>
         <Touchable

@@ -1,22 +1,25 @@
 import type { Section } from '@versicle/core/api';
 import { useFocusOnError, useSectionEditor, type SongFormState } from '@versicle/core/songEditor';
 import { colors, sectionColors, sizes, spacing } from '@versicle/core/theme';
-import { Text, textStyles } from '@versicle/native-ui/text';
+import { textStyles } from '@versicle/native-ui/text';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import {
+  BAR_MAX_FONT_SCALE,
   Card,
+  commonInputProps,
   commonStyles,
   Dot,
   Field,
   IconButton,
-  inputColorProps,
   MenuSheet,
+  Text,
   TextField,
   Touchable,
+  useIsLargeFont,
   useSheet,
 } from '../../ui';
 import { AutoAdvanceField } from './AutoAdvanceField';
@@ -35,6 +38,8 @@ export function SectionCard({ editor, section, index, autoFocus }: SectionCardPr
   const inputRef = useFocusOnError<TextInput>(editor, `sections.${index}`);
   const typeSheet = useSheet();
   const menuSheet = useSheet();
+  const isLargeFont = useIsLargeFont();
+  const optionStyle = !isLargeFont && commonStyles.fill;
   const lyricsLabel = t('lyricsOf', { label: name });
 
   return (
@@ -51,7 +56,7 @@ export function SectionCard({ editor, section, index, autoFocus }: SectionCardPr
           </Text>
           <ChevronDown size={18} color={colors.textMuted} />
         </Touchable>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {t('slideCount', { count: sectionEditor.slideCount })}
         </Text>
         <IconButton
@@ -68,7 +73,7 @@ export function SectionCard({ editor, section, index, autoFocus }: SectionCardPr
           value={text.value}
           onChangeText={text.onChangeText}
           placeholder={t('lyricsPlaceholder')}
-          {...inputColorProps}
+          {...commonInputProps}
           autoFocus={autoFocus}
           multiline
           scrollEnabled={false}
@@ -78,9 +83,9 @@ export function SectionCard({ editor, section, index, autoFocus }: SectionCardPr
       <LongSlideNotice text={text.value} onSplit={text.onChangeText} />
       {sectionEditor.areOptionsVisible && (
         <View style={styles.options}>
-          <View style={styles.optionRow}>
-            <TextField {...sectionEditor.label} label={t('label')} style={commonStyles.fill} />
-            <AutoAdvanceField {...sectionEditor.autoAdvance} style={commonStyles.fill} />
+          <View style={isLargeFont ? styles.optionColumn : styles.optionRow}>
+            <TextField {...sectionEditor.label} label={t('label')} style={optionStyle} />
+            <AutoAdvanceField {...sectionEditor.autoAdvance} style={optionStyle} />
           </View>
           <TextField
             {...sectionEditor.notes}
@@ -128,5 +133,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
   },
   optionRow: { flexDirection: 'row', gap: spacing.sm },
+  optionColumn: { gap: spacing.md },
   notes: { minHeight: sizes.touchTarget },
 });

@@ -3,7 +3,7 @@ import { formatKey, songLanguageNames } from '@versicle/core/songs';
 import { spacing } from '@versicle/core/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   BottomSheet,
   Card,
@@ -14,6 +14,7 @@ import {
   SelectField,
   Text,
   Touchable,
+  useFontScale,
   useSheet,
 } from '../../ui';
 import { KeyOptions } from './KeyOptions';
@@ -29,7 +30,7 @@ export function SongDetailsCard({ editor }: { editor: SongFormState }): ReactEle
   const { t } = useTranslation('songEditor');
   const { control, song, editSong } = editor;
   const keySheet = useSheet();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   function selectKey(key: string): void {
     editSong(current => ({ ...current, key }));
@@ -51,7 +52,7 @@ export function SongDetailsCard({ editor }: { editor: SongFormState }): ReactEle
           <Field label={t('key')}>
             <Touchable
               aria-label={`${t('key')}: ${formatKey(song.key) || t('noKey')}`}
-              style={[fieldStyles.box, styles.keyButton]}
+              style={[fieldStyles.box, fieldStyles.selectBox, styles.keyButton]}
               onPress={keySheet.open}
             >
               <Text>{formatKey(song.key) || t('noKeyShort')}</Text>
@@ -79,7 +80,7 @@ export function SongCopyrightCard({ editor }: { editor: SongFormState }): ReactE
   const { control, song } = editor;
   const languageSheet = useSheet();
   const languageOptions = listLanguageOptions(editor);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Card style={styles.wrappingRow}>
       <FormTextField

@@ -2,9 +2,10 @@ import { useAddSection, type SongFormState } from '@versicle/core/songEditor';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, useIsShortWindow, useSheet } from '../../ui';
+import { Button, Notice, useSheet } from '../../ui';
 import { TranslationsCard } from '../translation/TranslationsCard';
 import { ArrangementCard } from './ArrangementCard';
+import { useIsArrangementDocked } from './ArrangementDock';
 import { SectionCard } from './SectionCard';
 import { SectionChipSheet } from './SectionChipSheet';
 import { SongCopyrightCard, SongDetailsCard } from './SongDetailsCard';
@@ -14,7 +15,7 @@ export function SongForm({ editor }: { editor: SongFormState }): ReactElement {
   const { t } = useTranslation('songEditor');
   const { addActions, addedSectionId } = useAddSection(editor);
   const addSheet = useSheet();
-  const isShortWindow = useIsShortWindow();
+  const isArrangementDocked = useIsArrangementDocked();
   const sectionsError = editor.getError('sections');
   return (
     <>
@@ -30,7 +31,7 @@ export function SongForm({ editor }: { editor: SongFormState }): ReactElement {
       ))}
       {sectionsError !== undefined && <Notice tone="error" message={sectionsError} />}
       <Button label={t('addSection')} variant="link" icon={Plus} onPress={addSheet.open} />
-      {isShortWindow && <ArrangementCard editor={editor} />}
+      {!isArrangementDocked && <ArrangementCard editor={editor} />}
       <SongCopyrightCard editor={editor} />
       <TranslationsCard editor={editor} />
       <SectionChipSheet sheet={addSheet} title={t('addSection')} actions={addActions} />

@@ -2,7 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useViewedEntry, useWakeLock } from '@versicle/core/liveControl';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { commonStyles, Screen, SCREEN_GAP, useIsShortWindow, useScreenPadding } from '../../ui';
+import {
+  commonStyles,
+  Screen,
+  SCREEN_GAP,
+  useFontScale,
+  useIsShortWindow,
+  useScreenPadding,
+} from '../../ui';
 import { RoomPreview } from '../displays/RoomPreview';
 import { SetlistPane } from '../setlist/SetlistPane';
 import { Dock } from './Dock';
@@ -18,7 +25,8 @@ export function LiveScreen(): ReactElement {
   const { paddingLeft, paddingRight } = useScreenPadding();
   const isShort = useIsShortWindow();
   const { setlistPaneWidth, previewPaneWidth, columnCount } = getLiveLayout({
-    ...useWindowDimensions(),
+    width: useWindowDimensions().width,
+    fontScale: useFontScale(),
     horizontalInset: paddingLeft + paddingRight,
   });
   const { viewedEntry, openItem } = useViewedEntry();

@@ -1,13 +1,13 @@
 import { useUploadStatus } from '@versicle/core/media';
 import type { SetlistEntry } from '@versicle/core/setlist';
 import { useEntrySummary } from '@versicle/core/setlistEditor';
-import { fontFamilies, Text } from '@versicle/native-ui/text';
+import { fontFamilies } from '@versicle/native-ui/text';
 import TimerIcon from 'lucide-react-native/icons/timer';
 import Type from 'lucide-react-native/icons/type';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip, IconTile, KeyBadge, ListRow, SongTile, type ListRowProps } from '../../ui';
+import { Chip, IconTile, KeyBadge, ListRow, SongTile, Text, type ListRowProps } from '../../ui';
 import { MediaTile } from '../media/MediaThumbnail';
 
 interface EntryRowProps extends Omit<ListRowProps, 'title'> {

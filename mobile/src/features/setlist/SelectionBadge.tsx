@@ -1,8 +1,7 @@
 import { colors, radii } from '@versicle/core/theme';
-import { Text } from '@versicle/native-ui/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BAR_MAX_FONT_SCALE, commonStyles } from '../../ui';
+import { BAR_MAX_FONT_SCALE, commonStyles, Text } from '../../ui';
 
 /** Shows a row's 1-based position in the selection, or an empty ring if `selectionNumber` is 0. */
 export function SelectionBadge({ selectionNumber }: { selectionNumber: number }): ReactElement {

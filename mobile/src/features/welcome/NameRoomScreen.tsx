@@ -5,16 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  BAR_MAX_FONT_SCALE,
-  Button,
-  Chip,
-  commonStyles,
-  FormTextField,
-  IconButton,
-  Screen,
-  Text,
-} from '../../ui';
+import { Button, Chip, commonStyles, FormTextField, IconButton, Screen, Text } from '../../ui';
 import { welcomeStyles } from './welcomeStyles';
 
 const SUGGESTION_NAMES = ['morning', 'hall', 'youth'] as const;
@@ -45,7 +36,7 @@ export function NameRoomScreen(): ReactElement {
     >
       <View style={welcomeStyles.content}>
         <Logo />
-        <Text role="heading" variant="display" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        <Text role="heading" variant="display">
           {t('title')}
         </Text>
         <Text color="textMuted" style={welcomeStyles.message}>

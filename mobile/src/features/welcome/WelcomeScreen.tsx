@@ -21,6 +21,22 @@ export function WelcomeScreen(): ReactElement {
   const isShort = useIsShortWindow();
   const fontSize =
     fontSizes.display * Math.min(1, useWindowDimensions().width / FULL_HEADLINE_WIDTH);
+  const actions = (
+    <View style={[welcomeStyles.actions, isShort && commonStyles.fill]}>
+      {isSessionRevoked && <Notice message={t('sessionRevoked')} />}
+      <Button label={t('getStarted')} onPress={() => dispatch(startGuestSession())} />
+      <Button
+        label={t('signIn')}
+        variant="secondary"
+        onPress={() => navigation.navigate('SignIn')}
+      />
+      <Button
+        label={t('joinRoom')}
+        variant="link"
+        onPress={() => navigation.navigate('JoinRoom')}
+      />
+    </View>
+  );
 
   return (
     <Screen
@@ -34,6 +50,7 @@ export function WelcomeScreen(): ReactElement {
           onPress={() => navigation.navigate('ServerAddress')}
         />
       }
+      footer={!isShort && actions}
     >
       <View style={[styles.columns, isShort && commonStyles.row]}>
         <View style={[welcomeStyles.content, isShort && styles.sideContent]}>
@@ -43,7 +60,14 @@ export function WelcomeScreen(): ReactElement {
               t={t}
               i18nKey="headline"
               components={{
-                accent: <Text variant="display" color="primary" style={{ fontSize }} />,
+                accent: (
+                  <Text
+                    variant="display"
+                    color="primary"
+                    allowFontScaling={false}
+                    style={{ fontSize }}
+                  />
+                ),
               }}
             />
           </Text>
@@ -51,20 +75,7 @@ export function WelcomeScreen(): ReactElement {
             {t('tagline')}
           </Text>
         </View>
-        <View style={[welcomeStyles.actions, isShort && commonStyles.fill]}>
-          {isSessionRevoked && <Notice message={t('sessionRevoked')} />}
-          <Button label={t('getStarted')} onPress={() => dispatch(startGuestSession())} />
-          <Button
-            label={t('signIn')}
-            variant="secondary"
-            onPress={() => navigation.navigate('SignIn')}
-          />
-          <Button
-            label={t('joinRoom')}
-            variant="link"
-            onPress={() => navigation.navigate('JoinRoom')}
-          />
-        </View>
+        {isShort && actions}
       </View>
     </Screen>
   );
