@@ -3,12 +3,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStyles } from './commonStyles';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';
 import { Text } from './Text';
+import { useBottomInset } from './windowLayout';
 
 export interface BottomSheetProps {
   isVisible: boolean;
@@ -33,7 +33,7 @@ export function BottomSheet({
   children,
 }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  const paddingBottom = Math.max(useBottomInset(), spacing.lg);
   return (
     <Overlay isVisible={isVisible} placement="bottom" onClose={onClose}>
       <View

@@ -36,7 +36,7 @@ export function Screen({
         <View style={[commonStyles.fill, padding]}>
           <View style={[styles.column, !isFullWidth && commonStyles.readable]}>
             {header ? (
-              <View style={[styles.block, isHeaderHidden && styles.hidden]}>{header}</View>
+              <View style={[styles.block, isHeaderHidden && commonStyles.hidden]}>{header}</View>
             ) : null}
             {isScrollable ? (
               <ScrollView
@@ -59,6 +59,5 @@ export function Screen({
 const styles = StyleSheet.create({
   column: { flex: 1, gap: SCREEN_GAP },
   block: { paddingHorizontal: spacing.screenMargin, gap: SCREEN_GAP },
-  hidden: { display: 'none' },
   scrollContent: { flexGrow: 1 },
 });

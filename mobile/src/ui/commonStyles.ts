@@ -11,6 +11,7 @@ export const commonStyles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   centered: { alignItems: 'center', justifyContent: 'center' },
   readable: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
+  hidden: { display: 'none' },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.38 },
   /** Surface of the header, dock and tab bar. */

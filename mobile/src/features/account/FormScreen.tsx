@@ -3,7 +3,16 @@ import type { FormSubmission } from '@versicle/core/forms';
 import { spacing } from '@versicle/core/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Header, Notice, Screen, Text } from '../../ui';
+import {
+  Button,
+  Card,
+  commonStyles,
+  Header,
+  Notice,
+  Screen,
+  Text,
+  useIsKeyboardOpen,
+} from '../../ui';
 
 interface FormScreenProps {
   title: string;
@@ -30,6 +39,8 @@ export function FormScreen({
   children,
 }: FormScreenProps): ReactElement {
   const navigation = useNavigation();
+  // Makes space for the last field's error. The warning of a destructive form always shows.
+  const isIntroductionHidden = useIsKeyboardOpen() && !isDestructive;
   return (
     <Screen
       header={<Header title={title} onBack={navigation.goBack} />}
@@ -45,7 +56,7 @@ export function FormScreen({
         </>
       }
     >
-      <View style={styles.introduction}>
+      <View style={[styles.introduction, isIntroductionHidden && commonStyles.hidden]}>
         {heading ? <Text variant="title">{heading}</Text> : null}
         <Text color="textMuted">{message}</Text>
       </View>

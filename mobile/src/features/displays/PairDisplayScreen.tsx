@@ -2,16 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useDisplayAddress, usePairingForm } from '@versicle/core/displays';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Card,
+  commonStyles,
   fontFamilies,
   FormTextField,
   Header,
   Notice,
   ScannerCard,
   Screen,
+  useIsKeyboardOpen,
 } from '../../ui';
 
 export function PairDisplayScreen(): ReactElement {
@@ -19,6 +21,7 @@ export function PairDisplayScreen(): ReactElement {
   const navigation = useNavigation();
   const form = usePairingForm(navigation.goBack);
   const address = useDisplayAddress();
+  const isKeyboardOpen = useIsKeyboardOpen();
 
   return (
     <Screen
@@ -44,11 +47,15 @@ export function PairDisplayScreen(): ReactElement {
         </Card>
       }
     >
-      <ScannerCard onScan={form.handleScan} />
+      {/* The scanner stays mounted, so that it does not ask for the camera again. */}
+      <View style={[styles.scanner, isKeyboardOpen && commonStyles.hidden]}>
+        <ScannerCard onScan={form.handleScan} />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  scanner: { flexGrow: 1 },
   codeInput: { fontFamily: fontFamilies.mono, fontSize: 22, letterSpacing: 2, textAlign: 'center' },
 });

@@ -3,15 +3,16 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, EmptyState, TextField } from '../../ui';
+import { Button, Card, commonStyles, EmptyState, TextField, useIsKeyboardOpen } from '../../ui';
 
 export function SourceChoices(): ReactElement {
   const { t } = useTranslation('import');
   const { pickFiles } = useFileImport();
   const paste = usePasteImport();
+  const isKeyboardOpen = useIsKeyboardOpen();
   return (
     <>
-      <Card style={styles.filesCard}>
+      <Card style={[styles.filesCard, isKeyboardOpen && commonStyles.hidden]}>
         <EmptyState title={t('chooseTitle')} message={t('chooseMessage')}>
           <Button label={t('chooseFiles')} icon={FileUp} onPress={pickFiles} />
         </EmptyState>

@@ -1,7 +1,7 @@
 import type { SongFormState } from '@versicle/core/songEditor';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useIsKeyboardOpen, useIsLargeFont, useIsShortWindow } from '../../ui';
+import { View } from 'react-native';
+import { commonStyles, useIsKeyboardOpen, useIsLargeFont, useIsShortWindow } from '../../ui';
 import { ArrangementCard } from './ArrangementCard';
 
 /** False if a docked card would leave too little space for the form, which then contains it. */
@@ -20,10 +20,8 @@ export function ArrangementDock({ editor }: { editor: SongFormState }): ReactEle
   }
   // The card stays mounted, because its own name prompt opens the keyboard.
   return (
-    <View style={isKeyboardOpen && styles.hidden}>
+    <View style={isKeyboardOpen && commonStyles.hidden}>
       <ArrangementCard editor={editor} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({ hidden: { display: 'none' } });

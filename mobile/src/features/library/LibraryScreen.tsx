@@ -52,46 +52,48 @@ export function LibraryScreen(): ReactElement {
     <Screen
       isScrollable={false}
       header={
-        <Header
-          title={t('title')}
-          subtitle={
-            segment === 'playlists'
-              ? t('playlists:playlistCount', { count: playlistCount })
-              : t('songCount', { count: songCount })
-          }
-        >
-          {segment === 'songs' && (
-            <>
-              <IconButton
-                icon={FileUp}
-                label={t('import')}
-                onPress={() => navigation.navigate('Import')}
-              />
+        <>
+          <Header
+            title={t('title')}
+            subtitle={
+              segment === 'playlists'
+                ? t('playlists:playlistCount', { count: playlistCount })
+                : t('songCount', { count: songCount })
+            }
+          >
+            {segment === 'songs' && (
+              <>
+                <IconButton
+                  icon={FileUp}
+                  label={t('import')}
+                  onPress={() => navigation.navigate('Import')}
+                />
+                <IconButton
+                  icon={Plus}
+                  label={t('newSong')}
+                  variant="primary"
+                  onPress={() => navigation.navigate('SongEditor')}
+                />
+              </>
+            )}
+            {segment === 'playlists' && canEditPlaylists && (
               <IconButton
                 icon={Plus}
-                label={t('newSong')}
+                label={t('playlists:new')}
                 variant="primary"
-                onPress={() => navigation.navigate('SongEditor')}
+                onPress={promptForPlaylist}
               />
-            </>
-          )}
-          {segment === 'playlists' && canEditPlaylists && (
-            <IconButton
-              icon={Plus}
-              label={t('playlists:new')}
-              variant="primary"
-              onPress={promptForPlaylist}
-            />
-          )}
-        </Header>
+            )}
+          </Header>
+          <SegmentedControl
+            label={t('title')}
+            options={segments.map(value => ({ value, label: t(`segments.${value}`) }))}
+            value={segment}
+            onChange={selectSegment}
+          />
+        </>
       }
     >
-      <SegmentedControl
-        label={t('title')}
-        options={segments.map(value => ({ value, label: t(`segments.${value}`) }))}
-        value={segment}
-        onChange={selectSegment}
-      />
       <SearchField
         label={t('search')}
         placeholder={t(segment === 'songs' ? 'searchSongs' : 'searchNames')}

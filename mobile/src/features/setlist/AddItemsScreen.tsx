@@ -75,9 +75,12 @@ export function AddItemsScreen({ route }: ScreenProps<SetlistParamList, 'AddItem
     <Screen
       isScrollable={false}
       header={
-        <Header title={t('addFromLibrary')} subtitle={t('pickerHint')} onBack={navigation.goBack}>
-          <IconButton icon={Plus} label={t(`create.${kind}`)} onPress={() => openEditor(kind)} />
-        </Header>
+        <>
+          <Header title={t('addFromLibrary')} subtitle={t('pickerHint')} onBack={navigation.goBack}>
+            <IconButton icon={Plus} label={t(`create.${kind}`)} onPress={() => openEditor(kind)} />
+          </Header>
+          <SegmentedControl options={picker.kindOptions} value={kind} onChange={picker.setKind} />
+        </>
       }
       footer={
         <Button
@@ -87,7 +90,6 @@ export function AddItemsScreen({ route }: ScreenProps<SetlistParamList, 'AddItem
         />
       }
     >
-      <SegmentedControl options={picker.kindOptions} value={kind} onChange={picker.setKind} />
       <SearchField
         label={t('library:search')}
         placeholder={t(kind === 'song' ? 'library:searchSongs' : 'library:searchNames')}

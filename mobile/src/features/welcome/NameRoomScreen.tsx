@@ -1,11 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRoomNameForm } from '@versicle/core/rooms';
+import { spacing } from '@versicle/core/theme';
 import { Logo } from '@versicle/native-ui/brand';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Chip, commonStyles, FormTextField, IconButton, Screen, Text } from '../../ui';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Chip,
+  commonStyles,
+  FormTextField,
+  IconButton,
+  Screen,
+  Text,
+  useIsKeyboardOpen,
+} from '../../ui';
 import { welcomeStyles } from './welcomeStyles';
 
 const SUGGESTION_NAMES = ['morning', 'hall', 'youth'] as const;
@@ -14,6 +24,7 @@ export function NameRoomScreen(): ReactElement {
   const { t } = useTranslation('welcome', { keyPrefix: 'nameRoom' });
   const navigation = useNavigation();
   const { control, setValue, submit } = useRoomNameForm();
+  const isKeyboardOpen = useIsKeyboardOpen();
   const suggestions = SUGGESTION_NAMES.map(name => t(`suggestions.${name}`));
 
   return (
@@ -34,12 +45,12 @@ export function NameRoomScreen(): ReactElement {
         </View>
       }
     >
-      <View style={welcomeStyles.content}>
-        <Logo />
-        <Text role="heading" variant="display">
+      <View style={[welcomeStyles.content, isKeyboardOpen && styles.compactContent]}>
+        {!isKeyboardOpen && <Logo />}
+        <Text role="heading" variant={isKeyboardOpen ? 'title' : 'display'}>
           {t('title')}
         </Text>
-        <Text color="textMuted" style={welcomeStyles.message}>
+        <Text color="textMuted" style={!isKeyboardOpen && welcomeStyles.message}>
           {t('message')}
         </Text>
         <FormTextField
@@ -65,3 +76,5 @@ export function NameRoomScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ compactContent: { gap: spacing.md, paddingVertical: 0 } });
