@@ -48,6 +48,11 @@ body,
   text-rendering: geometricPrecision;
 }
 
+/* A native view does not shrink unless its style says so. */
+svg {
+  flex-shrink: 0;
+}
+
 /* A native multiline TextInput grows with its text. */
 textarea {
   field-sizing: content;

@@ -28,6 +28,7 @@ function getLabelColor(action: MenuAction): ColorName {
 
 /** Lists commands as buttons, or options (`isSelected` defined) as radio buttons. Selecting one closes the sheet. */
 export function ActionSheet({ actions, icons, ...sheetProps }: ActionSheetProps): ReactElement {
+  const hasIcons = actions.some(action => icons?.[action.id] !== undefined);
   return (
     <BottomSheet {...sheetProps}>
       <View style={styles.list}>
@@ -46,7 +47,11 @@ export function ActionSheet({ actions, icons, ...sheetProps }: ActionSheetProps)
                 action.onSelect();
               }}
             >
-              {Icon && <Icon size={20} color={colors[labelColor]} />}
+              {hasIcons && (
+                <View style={styles.iconColumn}>
+                  {Icon && <Icon size={20} color={colors[labelColor]} />}
+                </View>
+              )}
               <Text variant="label" color={labelColor} style={commonStyles.fill}>
                 {action.label}
               </Text>
@@ -62,5 +67,6 @@ export function ActionSheet({ actions, icons, ...sheetProps }: ActionSheetProps)
 const styles = StyleSheet.create({
   list: { borderRadius: radii.button, backgroundColor: colors.surfaceElevated },
   action: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  iconColumn: { width: 20 },
   separated: { borderTopWidth: 1, borderTopColor: colors.border },
 });

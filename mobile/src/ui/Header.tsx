@@ -44,6 +44,7 @@ export function Header({
         commonStyles.floating,
         styles.header,
         onBack && styles.withBackButton,
+        !children && styles.withoutActions,
         isError && styles.error,
       ]}
     >
@@ -94,6 +95,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   withBackButton: { paddingLeft: 2 },
+  withoutActions: { paddingRight: spacing.lg },
   error: {
     backgroundColor: colors.offlineBanner,
     borderColor: colors.offlineBanner,

@@ -82,5 +82,11 @@ const styles = StyleSheet.create({
     borderColor: colors.primary,
     pointerEvents: 'none',
   },
-  explanation: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xl },
+  explanation: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xl,
+  },
 });

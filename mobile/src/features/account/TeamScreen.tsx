@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTeam, type Team } from '@versicle/core/team';
-import Share from 'lucide-react-native/icons/share';
+import Share2 from 'lucide-react-native/icons/share-2';
 import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -93,7 +93,7 @@ export function TeamScreen(): ReactElement {
             <Button
               label={t('shareLink')}
               variant="secondary"
-              icon={Share}
+              icon={Share2}
               onPress={invitation.share}
             />
           </>

@@ -51,7 +51,7 @@ export function FilePreview({ editor }: { editor: MediaEditor }): ReactElement {
           <IconButton
             icon={isPlaying ? Pause : Play}
             label={t(isPlaying ? 'editor.pausePreview' : 'editor.playPreview')}
-            style={styles.action}
+            style={styles.playButton}
             onPress={() => setIsPlaying(!isPlaying)}
           />
         )}
@@ -60,7 +60,6 @@ export function FilePreview({ editor }: { editor: MediaEditor }): ReactElement {
           size="small"
           label={t('editor.replaceFile')}
           isLoading={isPicking}
-          style={styles.action}
           onPress={pickFile}
         />
       </View>
@@ -76,5 +75,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceInset,
   },
   actions: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
-  action: { backgroundColor: colors.scrim },
+  playButton: { backgroundColor: colors.surfaceElevated },
 });

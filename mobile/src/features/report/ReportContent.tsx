@@ -5,7 +5,18 @@ import ChartBar from 'lucide-react-native/icons/chart-bar-decreasing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, EmptyState, ErrorState, LoadingState, SCREEN_GAP, Text } from '../../ui';
+import {
+  BOTTOM_FADE_HEIGHT,
+  BottomFade,
+  Button,
+  Card,
+  commonStyles,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  SCREEN_GAP,
+  Text,
+} from '../../ui';
 import { SongCountRow } from './SongCountRow';
 import { UnnumberedNotice } from './UnnumberedNotice';
 
@@ -58,24 +69,29 @@ export function ReportContent({
     );
   }
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={row => row.id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={<ReportSummary report={report} />}
-      renderItem={({ item: row, index }) => (
-        <SongCountRow
-          row={row}
-          isFirst={index === 0}
-          isLast={index === rows.length - 1}
-          onPress={() => onOpenRow(row)}
-        />
-      )}
-    />
+    <View style={commonStyles.fill}>
+      <FlashList
+        data={rows}
+        keyExtractor={row => row.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.rows}
+        ListHeaderComponent={<ReportSummary report={report} />}
+        renderItem={({ item: row, index }) => (
+          <SongCountRow
+            row={row}
+            isFirst={index === 0}
+            isLast={index === rows.length - 1}
+            onPress={() => onOpenRow(row)}
+          />
+        )}
+      />
+      <BottomFade />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  rows: { paddingBottom: BOTTOM_FADE_HEIGHT },
   summary: { gap: SCREEN_GAP, paddingBottom: SCREEN_GAP },
   totals: { flexDirection: 'row', gap: SCREEN_GAP },
   total: { flex: 1, gap: 0, padding: spacing.lg },

@@ -2,7 +2,7 @@ export default {
   image: 'Image',
   video: 'Video',
   text: 'Text',
-  advancesAfter: 'advances after {{seconds}} s',
+  advancesAfter: 'advances after {{seconds}}\u00a0s',
   newMedia: 'Image or video',
   newText: 'Text slide',
   addToSetlist: 'Add {{title}} to setlist',

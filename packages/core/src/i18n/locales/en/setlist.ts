@@ -51,7 +51,7 @@ export default {
   countdown: 'Countdown · {{duration}}',
   countdownTo: 'Countdown to {{time}}',
   countUp: 'Count-up',
-  advancesAfter: 'advances after {{seconds}} s',
+  advancesAfter: 'advances after {{seconds}}\u00a0s',
   loops: 'loops',
   loop: 'Loop',
   loopHint: 'Auto-advance repeats this and any looping items next to it.',

@@ -4,7 +4,7 @@ export default {
   image: 'Imagen',
   video: 'Vídeo',
   text: 'Texto',
-  advancesAfter: 'avanza tras {{seconds}} s',
+  advancesAfter: 'avanza tras {{seconds}}\u00a0s',
   newMedia: 'Imagen o vídeo',
   newText: 'Texto',
   addToSetlist: 'Añadir {{title}} al repertorio',

@@ -54,7 +54,7 @@ export default {
   countdown: 'Cuenta atrás · {{duration}}',
   countdownTo: 'Cuenta atrás hasta las {{time}}',
   countUp: 'Cronómetro',
-  advancesAfter: 'avanza tras {{seconds}} s',
+  advancesAfter: 'avanza tras {{seconds}}\u00a0s',
   loops: 'en bucle',
   loop: 'Bucle',
   loopHint: 'El avance automático repite este y los contiguos en bucle.',

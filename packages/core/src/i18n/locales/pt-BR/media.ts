@@ -4,7 +4,7 @@ export default {
   image: 'Imagem',
   video: 'Vídeo',
   text: 'Texto',
-  advancesAfter: 'avança após {{seconds}} s',
+  advancesAfter: 'avança após {{seconds}}\u00a0s',
   newMedia: 'Imagem ou vídeo',
   newText: 'Texto',
   addToSetlist: 'Adicionar {{title}} ao repertório',

@@ -53,7 +53,7 @@ export default {
   countdown: 'Contagem regressiva · {{duration}}',
   countdownTo: 'Contagem até {{time}}',
   countUp: 'Cronômetro',
-  advancesAfter: 'avança após {{seconds}} s',
+  advancesAfter: 'avança após {{seconds}}\u00a0s',
   loops: 'em loop',
   loop: 'Loop',
   loopHint: 'O avanço automático repete este e os vizinhos em loop.',
