@@ -34,3 +34,10 @@ test('duplicates a song from its long-press menu', async () => {
 
   expect(await screen.findByText('Blessed Assurance (copy)')).toBeOnTheScreen();
 });
+
+test('counts the records of the selected segment', async () => {
+  const { user } = await renderScreen(LibraryScreen, { records });
+  await user.press(screen.getByRole('tab', { name: 'Timers' }));
+
+  expect(screen.getByText('No timers yet')).toBeOnTheScreen();
+});

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { selectSongCount } from '@versicle/core/library';
+import { useMediaLibrary } from '@versicle/core/media';
 import { useCanEditPlaylists, useCreatePlaylist, usePlaylists } from '@versicle/core/playlists';
 import type { NamePrompt } from '@versicle/core/songEditor';
 import { useAppSelector } from '@versicle/core/store';
+import { useTimerLibrary } from '@versicle/core/timers';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -26,12 +28,16 @@ const segments = ['songs', 'playlists', 'media', 'timers'] as const;
 type Segment = (typeof segments)[number];
 
 export function LibraryScreen(): ReactElement {
-  const { t } = useTranslation(['library', 'playlists']);
+  const { t } = useTranslation(['library', 'playlists', 'setlist', 'timers']);
   const navigation = useNavigation();
   const [segment, setSegment] = useState<Segment>('songs');
   const [query, setQuery] = useState('');
-  const songCount = useAppSelector(selectSongCount);
-  const playlistCount = usePlaylists().length;
+  const subtitles: Record<Segment, string> = {
+    songs: t('songCount', { count: useAppSelector(selectSongCount) }),
+    playlists: t('playlists:playlistCount', { count: usePlaylists().length }),
+    media: t('setlist:itemCount', { count: useMediaLibrary('').length }),
+    timers: t('timers:timerCount', { count: useTimerLibrary('').length }),
+  };
   const canEditPlaylists = useCanEditPlaylists();
   const createPlaylist = useCreatePlaylist();
   const nameSheet = useSheet<NamePrompt>();
@@ -53,14 +59,7 @@ export function LibraryScreen(): ReactElement {
       isScrollable={false}
       header={
         <>
-          <Header
-            title={t('title')}
-            subtitle={
-              segment === 'playlists'
-                ? t('playlists:playlistCount', { count: playlistCount })
-                : t('songCount', { count: songCount })
-            }
-          >
+          <Header title={t('title')} subtitle={subtitles[segment]}>
             {segment === 'songs' && (
               <>
                 <IconButton

@@ -1,4 +1,7 @@
 export default {
+  timerCount_one: '{{count}} timer',
+  timerCount_other: '{{count}} timers',
+  timerCount_zero: 'No timers yet',
   newTimer: 'New timer',
   editTimer: 'Edit timer',
   addFirst: 'Add a timer',

@@ -1,6 +1,9 @@
 import type english from '../en/timers';
 
 export default {
+  timerCount_one: '{{count}} temporizador',
+  timerCount_other: '{{count}} temporizadores',
+  timerCount_zero: 'Aún no hay temporizadores',
   newTimer: 'Nuevo temporizador',
   editTimer: 'Editar temporizador',
   addFirst: 'Añadir un temporizador',

@@ -1,6 +1,9 @@
 import type english from '../en/timers';
 
 export default {
+  timerCount_one: '{{count}} cronômetro',
+  timerCount_other: '{{count}} cronômetros',
+  timerCount_zero: 'Nenhum cronômetro ainda',
   newTimer: 'Novo cronômetro',
   editTimer: 'Editar cronômetro',
   addFirst: 'Adicionar um cronômetro',
