@@ -5,12 +5,12 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 export const BOTTOM_FADE_HEIGHT = 28;
 
-/** Fades the bottom edge of a sibling list, whose content needs `height` points of padding. */
-export function BottomFade({ height = BOTTOM_FADE_HEIGHT }: { height?: number }): ReactElement {
+/** Fades the bottom edge of a sibling list, whose content needs BOTTOM_FADE_HEIGHT of padding. */
+export function BottomFade(): ReactElement {
   const gradientId = useId();
   return (
     <View aria-hidden style={styles.fade}>
-      <Svg width="100%" height={height}>
+      <Svg width="100%" height={BOTTOM_FADE_HEIGHT}>
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
             <Stop offset={0} stopColor={colors.background} stopOpacity={0} />

@@ -1,9 +1,9 @@
 import { spacing } from '@versicle/core/theme';
 import { Glow } from '@versicle/native-ui/brand';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { BottomFade } from './BottomFade';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { commonStyles } from './commonStyles';
+import { FadingScrollView } from './FadingScrollView';
 import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 import { SCREEN_GAP, useIsShortWindow, useScreenPadding } from './windowLayout';
 
@@ -16,28 +16,6 @@ interface ScreenProps {
   /** Uses the whole window instead of a column of READABLE_WIDTH. */
   isFullWidth?: boolean;
   children?: ReactNode;
-}
-
-interface ScrollingBodyProps {
-  /** The height of the gap below the body, in which overflowing content fades out. */
-  bottomGap: number;
-  children: ReactNode;
-}
-
-function ScrollingBody({ bottomGap, children }: ScrollingBodyProps): ReactElement {
-  // A focused field scrolls to the bottom edge, where the fade would cover it.
-  const fadeHeight = useIsKeyboardOpen() ? 0 : bottomGap;
-  return (
-    <View style={[commonStyles.fill, { marginBottom: -fadeHeight }]}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.block, styles.scrollContent, { paddingBottom: fadeHeight }]}
-      >
-        {children}
-      </ScrollView>
-      <BottomFade height={fadeHeight} />
-    </View>
-  );
 }
 
 /** The frame of every screen: glow, safe areas, side margins and keyboard avoidance. */
@@ -62,9 +40,9 @@ export function Screen({
               <View style={[styles.block, isHeaderHidden && commonStyles.hidden]}>{header}</View>
             ) : null}
             {isScrollable ? (
-              <ScrollingBody bottomGap={footer ? SCREEN_GAP : padding.paddingBottom}>
+              <FadingScrollView contentContainerStyle={[styles.block, styles.scrollContent]}>
                 {children}
-              </ScrollingBody>
+              </FadingScrollView>
             ) : (
               <View style={[styles.block, commonStyles.fill]}>{children}</View>
             )}
