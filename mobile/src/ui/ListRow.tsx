@@ -60,7 +60,7 @@ export function ListRow({
           <View
             style={[
               styles.subtitle,
-              isSubtitleSingleLine && !isLargeFont && [styles.clipped, { height: lineHeight }],
+              isSubtitleSingleLine && [styles.clipped, { height: lineHeight }],
             ]}
           >
             {dotColor ? <Dot color={dotColor} /> : null}

@@ -8,6 +8,8 @@ export const commonStyles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  /** A row whose buttons stay equally high when one label wraps. */
+  buttonRow: { flexDirection: 'row', gap: spacing.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   centered: { alignItems: 'center', justifyContent: 'center' },
   readable: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },

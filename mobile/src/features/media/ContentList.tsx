@@ -71,7 +71,7 @@ export function ContentList({ onOpen, children, ...listProps }: ContentListProps
         keyExtractor={row => row.id}
         renderItem={({ item }) => <ContentRow row={item} onOpen={onOpen} />}
       />
-      {listProps.rows.length > 0 && <View style={commonStyles.row}>{children}</View>}
+      {listProps.rows.length > 0 && <View style={commonStyles.buttonRow}>{children}</View>}
     </>
   );
 }

@@ -13,7 +13,7 @@ export function TimerControls({ timer }: { timer: Timer }): ReactElement {
   const { t } = useTranslation('timers');
   const { status, isCounting, toggleLabel, toggleTimer, resetTimer } = useTimerControl(timer);
   return (
-    <View style={commonStyles.row}>
+    <View style={commonStyles.buttonRow}>
       <Button
         variant="secondary"
         icon={RotateCcw}

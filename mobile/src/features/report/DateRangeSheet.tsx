@@ -3,7 +3,7 @@ import { useRangeCalendar, type DateRange } from '@versicle/core/report';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BottomSheet, Button, Chip, commonStyles, Text } from '../../ui';
+import { BAR_MAX_FONT_SCALE, BottomSheet, Button, Chip, commonStyles, Text } from '../../ui';
 import { MonthCalendar } from './MonthCalendar';
 
 interface DateRangePickerProps {
@@ -38,10 +38,15 @@ function DateRangePicker({
       </View>
       <MonthCalendar calendar={calendar} />
       <View accessible aria-live="polite">
-        <Text variant="label" isCentered>
+        <Text variant="label" isCentered maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {calendar.rangeLabel}
         </Text>
-        <Text variant="caption" color="textMuted" isCentered>
+        <Text
+          variant="caption"
+          color="textMuted"
+          isCentered
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
           {calendar.prompt}
         </Text>
       </View>

@@ -98,7 +98,7 @@ function ItemOptions({ sheet, list, entry }: ItemOptionsProps): ReactElement {
           onChange={options.setLoop}
         />
       )}
-      <View style={commonStyles.row}>
+      <View style={commonStyles.buttonRow}>
         {[moveUp, moveDown].map(action => (
           <Button
             key={action.id}
@@ -111,7 +111,7 @@ function ItemOptions({ sheet, list, entry }: ItemOptionsProps): ReactElement {
           />
         ))}
       </View>
-      <View style={commonStyles.row}>
+      <View style={commonStyles.buttonRow}>
         <Button
           label={t('common:edit')}
           icon={Pencil}

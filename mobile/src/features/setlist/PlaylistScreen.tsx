@@ -74,7 +74,7 @@ function PlaylistDetails({ editor }: { editor: PlaylistEditor }): ReactElement {
       }
       footer={
         !isEmpty && (
-          <View style={commonStyles.row}>
+          <View style={commonStyles.buttonRow}>
             {canEdit && (
               <Button
                 label={t('setlist:addItem')}

@@ -51,7 +51,7 @@ export function SetlistScreen(): ReactElement {
         }
         footer={
           !isEmpty && (
-            <View style={commonStyles.row}>
+            <View style={commonStyles.buttonRow}>
               <Button
                 label={t('playlists:load')}
                 variant="secondary"

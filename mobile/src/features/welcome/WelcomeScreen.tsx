@@ -71,7 +71,7 @@ export function WelcomeScreen(): ReactElement {
               }}
             />
           </Text>
-          <Text color="textMuted" style={welcomeStyles.message}>
+          <Text color="textMuted" maxFontSizeMultiplier={1.5} style={welcomeStyles.message}>
             {t('tagline')}
           </Text>
         </View>
@@ -83,5 +83,5 @@ export function WelcomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   columns: { flexGrow: 1 },
-  sideContent: { flexGrow: 0, width: FULL_HEADLINE_WIDTH },
+  sideContent: { flexGrow: 0, width: FULL_HEADLINE_WIDTH, paddingVertical: 0 },
 });
