@@ -53,6 +53,11 @@ svg {
   flex-shrink: 0;
 }
 
+/* The app's selection colour, which react-native-web ignores. */
+::selection {
+  background: #ffa73366;
+}
+
 /* A native multiline TextInput grows with its text. */
 textarea {
   field-sizing: content;

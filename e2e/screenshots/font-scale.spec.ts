@@ -1,8 +1,9 @@
-import { saveScreenshot, viewports } from '../support';
+import { signIn } from '../pages/account';
+import { demoAccount, saveScreenshot, viewports } from '../support';
 import { openPhoneScreen, phoneScreenGroups, prepareScreenGroup, test } from './phoneScreens';
 import { emulateSafeArea, safeAreas } from './safeArea';
 
-/** The largest setting on Android. */
+/** The app's MAX_FONT_SCALE. */
 const FONT_SCALE = 2;
 
 for (const [groupName, screens] of Object.entries(phoneScreenGroups)) {
@@ -19,3 +20,12 @@ for (const [groupName, screens] of Object.entries(phoneScreenGroups)) {
     }
   });
 }
+
+test(`Live Control on an iPad at font scale ${FONT_SCALE}`, async ({ openPhone }) => {
+  const tablet = await openPhone({
+    viewport: viewports.tabletLandscape,
+    emulation: { fontScale: FONT_SCALE },
+  });
+  await signIn(tablet, demoAccount);
+  await saveScreenshot(tablet, 'ipad/large-font-live');
+});

@@ -7,7 +7,7 @@ import { test as base, imageFile } from '../support/mediaRoom';
 export interface PhoneScreen {
   /** The start of the name of each control to press, from the app's launch. */
   path: string[];
-  /** The label of the lowest text field, if the screen has one. */
+  /** The label of the text field to focus with the keyboard open. */
   fieldLabel?: string;
 }
 
@@ -22,6 +22,7 @@ export const phoneScreenGroups: Record<string, Record<string, PhoneScreen>> = {
     'sign-in': { path: ['Sign in'], fieldLabel: 'Password' },
     'forgot-password': { path: ['Sign in', 'Forgot password'], fieldLabel: 'Email' },
     'name-room': { path: ['Get Started'], fieldLabel: 'Room name' },
+    // The previous path has started a guest session, so the app launches on Name Room.
     'sign-up': { path: ['Settings', 'Create account'], fieldLabel: 'Password' },
   },
   Live: {

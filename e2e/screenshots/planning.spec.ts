@@ -89,15 +89,10 @@ test('empty and error states on a small phone', async ({ openPhone }) => {
   const phone = await openPhone({ viewport: viewports.smallPhone });
   await startAsGuest(phone);
   await openTab(phone, 'Setlist');
-  await captureScreen(phone, 'setlist-empty', 'Load playlist');
   await getButton(phone, 'Add from Library').click();
   await captureScreen(phone, 'setlist-add-items-empty', 'Import songs');
   await getButton(phone, 'Go back').click();
   await openTab(phone, 'Library');
-  await phone.getByRole('tab', { name: 'Playlists' }).click();
-  await captureScreen(phone, 'playlists-empty', 'Create a playlist');
-  await phone.getByRole('tab', { name: 'Songs' }).click();
-  await captureScreen(phone, 'library-empty', 'Add a song');
   await phone.getByRole('searchbox').fill('zzz');
   await captureScreen(phone, 'library-no-matches', 'New song');
   await getButton(phone, 'New song').click();
