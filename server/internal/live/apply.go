@@ -12,14 +12,17 @@ import (
 const StageMessageLifetime = time.Minute
 
 func (t *transition) applyCommand(command Command, sessionID string) error {
+	t.isOfflineReplay = command.OfflineSinceRev != nil
 	history := &t.State.History
 	if history.containsCommand(command.ID) {
+		// The first attempt may have committed without running the song observers.
+		t.hasMoved = isMoveWithinItem(t.Snapshot, command)
 		return nil
 	}
 	if since := command.OfflineSinceRev; since != nil && history.hasOtherSessionMoved(sessionID, *since) {
 		return apierror.New(http.StatusConflict, apierror.CodeSuperseded, "another session moved after offlineSinceRev %d", *since)
 	}
-	t.isChanged, t.isOfflineReplay = true, command.OfflineSinceRev != nil
+	t.isChanged = true
 	history.recordCommand(command.ID)
 	if command.Move != nil || command.Blank != "" {
 		history.recordMove(sessionID, t.Rev+1)

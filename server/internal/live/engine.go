@@ -22,7 +22,8 @@ type Broadcaster interface {
 
 // SongObserver runs for every move to a slide of a song, which is snapshot.Scene.Item. A move to another
 // item runs it inside its transaction, and is rolled back by an error. A move within the item may have
-// committed already. Offline replays are excluded, because the device reports those with the time of the tap.
+// committed already, so a repeated command runs it again, and it must be idempotent. Offline replays are
+// excluded, because the device reports those with the time of the tap.
 type SongObserver func(db *gorm.DB, snapshot *Snapshot, shownAt time.Time) error
 
 // Engine changes live states. Every change raises rev and commits before it is broadcast.
@@ -69,11 +70,13 @@ func (e *Engine) changeRoom(ctx context.Context, roomID string, apply func(*tran
 			return err
 		}
 		t = e.newTransition(db, snapshot)
-		if err := apply(t); err != nil || !t.isChanged {
+		if err := apply(t); err != nil {
 			return err
 		}
-		if err := t.saveSnapshot(); err != nil {
-			return err
+		if t.isChanged {
+			if err := t.saveSnapshot(); err != nil {
+				return err
+			}
 		}
 		return e.notifySongObservers(t)
 	})

@@ -28,8 +28,9 @@ func (e *Engine) moveWithinItem(ctx context.Context, cached *Snapshot, sessionID
 		return 0, err
 	}
 	e.broadcaster.BroadcastSnapshot(t.Snapshot)
+	// The error makes the client repeat the command, which runs the observers again.
 	if err := e.notifySongObservers(t); err != nil {
-		e.logger.Warn("song observer failed and will run again on the next move", "roomId", t.RoomID, "error", err)
+		return 0, err
 	}
 	return t.Rev, nil
 }

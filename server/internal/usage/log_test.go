@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"versicle/server/internal/apierror"
 	"versicle/server/internal/apptest"
@@ -91,6 +92,22 @@ func TestLiveSong_IsLoggedWhenAutoAdvanceReachesIt(t *testing.T) {
 	f.Operator.WaitForUpdate(func(update live.Update) bool { return update.Slide != nil && update.Slide.ItemID == songItem.ID })
 
 	assert.Len(t, f.listLogs(), 1)
+}
+
+func TestLiveSong_IsLoggedByTheRetryOfAMoveThatCommittedWithoutItsLog(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, sundayMorning)
+	f.ShowSlide(f.item, 0)
+	f.clock.Advance(24 * time.Hour)
+	command := livetest.NewMove(f.item, 1)
+	command.ID = "retried"
+	require.NoError(t, f.Server.DB.Exec("ALTER TABLE usage_logs RENAME TO missing_logs").Error)
+	assert.NotNil(t, f.Operator.SendCommand(command).Error)
+	require.NoError(t, f.Server.DB.Exec("ALTER TABLE missing_logs RENAME TO usage_logs").Error)
+
+	require.Nil(t, f.Operator.SendCommand(command).Error)
+
+	assert.Equal(t, []string{"2026-06-08", "2026-06-07"}, f.listDates())
 }
 
 func TestReplayedOfflineMove_IsNotLogged(t *testing.T) {
