@@ -63,7 +63,11 @@ func (tx *Tx) MergeGuest(guestID string) error {
 	tx.lastSequence += guest.LastSequence
 	tx.MergedGuestID = guestID
 	// This includes the guest's volunteers, who were not invited to the account's library.
-	return tx.deleteSessions(tx.DB.Where("user_id = ?", guestID))
+	if err := tx.deleteSessions(tx.DB.Where("user_id = ?", guestID)); err != nil {
+		return err
+	}
+	// Their final song uses belong to the account, which now owns their room.
+	return tx.DB.Model(&auth.EndedVolunteerSession{}).Where("user_id = ?", guestID).Update("user_id", tx.Owner.ID).Error
 }
 
 // updateUserRows is the last step of a transaction, so that observers can still read what deleting a user cascades to.

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"versicle/server/internal/account"
 	"versicle/server/internal/apierror"
 	"versicle/server/internal/apptest"
 	"versicle/server/internal/usage"
@@ -61,6 +62,29 @@ func TestFinalUses_AreLoggedAfterTheRoomWasDeleted(t *testing.T) {
 	sendFinalUses(volunteer, use).RequireStatus(http.StatusNoContent)
 
 	assert.Len(t, f.listLogs(), 1)
+}
+
+func TestFinalUses_OfAMergedGuestsVolunteerAreLoggedForTheAccount(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, sundayMorning)
+	volunteer := f.Owner.CreateVolunteer(f.ID)
+	owner := f.Server.CreateAccount("leader@example.org")
+	owner.Post("/auth/merge-guest", account.GuestMerge{GuestToken: f.Owner.Token}).RequireStatus(http.StatusNoContent)
+
+	sendFinalUses(volunteer, f.newUse(f.song, sundayMorning)).RequireStatus(http.StatusNoContent)
+
+	assert.Len(t, getRows(owner, allDates), 1)
+}
+
+func TestFinalUses_ReplaceALaterTimeOfTheSameDay(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, sundayMorning)
+	volunteer := f.createRevokedVolunteer()
+	f.ShowSlide(f.item, 0)
+
+	sendFinalUses(volunteer, f.newUse(f.song, sundayMorning)).RequireStatus(http.StatusNoContent)
+
+	assert.WithinDuration(t, parseTime(t, sundayMorning), f.listLogs()[0].UsedAt, 0)
 }
 
 func TestFinalUses_AreLoggedAlthoughTheRehearsalWasNotSwitchedOff(t *testing.T) {

@@ -87,7 +87,7 @@ func insertLog(db *gorm.DB, roomID, timeZone string, use SongUse) error {
 	return nil
 }
 
-// insertReportedLog stores use with the details in use.Room, without reading the room.
+// insertReportedLog is insertLog with the details in use.Room, and without the rehearsal check.
 func insertReportedLog(db *gorm.DB, ownerID, roomID string, use SongUse) error {
 	if use.Room == nil {
 		return apierror.RecordDeleted(string(changefeed.Rooms), roomID)
@@ -96,7 +96,11 @@ func insertReportedLog(db *gorm.DB, ownerID, roomID string, use SongUse) error {
 	if err != nil {
 		return apierror.Validation("room.timeZone", "timeZone %q is not an IANA time zone", use.Room.TimeZone)
 	}
-	return db.Clauses(clause.OnConflict{DoNothing: true}).Create(&Log{
+	keepEarliest := clause.OnConflict{
+		Columns:   []clause.Column{{Name: "song_id"}, {Name: "used_on"}, {Name: "room_id"}},
+		DoUpdates: clause.Assignments(map[string]any{"used_at": gorm.Expr("least(usage_logs.used_at, excluded.used_at)")}),
+	}
+	return db.Clauses(keepEarliest).Create(&Log{
 		ID: uuid.NewString(), OwnerID: ownerID, RoomID: roomID, RoomName: use.Room.Name,
 		SongID: use.SongID, SongDetails: use.SongDetails,
 		UsedAt: use.UsedAt, UsedOn: use.UsedAt.In(location).Format(time.DateOnly),
