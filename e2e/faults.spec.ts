@@ -1,10 +1,12 @@
 import { mergeTests } from '@playwright/test';
+import { findFreePort, startServerProcess } from '../dev/harness';
+import { openLiveRoom } from '../dev/harness/liveRoom';
 import { startPrivatePostgres, startPrivateRedis } from '../dev/harness/privateServices';
 import { signIn } from './pages/account';
 import { getCurrentSlide } from './pages/displays';
 import { getSlideCard, showSlide, waitUntilLive } from './pages/live';
 import { getButton, getTextbox } from './pages/planning';
-import { demoAccount, expect, seedRoom } from './support';
+import { createHymn, demoAccount, expect, seedRoom } from './support';
 import {
   CHORUS_LINE,
   CHORUS_SLIDE_INDEX,
@@ -60,6 +62,7 @@ test('an acknowledged slide is still live after PostgreSQL crashes', async ({
   liveRoom,
   openDisplay,
 }) => {
+  await liveRoom.showSlide(0, 0);
   await liveRoom.showSlide(0, CHORUS_SLIDE_INDEX);
 
   // SIGQUIT exits without a checkpoint, so the next start replays the write-ahead log.
@@ -96,4 +99,28 @@ test('a reset link that fails while Redis is down is mailed after it returns', a
   await getButton(phone, 'Send reset link').click();
 
   await expect.poll(mailbox.findResetLink).toBeDefined();
+});
+
+test('auto-advance continues after the operator’s server instance is killed', async ({
+  server,
+  openPage,
+}) => {
+  const operatorInstance = await startServerProcess({
+    ...server.environment,
+    LISTEN_ADDRESS: `127.0.0.1:${await findFreePort()}`,
+  });
+  const hymn = createHymn('Blessed Assurance');
+  const sections = hymn.sections.map(section =>
+    section.type === 'verse' ? { ...section, autoAdvanceSec: 3 } : section,
+  );
+  const liveRoom = await openLiveRoom(operatorInstance.url, [{ ...hymn, sections }]);
+  // The link has PUBLIC_URL, which is the address of `server`.
+  const display = await openPage((await liveRoom.createDisplayLink('main')).url);
+  await liveRoom.showSlide(0, 0);
+  await expect(getCurrentSlide(display)).toHaveText(VERSE_LINE);
+  await liveRoom.sendCommand({ autoAdvance: true });
+
+  await operatorInstance.kill('SIGKILL');
+
+  await expect(getCurrentSlide(display)).toHaveText(CHORUS_LINE);
 });
