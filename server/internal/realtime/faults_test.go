@@ -4,6 +4,7 @@ import (
 	"encoding/json"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -119,6 +120,12 @@ func TestStalledSocket_IsDisconnectedWithoutBlockingTheRoom(t *testing.T) {
 	require.NoError(t, err)
 	defer stalled.Close()
 	room.Operator.WaitForFollowerCount(1)
+	// Without pongs, the heartbeat timeout would disconnect it even if the send queue had no limit.
+	go func() {
+		for ticks := time.Tick(time.Second); stalled.WriteFrame(socketclient.PongFrame) == nil; {
+			<-ticks
+		}
+	}()
 
 	// 64 MB exceeds the kernel's socket buffers.
 	emission := realtime.Emission{RoomID: room.ID, Role: live.RoleFollower, Event: "filler", Payload: strings.Repeat("x", 32<<10)}
