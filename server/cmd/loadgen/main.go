@@ -9,6 +9,7 @@ import (
 	"fmt"
 	"io"
 	"os"
+	"syscall"
 	"time"
 )
 
@@ -57,7 +58,16 @@ func (g *generator) handleRequest(r request) (any, error) {
 		return g.rooms[0].measureRecovery()
 	case "cycleConnections":
 		return nil, g.rooms[0].cycleConnections(r.ConnectionCount)
+	case "readCpuTime":
+		return readCPUTimeMs()
 	default:
 		return nil, errors.New("unknown action")
 	}
+}
+
+// readCPUTimeMs returns the user and system time of this process, summed over all cores.
+func readCPUTimeMs() (float64, error) {
+	var usage syscall.Rusage
+	err := syscall.Getrusage(syscall.RUSAGE_SELF, &usage)
+	return float64(usage.Utime.Nano()+usage.Stime.Nano()) / float64(time.Millisecond), err
 }
