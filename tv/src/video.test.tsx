@@ -53,6 +53,14 @@ test('a video that starts late is ready only after its seek', async () => {
   expect(onReady).toHaveBeenCalled();
 });
 
+test('a video that starts at its end is ready without a seek event', async () => {
+  const onReady = await loadVideo(60);
+
+  await emitPlayerEvent('end');
+
+  expect(onReady).toHaveBeenCalled();
+});
+
 test('the lyrics stay until the next video has a frame', async () => {
   const queryLyrics = () => screen.queryByText('This is my story', { includeHiddenElements: true });
   const advanceByCrossfade = () => act(() => jest.advanceTimersByTimeAsync(durationsMs.crossfade));

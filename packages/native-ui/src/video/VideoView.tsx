@@ -47,6 +47,8 @@ export function VideoView({
       disableFocus
       onLoad={seekToStartPosition}
       onSeek={() => setIsAtStartPosition(true)}
+      // Android reports a seek only when playback resumes, so never a seek to the end.
+      onEnd={() => setIsAtStartPosition(true)}
       onReadyForDisplay={() => setHasFrame(true)}
       onError={onError}
       style={StyleSheet.absoluteFill}
