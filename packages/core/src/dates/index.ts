@@ -1,3 +1,4 @@
+export * from './firstWeekday';
 export * from './formatIsoDate';
 export * from './formatTimeOfDay';
 export * from './useDateFormatter';

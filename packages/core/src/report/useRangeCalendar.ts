@@ -6,7 +6,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatIsoDate, useFormatLocale } from '../dates';
+import { formatIsoDate, getFirstWeekday, useFormatLocale } from '../dates';
 import { formatDay, formatRange, type DateRange } from './dateRanges';
 
 const DAYS_PER_WEEK = 7;
@@ -30,7 +30,7 @@ export interface RangeCalendar {
   prompt: string;
   monthLabel: string;
   weekdayLabels: string[];
-  /** Six weeks that start on Sunday. */
+  /** Six weeks that start on the locale's first weekday. */
   days: CalendarDay[];
   shiftMonth: (monthCount: number) => void;
   selectDay: (isoDate: string) => void;
@@ -43,8 +43,9 @@ export function useRangeCalendar({ from, to }: DateRange): RangeCalendar {
   const [range, setRange] = useState({ from, to });
   const [anchorDate, setAnchorDate] = useState<string | null>(null);
   const [month, setMonth] = useState(() => startOfMonth(parseISO(to)));
+  const firstDate = startOfWeek(month, { weekStartsOn: getFirstWeekday(locale) });
   const dates = Array.from({ length: WEEK_COUNT * DAYS_PER_WEEK }, (_, index) =>
-    addDays(startOfWeek(month), index),
+    addDays(firstDate, index),
   );
 
   return {
