@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { Timer } from '../api';
+import { formatTargetTime, useFormatLocale } from '../dates';
 import { selectLivePosition } from '../live';
 import { formatDuration } from '../output';
 import type { SetlistEntry } from '../setlist';
@@ -15,17 +16,17 @@ export interface EntrySummary {
   description: string;
 }
 
-function describeTimer(timer: Timer, t: Translate): string {
+function describeTimer(timer: Timer, t: Translate, locale: string): string {
   if (timer.mode === 'up') {
     return t('countUp');
   }
   if (timer.targetTime) {
-    return t('countdownTo', { time: timer.targetTime });
+    return t('countdownTo', { time: formatTargetTime(timer.targetTime, locale) });
   }
   return t('countdown', { duration: formatDuration(timer.durationSec) });
 }
 
-function describeEntry(entry: SetlistEntry, t: Translate): string {
+function describeEntry(entry: SetlistEntry, t: Translate, locale: string): string {
   const { item, song, textSlide, mediaSlide, timer, slides } = entry;
   const arrangement = song && findArrangement(song, item.arrangementId);
   const autoAdvanceSec = (textSlide ?? mediaSlide)?.autoAdvanceSec;
@@ -33,7 +34,7 @@ function describeEntry(entry: SetlistEntry, t: Translate): string {
     arrangement?.isDefault === false && arrangement.name,
     (song ?? textSlide) && t('songEditor:slideCount', { count: slides.length }),
     mediaSlide && t(mediaSlide.kind),
-    timer && describeTimer(timer, t),
+    timer && describeTimer(timer, t, locale),
     autoAdvanceSec && t('advancesAfter', { seconds: autoAdvanceSec }),
     item.loop && t('loops'),
   ];
@@ -43,6 +44,7 @@ function describeEntry(entry: SetlistEntry, t: Translate): string {
 /** Subscribes to the live position of this entry only, so a slide change re-renders one row. */
 export function useEntrySummary(entry: SetlistEntry): EntrySummary {
   const { t } = useTranslation(['setlist', 'songEditor']);
+  const locale = useFormatLocale();
   const liveSlideIndex = useAppSelector(state => {
     const position = selectLivePosition(state);
     return position?.itemId === entry.item.id ? position.slideIndex : null;
@@ -54,6 +56,6 @@ export function useEntrySummary(entry: SetlistEntry): EntrySummary {
     description:
       isLive && total > 1
         ? t('slidePosition', { number: liveSlideIndex + 1, total })
-        : describeEntry(entry, t),
+        : describeEntry(entry, t, locale),
   };
 }

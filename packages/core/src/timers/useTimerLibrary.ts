@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { formatTargetTime, useFormatLocale } from '../dates';
 import { formatDuration } from '../output';
 import { recordSelectors } from '../records';
 import { filterByQuery } from '../search';
@@ -15,13 +16,14 @@ export interface TimerLibraryRow {
 /** Lists the timers that match `query`, by label. */
 export function useTimerLibrary(query: string): TimerLibraryRow[] {
   const { t, i18n } = useTranslation('timers');
+  const locale = useFormatLocale();
   const timers = useAppSelector(recordSelectors.timers.selectAll);
   return filterByQuery(timers, query, timer => timer.label)
     .sort((first, second) => first.label.localeCompare(second.label, i18n.language))
     .map(({ id, label, mode, durationSec, targetTime }): TimerLibraryRow => {
       const timeText = targetTime ?? formatDuration(durationSec);
       const description = t(`descriptions.${targetTime === null ? mode : 'target'}`, {
-        time: timeText,
+        time: targetTime === null ? timeText : formatTargetTime(targetTime, locale),
       });
       return { id, kind: 'timer', title: label, description, timeText };
     });

@@ -16,7 +16,7 @@ export default {
   descriptions: {
     down: 'Counts down from {{time}}',
     up: 'Counts up to {{time}}',
-    target: 'Counts down until {{time}}',
+    target: 'Until {{time}}',
   },
   label: 'Label',
   labelPlaceholder: 'Service starts in',
