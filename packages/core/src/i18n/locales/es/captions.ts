@@ -34,7 +34,7 @@ export default {
     notConfigured: 'Los subtítulos no están configurados en este servidor.',
   },
   switch: {
-    title: 'Subtítulos en directo',
+    title: 'Subtítulos en vivo',
     shown: 'Lo que se dice aparece en los teléfonos',
     hidden: 'Solo los operadores ven la transcripción',
     noMicrophone: 'Inicia el micrófono en Subtítulos',

@@ -12,7 +12,7 @@ export default {
   roles: {
     main: 'Principal',
     stage: 'Escenario',
-    stream: 'Emisión',
+    stream: 'Transmisión',
   },
   roleDescriptions: {
     main: 'Letras e imágenes para la congregación',

@@ -6,7 +6,7 @@ export default {
     songs: 'Canciones',
     playlists: 'Listas',
     media: 'Medios',
-    timers: 'Relojes',
+    timers: 'Contadores',
   },
   songCount_one: '{{count, number}} canción',
   songCount_other: '{{count, number}} canciones',

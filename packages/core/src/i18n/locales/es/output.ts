@@ -70,7 +70,7 @@ export default {
     },
   },
   follower: {
-    live: 'En directo',
+    live: 'En vivo',
     connecting: 'Conectando…',
     offline: 'Sin conexión · reconectando',
     textSize: 'Tamaño del texto',

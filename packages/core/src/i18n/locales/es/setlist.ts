@@ -8,7 +8,7 @@ export default {
   options: 'Opciones del repertorio',
   emptyTitle: 'Aún no hay nada planeado',
   emptyMessage:
-    'Añade canciones, diapositivas y relojes de tu biblioteca, en el orden en que los usarás.',
+    'Añade canciones, diapositivas y contadores de tu biblioteca, en el orden en que los usarás.',
   addFromLibrary: 'Añadir de la biblioteca',
   addItem: 'Añadir',
   addSelected_one: 'Añadir {{count}} elemento',
@@ -19,13 +19,13 @@ export default {
     song: 'Canciones',
     text: 'Textos',
     media: 'Medios',
-    timer: 'Relojes',
+    timer: 'Contadores',
   },
   pickerEmpty: {
     song: 'Aún no hay canciones',
     text: 'Aún no hay textos',
     media: 'Aún no hay imágenes ni vídeos',
-    timer: 'Aún no hay relojes',
+    timer: 'Aún no hay contadores',
   },
   pickerEmptyMessage: 'Lo que crees aquí se queda en tu biblioteca.',
   createFirst: 'Crear ahora',
@@ -33,7 +33,7 @@ export default {
     song: 'Nueva canción',
     text: 'Nuevo texto',
     media: 'Nueva imagen o vídeo',
-    timer: 'Nuevo reloj',
+    timer: 'Nuevo contador',
   },
   added: 'Se añadió {{title}} al repertorio',
   removed: 'Se quitó {{title}}',
@@ -63,7 +63,7 @@ export default {
   reorder: 'Reordenar {{title}}',
   drag: {
     instructions:
-      'Pulsa Intro para tomarlo, las flechas para moverlo y Intro para soltarlo o Escape para cancelar.',
+      'Pulsa Intro para tomarlo, las flechas para moverlo e Intro para soltarlo o Escape para cancelar.',
     moved: 'Posición {{number}} de {{total}}.',
     dropped: 'Soltado en la posición {{number}} de {{total}}.',
     cancelled: 'Movimiento cancelado.',

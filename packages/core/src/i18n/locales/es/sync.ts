@@ -29,7 +29,7 @@ export default {
   songs: 'Canción',
   textSlides: 'Diapositiva de texto',
   mediaSlides: 'Diapositiva multimedia',
-  timers: 'Temporizador',
+  timers: 'Contador',
   setlistItems: 'Repertorio',
   playlists: 'Lista',
   styles: 'Estilo de pantalla',

@@ -1,12 +1,12 @@
 import type english from '../en/timers';
 
 export default {
-  timerCount_one: '{{count}} temporizador',
-  timerCount_other: '{{count}} temporizadores',
-  timerCount_zero: 'Aún no hay temporizadores',
-  newTimer: 'Nuevo temporizador',
-  editTimer: 'Editar temporizador',
-  addFirst: 'Añadir un temporizador',
+  timerCount_one: '{{count}} contador',
+  timerCount_other: '{{count}} contadores',
+  timerCount_zero: 'Aún no hay contadores',
+  newTimer: 'Nuevo contador',
+  editTimer: 'Editar contador',
+  addFirst: 'Añadir un contador',
   emptyTitle: 'Empieza a tiempo',
   emptyMessage:
     'Muestra una cuenta atrás en la pantalla principal o cronometra el sermón en el escenario.',
@@ -19,7 +19,7 @@ export default {
   descriptions: {
     down: 'Cuenta atrás desde {{time}}',
     up: 'Cuenta hasta {{time}}',
-    target: 'Cuenta atrás hasta las {{time}}',
+    target: 'Hasta las {{time}}',
   },
   label: 'Etiqueta',
   labelPlaceholder: 'El culto empieza en',

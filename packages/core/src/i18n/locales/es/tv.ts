@@ -7,7 +7,7 @@ export default {
   roles: {
     main: 'Pantalla principal',
     stage: 'Monitor de escenario',
-    stream: 'Rótulo de emisión',
+    stream: 'Rótulo de transmisión',
   },
   connected: 'Conectado',
   offline: 'Sin conexión',
@@ -27,7 +27,7 @@ export default {
     action: 'Desvincular',
     title: '¿Desvincular este televisor?',
     message: 'Dejará de mostrar {{roomName}} hasta que lo vincules de nuevo.',
-    failed: 'No se puede conectar con el servidor. Reinténtalo o desvincúlalo desde el móvil.',
+    failed: 'No se puede conectar con el servidor. Reinténtalo o desvincúlalo desde el teléfono.',
   },
   exit: {
     title: '¿Salir de Versicle?',

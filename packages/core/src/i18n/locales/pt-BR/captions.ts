@@ -11,21 +11,21 @@ export default {
   waitingForSpeech: 'As palavras aparecem aqui conforme são faladas.',
   emptyTitle: 'Legende o sermão',
   emptyMessage:
-    'Deixe este aparelho perto de quem fala. As palavras aparecem nos celulares e nenhum áudio é guardado.',
+    'Deixe este dispositivo perto de quem fala. As palavras aparecem nos celulares e nenhum áudio é guardado.',
   notConfiguredTitle: 'As legendas não estão configuradas',
   notConfiguredMessage:
     'Este servidor não tem mecanismo de fala. Peça a quem cuida dele para adicionar um.',
   statuses: {
     off: 'Desligadas',
     connecting: 'Conectando…',
-    listening: 'Ouvindo neste aparelho',
-    otherDevice: 'Ouvindo em outro aparelho',
+    listening: 'Ouvindo neste dispositivo',
+    otherDevice: 'Ouvindo em outro dispositivo',
     reconnecting: 'Mecanismo de fala indisponível. Tentando de novo…',
     offline: 'Em pausa até a conexão voltar',
   },
   permissionTitle: 'O Versicle não pode usar o microfone',
   permissionMessage:
-    'As legendas precisam dele para ouvir quem fala. Permita nos ajustes e inicie de novo.',
+    'As legendas precisam dele para ouvir quem fala. Permita nas configurações e inicie de novo.',
   browserPermissionMessage:
     'Permita nas configurações do site, ao lado da barra de endereço. O endereço deve começar com https.',
   stopReasons: {

@@ -2,7 +2,7 @@ import type english from '../en/displays';
 
 export default {
   title: 'Telas',
-  onlineCount: '{{onlineCount}} de {{displayCount}} on-line',
+  onlineCount: '{{onlineCount}} de {{displayCount}} online',
   emptyTitle: 'Conecte sua primeira tela',
   emptyMessage:
     'Abra o app de TV do Versicle, ou {{address}} em qualquer navegador, para receber um código.',
@@ -26,8 +26,8 @@ export default {
   },
   previewOf: 'Prévia: {{role}}',
   status: {
-    online: 'On-line',
-    playsSound: 'On-line · som dos vídeos',
+    online: 'Online',
+    playsSound: 'Online · som dos vídeos',
     soundBlocked: 'Som bloqueado · clique naquela tela',
     lastSeen: 'Última conexão: {{time}}',
     neverSeen: 'Ainda não aberta',
@@ -88,7 +88,7 @@ export default {
   scanner: {
     deniedTitle: 'A câmera está desativada',
     deniedMessage:
-      'O Versicle só a usa para ler QR codes. Permita nos ajustes ou digite o código abaixo.',
+      'O Versicle só a usa para ler QR codes. Permita nas configurações ou digite o código abaixo.',
     unavailableTitle: 'A câmera não está disponível',
     unavailableMessage: 'Digite o código abaixo.',
   },

@@ -19,8 +19,8 @@ export default {
     displayCount_other: '{{count}} telas',
     followerCount: '{{count}} seguindo',
     codeVisible: 'Código na tela · {{count}} seguindo',
-    pendingCount_one: '{{count}} alteração por enviar',
-    pendingCount_other: '{{count}} alterações por enviar',
+    pendingCount_one: '{{count}} alteração a enviar',
+    pendingCount_other: '{{count}} alterações a enviar',
   },
   badges: {
     live: 'Ao vivo',

@@ -42,7 +42,7 @@ export default {
     tooLarge: 'O arquivo é grande demais. O máximo é 20 MB para imagens e 200 MB para vídeos.',
     quotaExceeded: 'Seu espaço está cheio. Exclua imagens ou vídeos e tente de novo.',
     storageFull: 'O servidor ficou sem espaço. Avise quem cuida dele e tente de novo.',
-    interrupted: 'O arquivo continua neste aparelho. Confira a conexão e tente de novo.',
+    interrupted: 'O arquivo continua neste dispositivo. Confira a conexão e tente de novo.',
     titleRequired: 'Dê um título.',
     tooLong: 'Use no máximo {{limit}} caracteres.',
     range: 'Digite um número de {{min}} a {{max}}.',
@@ -53,7 +53,7 @@ export default {
     uploading: 'Enviando {{percent}}%',
     failed: 'Falha no envio',
     missing: 'Ainda não enviado',
-    missingHint: 'Abra o Versicle no aparelho que o adicionou ou escolha o arquivo de novo.',
+    missingHint: 'Abra o Versicle no dispositivo que o adicionou ou escolha o arquivo de novo.',
   },
   sound: {
     title: 'Tocar o som em',

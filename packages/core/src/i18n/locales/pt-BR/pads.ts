@@ -7,15 +7,16 @@ export default {
   subtitle: 'Um acorde suave que segue o tom de cada música',
   switch: 'Tocar o pad',
   statuses: {
-    off: 'O som sai deste aparelho',
-    playing: 'Tocando em {{key}} neste aparelho',
+    off: 'O som sai deste dispositivo',
+    playing: 'Tocando em {{key}} neste dispositivo',
     noKey: 'Em silêncio até uma música com tom entrar ao vivo',
-    otherDevice: 'Ligado em outro aparelho ou em uma sessão anterior',
+    otherDevice: 'Ligado em outro dispositivo ou em uma sessão anterior',
   },
-  playHere: 'Tocar neste aparelho',
+  playHere: 'Tocar neste dispositivo',
   volume: 'Volume',
   volumeValue: '{{percent}}%',
   fade: 'Tempo de transição',
   fadeValue: '{{seconds}} s',
-  audioFailed: 'Este aparelho não conseguiu iniciar o pad. Confira a saída de som e tente de novo.',
+  audioFailed:
+    'Este dispositivo não conseguiu iniciar o pad. Confira a saída de som e tente de novo.',
 } satisfies typeof english;

@@ -18,7 +18,7 @@ export default {
     connected: 'Conectado',
     reconnecting: 'Reconectando…',
     offline: 'Sem conexão',
-    pendingCount: '{{count, number}} para enviar',
+    pendingCount: '{{count, number}} a enviar',
   },
   inactiveTab: {
     title: 'Aberto em outra aba',
@@ -55,7 +55,7 @@ export default {
       chorus: 'Próximo refrão',
       bridge: 'Próxima ponte',
       preChorus: 'Próximo pré-refrão',
-      tag: 'Próxima tag',
+      tag: 'Próxima coda',
       intro: 'Próxima introdução',
       outro: 'Próximo final',
       search: 'Buscar uma música',

@@ -29,7 +29,7 @@ export default {
   songs: 'Música',
   textSlides: 'Slide de texto',
   mediaSlides: 'Slide de mídia',
-  timers: 'Cronômetro',
+  timers: 'Timer',
   setlistItems: 'Repertório',
   playlists: 'Playlist',
   styles: 'Estilo de tela',

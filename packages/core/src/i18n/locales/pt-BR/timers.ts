@@ -1,12 +1,12 @@
 import type english from '../en/timers';
 
 export default {
-  timerCount_one: '{{count}} cronômetro',
-  timerCount_other: '{{count}} cronômetros',
-  timerCount_zero: 'Nenhum cronômetro ainda',
-  newTimer: 'Novo cronômetro',
-  editTimer: 'Editar cronômetro',
-  addFirst: 'Adicionar um cronômetro',
+  timerCount_one: '{{count}} timer',
+  timerCount_other: '{{count}} timers',
+  timerCount_zero: 'Nenhum timer ainda',
+  newTimer: 'Novo timer',
+  editTimer: 'Editar timer',
+  addFirst: 'Adicionar um timer',
   emptyTitle: 'Comece na hora',
   emptyMessage: 'Mostre uma contagem regressiva na tela principal ou cronometre o sermão no palco.',
   type: 'Tipo',
@@ -18,7 +18,7 @@ export default {
   descriptions: {
     down: 'Regressiva a partir de {{time}}',
     up: 'Conta até {{time}}',
-    target: 'Regressiva até as {{time}}',
+    target: 'Até as {{time}}',
   },
   label: 'Rótulo',
   labelPlaceholder: 'O culto começa em',

@@ -3,7 +3,7 @@ import type english from '../en/tv';
 export default {
   openMenu: 'Abrir o menu',
   menuHint: 'Pressione Selecionar no controle para ver as configurações',
-  notPaired: 'Ainda não pareada',
+  notPaired: 'Ainda não conectada',
   roles: {
     main: 'Tela principal',
     stage: 'Monitor de palco',
@@ -24,10 +24,10 @@ export default {
     notFound: 'Nenhum servidor do Versicle respondeu nesse endereço.',
   },
   unpair: {
-    action: 'Desparear',
-    title: 'Desparear esta TV?',
-    message: 'Ela deixa de mostrar {{roomName}} até você pareá-la de novo.',
-    failed: 'Não foi possível acessar o servidor. Tente de novo ou despareie pelo celular.',
+    action: 'Desconectar',
+    title: 'Desconectar esta TV?',
+    message: 'Ela deixa de mostrar {{roomName}} até você conectá-la de novo.',
+    failed: 'Não foi possível acessar o servidor. Tente de novo ou desconecte pelo celular.',
   },
   exit: {
     title: 'Sair do Versicle?',

@@ -8,7 +8,7 @@ export default {
   signIn: 'Entrar',
   joinRoom: 'Entrar em uma sala com convite',
   serverAddress: 'Endereço do servidor',
-  sessionRevoked: 'Sua sessão foi encerrada. Seu trabalho continua neste aparelho.',
+  sessionRevoked: 'Sua sessão foi encerrada. Seu trabalho continua neste dispositivo.',
   nameRoom: {
     title: 'Dê um nome à sua sala',
     message: 'Uma sala reúne um repertório e as telas que o exibem. Você pode mudar o nome depois.',
