@@ -64,7 +64,7 @@ test('the browser’s language is suggested, and remembered once chosen', async 
   openPage,
 }) => {
   const follower = await openPage(liveRoom.followUrl, { locale: 'es-MX' });
-  await getButton(follower, 'Leer en Español').click();
+  await getButton(follower, 'Leer en español').click();
 
   await follower.reload();
 
@@ -146,7 +146,7 @@ test('the picker and the translation editor have no accessibility violation', as
   openPage,
 }) => {
   const follower = await openPage(liveRoom.followUrl, { locale: 'es-MX' });
-  await getButton(follower, 'Leer en Español').waitFor();
+  await getButton(follower, 'Leer en español').waitFor();
   const panel = await openPanel(openPage, demoAccount, '/app/library');
   await addSongTranslation(panel, 'Español');
   await getTranslationInput(panel).waitFor();

@@ -4,14 +4,19 @@ import { useTranslation } from 'react-i18next';
 import styles from './LanguagePicker.module.css';
 import type { FollowerLanguage } from './useFollowerLanguage';
 
-function formatNativeName(language: string): string {
+/** Returns the name as written within a sentence: "English", but "español". */
+function getNativeName(language: string): string {
   try {
-    const name = new Intl.DisplayNames([language], { type: 'language' }).of(language) ?? language;
-    return name.charAt(0).toLocaleUpperCase(language) + name.slice(1);
+    return new Intl.DisplayNames([language], { type: 'language' }).of(language) ?? language;
   } catch {
     // Safari 14.0 has no Intl.DisplayNames, and a malformed tag throws.
     return language;
   }
+}
+
+function formatLanguageLabel(language: string): string {
+  const name = getNativeName(language);
+  return name.charAt(0).toLocaleUpperCase(language) + name.slice(1);
 }
 
 /** A transparent native select covers the pill, so that each phone shows its own picker. */
@@ -28,7 +33,7 @@ export function LanguagePicker({
     <div className={styles.picker}>
       <Languages size={17} />
       <span aria-hidden className={styles.name}>
-        {language ? formatNativeName(language) : t('follower.originalLanguage')}
+        {language ? formatLanguageLabel(language) : t('follower.originalLanguage')}
       </span>
       <select
         aria-label={t('follower.language')}
@@ -38,7 +43,7 @@ export function LanguagePicker({
         <option value="">{t('follower.originalLanguage')}</option>
         {languages.map(option => (
           <option key={option} value={option} lang={option}>
-            {formatNativeName(option)}
+            {formatLanguageLabel(option)}
           </option>
         ))}
       </select>
@@ -57,7 +62,7 @@ export function LanguageSuggestion({
   return (
     <aside className={styles.suggestion}>
       <button type="button" onClick={() => selectLanguage(suggestedLanguage)}>
-        {t('follower.readIn', { language: formatNativeName(suggestedLanguage) })}
+        {t('follower.readIn', { language: getNativeName(suggestedLanguage) })}
       </button>
       <button type="button" onClick={() => selectLanguage('')}>
         {t('follower.originalLanguage')}
