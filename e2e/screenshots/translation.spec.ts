@@ -33,9 +33,9 @@ test('translation on the phone and the follower page', async ({ liveRoom, openPa
     locale: 'es-MX',
     viewport: viewports.phone,
   });
-  await getButton(follower, 'Leer en Español').waitFor();
+  await getButton(follower, 'Leer en español').waitFor();
   await saveScreenshot(follower, 'follower/translation-suggestion');
-  await getButton(follower, 'Leer en Español').click();
+  await getButton(follower, 'Leer en español').click();
   await follower.getByText(APERTIUM_LINE).first().waitFor();
   await saveScreenshot(follower, 'follower/translation');
 
