@@ -4,6 +4,7 @@ package display
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/jonboulle/clockwork"
@@ -120,18 +121,27 @@ func (s *Service) changePresence(ctx context.Context, roomID string, apply func(
 
 // insertDisplay stores display, and numbers it if it has no name.
 func insertDisplay(tx *gorm.DB, display *Display) error {
-	var displayCount int64
-	if err := tx.Model(&Display{}).Where("room_id = ?", display.RoomID).Count(&displayCount).Error; err != nil {
+	var usedNames []string
+	if err := tx.Model(&Display{}).Where("room_id = ?", display.RoomID).Pluck("name", &usedNames).Error; err != nil {
 		return err
 	}
-	if displayCount >= MaxDisplayCount {
-		return apierror.LimitExceeded("room has %d displays: maximum is %d", displayCount, MaxDisplayCount)
+	if len(usedNames) >= MaxDisplayCount {
+		return apierror.LimitExceeded("room has %d displays: maximum is %d", len(usedNames), MaxDisplayCount)
 	}
 	if display.Name == "" {
-		prefixes := map[string]string{KindTV: "TV", KindBrowser: "Browser"}
-		display.Name = fmt.Sprintf("%s %d", prefixes[display.Kind], displayCount+1)
+		display.Name = findDefaultName(display.Kind, usedNames)
 	}
 	return tx.Create(display).Error
+}
+
+func findDefaultName(kind string, usedNames []string) string {
+	// Both prefixes are words in every interface language.
+	prefixes := map[string]string{KindTV: "TV", KindBrowser: "Web"}
+	for number := 1; ; number++ {
+		if name := fmt.Sprintf("%s %d", prefixes[kind], number); !slices.Contains(usedNames, name) {
+			return name
+		}
+	}
 }
 
 // Patch lists the fields of a display to change.

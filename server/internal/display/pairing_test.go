@@ -42,6 +42,19 @@ func TestClaimPairingCode_IgnoresCaseSpacesAndHyphens(t *testing.T) {
 	assert.Equal(t, "TV 1", claimed.Name)
 }
 
+func TestClaimPairingCode_TakesTheLowestUnusedNumber(t *testing.T) {
+	t.Parallel()
+	room := livetest.StartRoom(t)
+	pairTV := func() display.Display {
+		return apptest.Decode[display.Display](room.ClaimCode(room.StartPairing().Code))
+	}
+	first := pairTV()
+	pairTV()
+	room.Owner.Delete("/displays/" + first.ID).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, []string{"TV 1", "TV 3"}, []string{pairTV().Name, pairTV().Name})
+}
+
 func TestClaimPairingCode_RejectsAnExpiredCode(t *testing.T) {
 	t.Parallel()
 	room, clock := livetest.StartRoomWithFakeClock(t)
