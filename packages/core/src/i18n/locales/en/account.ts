@@ -3,8 +3,8 @@ export default {
   account: 'Account',
   guest: 'Guest',
   volunteer: 'Volunteer',
-  songCount_one: '{{count}} song',
-  songCount_other: '{{count}} songs',
+  songCount_one: '{{count, number}} song',
+  songCount_other: '{{count, number}} songs',
   needsAccount: 'Needs a free account',
   upgradeTitle: 'Keep your songs safe',
   upgradeMessage:
@@ -56,16 +56,16 @@ export default {
   signOutTitle: 'Sign out?',
   signOutMessage: 'Your rooms and songs stay in your account.',
   signOutUnsent_one:
-    '{{count}} change hasn’t been sent. Other devices won’t have it until you sign in here again.',
+    '{{count, number}} change hasn’t been sent. Other devices won’t have it until you sign in here again.',
   signOutUnsent_other:
-    '{{count}} changes haven’t been sent. Other devices won’t have them until you sign in here again.',
+    '{{count, number}} changes haven’t been sent. Other devices won’t have them until you sign in here again.',
   leaveRoom: 'Leave room',
   leaveRoomTitle: 'Leave this room?',
   leaveRoomMessage: 'You’ll need a new invite to come back.',
   leaveRoomUnsent_one:
-    '{{count}} change hasn’t been sent. The room won’t have it unless you join again here, with a new invite.',
+    '{{count, number}} change hasn’t been sent. The room won’t have it unless you join again here, with a new invite.',
   leaveRoomUnsent_other:
-    '{{count}} changes haven’t been sent. The room won’t have them unless you join again here, with a new invite.',
+    '{{count, number}} changes haven’t been sent. The room won’t have them unless you join again here, with a new invite.',
   deleteAccount: 'Delete account',
   deleteGuestData: 'Delete my data',
   deleteWarning:

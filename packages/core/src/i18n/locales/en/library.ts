@@ -35,9 +35,9 @@ export default {
   deleteTitle: 'Delete “{{title}}”?',
   deleteIsLive: 'It’s live now, so the screens will clear.',
   deleteFromSetlists_one: 'Also removes it from the setlist of {{names}}.',
-  deleteFromSetlists_other: 'Also removes it from {{count}} setlists: {{names}}.',
+  deleteFromSetlists_other: 'Also removes it from {{count, number}} setlists: {{names}}.',
   deleteFromPlaylists_one: 'Also removes it from the playlist {{names}}.',
-  deleteFromPlaylists_other: 'Also removes it from {{count}} playlists: {{names}}.',
+  deleteFromPlaylists_other: 'Also removes it from {{count, number}} playlists: {{names}}.',
   namesAndMore: '{{names}} and {{remainingCount}} more',
   deleteIsPermanent: 'This can’t be undone.',
   textSlide: {

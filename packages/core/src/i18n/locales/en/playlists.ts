@@ -1,7 +1,7 @@
 export default {
   title: 'Playlists',
-  playlistCount_one: '{{count}} playlist',
-  playlistCount_other: '{{count}} playlists',
+  playlistCount_one: '{{count, number}} playlist',
+  playlistCount_other: '{{count, number}} playlists',
   playlistCount_zero: 'No playlists yet',
   ownerOnly: 'Only the account’s owner can make or change playlists.',
   emptyMessage: 'Build next week’s service now, then load it into the setlist on the day.',

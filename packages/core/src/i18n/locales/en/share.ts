@@ -1,7 +1,7 @@
 export default {
   title: 'Share',
   summary: 'Lyrics on everyone’s phones',
-  followerCount: '{{followerCount}} following',
+  followerCount: '{{followerCount, number}} following',
   translationOn: 'translation on',
   qrCode: 'Follower QR code',
   explanation: 'Anyone can scan this to follow along.\nNo app, no account.',

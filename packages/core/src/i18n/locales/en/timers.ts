@@ -1,6 +1,6 @@
 export default {
-  timerCount_one: '{{count}} timer',
-  timerCount_other: '{{count}} timers',
+  timerCount_one: '{{count, number}} timer',
+  timerCount_other: '{{count, number}} timers',
   timerCount_zero: 'No timers yet',
   newTimer: 'New timer',
   editTimer: 'Edit timer',

@@ -5,8 +5,8 @@ export default {
   account: 'Cuenta',
   guest: 'Invitado',
   volunteer: 'Voluntario',
-  songCount_one: '{{count}} canción',
-  songCount_other: '{{count}} canciones',
+  songCount_one: '{{count, number}} canción',
+  songCount_other: '{{count, number}} canciones',
   needsAccount: 'Requiere una cuenta gratuita',
   upgradeTitle: 'Guarda tus canciones',
   upgradeMessage:
@@ -59,16 +59,16 @@ export default {
   signOutTitle: '¿Cerrar sesión?',
   signOutMessage: 'Tus salas y canciones siguen en tu cuenta.',
   signOutUnsent_one:
-    'Hay {{count}} cambio sin enviar. No llegará a otros dispositivos hasta que vuelvas a iniciar sesión aquí.',
+    'Hay {{count, number}} cambio sin enviar. No llegará a otros dispositivos hasta que vuelvas a iniciar sesión aquí.',
   signOutUnsent_other:
-    'Hay {{count}} cambios sin enviar. No llegarán a otros dispositivos hasta que vuelvas a iniciar sesión aquí.',
+    'Hay {{count, number}} cambios sin enviar. No llegarán a otros dispositivos hasta que vuelvas a iniciar sesión aquí.',
   leaveRoom: 'Salir de la sala',
   leaveRoomTitle: '¿Salir de esta sala?',
   leaveRoomMessage: 'Necesitarás otra invitación para volver.',
   leaveRoomUnsent_one:
-    'Hay {{count}} cambio sin enviar. No llegará a la sala salvo que vuelvas a unirte aquí, con otra invitación.',
+    'Hay {{count, number}} cambio sin enviar. No llegará a la sala salvo que vuelvas a unirte aquí, con otra invitación.',
   leaveRoomUnsent_other:
-    'Hay {{count}} cambios sin enviar. No llegarán a la sala salvo que vuelvas a unirte aquí, con otra invitación.',
+    'Hay {{count, number}} cambios sin enviar. No llegarán a la sala salvo que vuelvas a unirte aquí, con otra invitación.',
   deleteAccount: 'Eliminar cuenta',
   deleteGuestData: 'Eliminar mis datos',
   deleteWarning:

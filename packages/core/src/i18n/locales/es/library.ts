@@ -37,9 +37,9 @@ export default {
   deleteTitle: '¿Eliminar «{{title}}»?',
   deleteIsLive: 'Está en vivo, así que las pantallas quedarán vacías.',
   deleteFromSetlists_one: 'También se quita del repertorio de {{names}}.',
-  deleteFromSetlists_other: 'También se quita de {{count}} repertorios: {{names}}.',
+  deleteFromSetlists_other: 'También se quita de {{count, number}} repertorios: {{names}}.',
   deleteFromPlaylists_one: 'También se quita de la lista {{names}}.',
-  deleteFromPlaylists_other: 'También se quita de {{count}} listas: {{names}}.',
+  deleteFromPlaylists_other: 'También se quita de {{count, number}} listas: {{names}}.',
   namesAndMore: '{{names}} y {{remainingCount}} más',
   deleteIsPermanent: 'Esto no se puede deshacer.',
   textSlide: {

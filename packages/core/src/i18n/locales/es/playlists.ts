@@ -2,8 +2,8 @@ import type english from '../en/playlists';
 
 export default {
   title: 'Listas',
-  playlistCount_one: '{{count}} lista',
-  playlistCount_other: '{{count}} listas',
+  playlistCount_one: '{{count, number}} lista',
+  playlistCount_other: '{{count, number}} listas',
   playlistCount_zero: 'Aún no hay listas',
   ownerOnly: 'Solo el titular de la cuenta puede crear o cambiar listas.',
   emptyMessage: 'Prepara ya el próximo culto y cárgalo en el repertorio ese día.',

@@ -2,8 +2,8 @@ import type english from '../en/setlist';
 
 export default {
   title: 'Repertorio',
-  itemCount_one: '{{count}} elemento',
-  itemCount_other: '{{count}} elementos',
+  itemCount_one: '{{count, number}} elemento',
+  itemCount_other: '{{count, number}} elementos',
   itemCount_zero: 'Sin elementos',
   options: 'Opciones del repertorio',
   emptyTitle: 'Aún no hay nada planeado',
@@ -11,8 +11,8 @@ export default {
     'Añade canciones, diapositivas y contadores de tu biblioteca, en el orden en que los usarás.',
   addFromLibrary: 'Añadir de la biblioteca',
   addItem: 'Añadir',
-  addSelected_one: 'Añadir {{count}} elemento',
-  addSelected_other: 'Añadir {{count}} elementos',
+  addSelected_one: 'Añadir {{count, number}} elemento',
+  addSelected_other: 'Añadir {{count, number}} elementos',
   addSelected_zero: 'Elige qué añadir',
   pickerHint: 'Se añaden en el orden en que los eliges',
   kinds: {
@@ -43,8 +43,8 @@ export default {
   clearTitle: '¿Vaciar el repertorio?',
   replace: 'Reemplazar repertorio',
   replaceTitle: '¿Reemplazar el repertorio?',
-  clearMessage_one: 'Quita su {{count}} elemento. Tu biblioteca lo conserva todo.',
-  clearMessage_other: 'Quita sus {{count}} elementos. Tu biblioteca lo conserva todo.',
+  clearMessage_one: 'Quita su {{count, number}} elemento. Tu biblioteca lo conserva todo.',
+  clearMessage_other: 'Quita sus {{count, number}} elementos. Tu biblioteca lo conserva todo.',
   liveItemWarning: '{{title}} está en vivo, así que las pantallas quedarán vacías.',
   live: 'En vivo',
   slidePosition: 'diapositiva {{number}} de {{total}}',

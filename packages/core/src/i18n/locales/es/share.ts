@@ -3,7 +3,7 @@ import type english from '../en/share';
 export default {
   title: 'Compartir',
   summary: 'La letra en el teléfono de todos',
-  followerCount: '{{followerCount}} siguiendo',
+  followerCount: '{{followerCount, number}} siguiendo',
   translationOn: 'traducción activada',
   qrCode: 'Código QR para seguir la letra',
   explanation: 'Cualquiera puede escanearlo y seguir la letra.\nSin app y sin cuenta.',

@@ -1,8 +1,8 @@
 import type english from '../en/timers';
 
 export default {
-  timerCount_one: '{{count}} contador',
-  timerCount_other: '{{count}} contadores',
+  timerCount_one: '{{count, number}} contador',
+  timerCount_other: '{{count, number}} contadores',
   timerCount_zero: 'Aún no hay contadores',
   newTimer: 'Nuevo contador',
   editTimer: 'Editar contador',

@@ -5,8 +5,8 @@ export default {
   account: 'Conta',
   guest: 'Convidado',
   volunteer: 'Voluntário',
-  songCount_one: '{{count}} música',
-  songCount_other: '{{count}} músicas',
+  songCount_one: '{{count, number}} música',
+  songCount_other: '{{count, number}} músicas',
   needsAccount: 'Precisa de uma conta gratuita',
   upgradeTitle: 'Guarde suas músicas',
   upgradeMessage:
@@ -60,16 +60,16 @@ export default {
   signOutTitle: 'Sair da conta?',
   signOutMessage: 'Suas salas e músicas continuam na sua conta.',
   signOutUnsent_one:
-    '{{count}} alteração não foi enviada. Ela só chega aos outros dispositivos quando você entrar aqui de novo.',
+    '{{count, number}} alteração não foi enviada. Ela só chega aos outros dispositivos quando você entrar aqui de novo.',
   signOutUnsent_other:
-    '{{count}} alterações não foram enviadas. Elas só chegam aos outros dispositivos quando você entrar aqui de novo.',
+    '{{count, number}} alterações não foram enviadas. Elas só chegam aos outros dispositivos quando você entrar aqui de novo.',
   leaveRoom: 'Sair da sala',
   leaveRoomTitle: 'Sair desta sala?',
   leaveRoomMessage: 'Você vai precisar de outro convite para voltar.',
   leaveRoomUnsent_one:
-    '{{count}} alteração não foi enviada. Ela só chega à sala se você entrar aqui de novo, com outro convite.',
+    '{{count, number}} alteração não foi enviada. Ela só chega à sala se você entrar aqui de novo, com outro convite.',
   leaveRoomUnsent_other:
-    '{{count}} alterações não foram enviadas. Elas só chegam à sala se você entrar aqui de novo, com outro convite.',
+    '{{count, number}} alterações não foram enviadas. Elas só chegam à sala se você entrar aqui de novo, com outro convite.',
   deleteAccount: 'Excluir conta',
   deleteGuestData: 'Excluir meus dados',
   deleteWarning:

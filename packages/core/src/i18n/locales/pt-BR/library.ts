@@ -37,9 +37,9 @@ export default {
   deleteTitle: 'Excluir “{{title}}”?',
   deleteIsLive: 'Está ao vivo, então as telas ficarão vazias.',
   deleteFromSetlists_one: 'Também sai do repertório de {{names}}.',
-  deleteFromSetlists_other: 'Também sai de {{count}} repertórios: {{names}}.',
+  deleteFromSetlists_other: 'Também sai de {{count, number}} repertórios: {{names}}.',
   deleteFromPlaylists_one: 'Também sai da playlist {{names}}.',
-  deleteFromPlaylists_other: 'Também sai de {{count}} playlists: {{names}}.',
+  deleteFromPlaylists_other: 'Também sai de {{count, number}} playlists: {{names}}.',
   namesAndMore: '{{names}} e mais {{remainingCount}}',
   deleteIsPermanent: 'Não é possível desfazer.',
   textSlide: {

@@ -2,8 +2,8 @@ import type english from '../en/playlists';
 
 export default {
   title: 'Playlists',
-  playlistCount_one: '{{count}} playlist',
-  playlistCount_other: '{{count}} playlists',
+  playlistCount_one: '{{count, number}} playlist',
+  playlistCount_other: '{{count, number}} playlists',
   playlistCount_zero: 'Nenhuma playlist ainda',
   ownerOnly: 'Só o titular da conta pode criar ou alterar playlists.',
   emptyMessage: 'Monte agora o próximo culto e carregue-o no repertório no dia.',

@@ -3,7 +3,7 @@ import type english from '../en/share';
 export default {
   title: 'Compartilhar',
   summary: 'A letra no celular de todos',
-  followerCount: '{{followerCount}} acompanhando',
+  followerCount: '{{followerCount, number}} acompanhando',
   translationOn: 'tradução ativada',
   qrCode: 'QR code para acompanhar',
   explanation: 'Qualquer pessoa pode ler e acompanhar.\nSem app, sem conta.',

@@ -1,8 +1,8 @@
 import type english from '../en/timers';
 
 export default {
-  timerCount_one: '{{count}} timer',
-  timerCount_other: '{{count}} timers',
+  timerCount_one: '{{count, number}} timer',
+  timerCount_other: '{{count, number}} timers',
   timerCount_zero: 'Nenhum timer ainda',
   newTimer: 'Novo timer',
   editTimer: 'Editar timer',
