@@ -34,7 +34,7 @@ function SegmentActions({ segment }: { segment: Segment }): ReactElement {
 }
 
 export function LibraryPage({ segment }: { segment: Segment }): ReactElement {
-  const { t } = useTranslation(['library', 'setlist']);
+  const { t } = useTranslation(['library', 'setlist', 'timers']);
   const navigate = useNavigate();
   const [query, setQuery] = useState('');
   const songCount = useAppSelector(selectSongCount);
@@ -44,7 +44,7 @@ export function LibraryPage({ segment }: { segment: Segment }): ReactElement {
   const subtitlesBySegment = {
     songs: t('songCount', { count: songCount }),
     media: t('setlist:itemCount', { count: mediaSlides.length + textSlides.length }),
-    timers: t('setlist:itemCount', { count: timers.length }),
+    timers: t('timers:timerCount', { count: timers.length }),
   };
 
   function selectSegment(nextSegment: Segment): void {
