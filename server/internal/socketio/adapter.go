@@ -1,6 +1,8 @@
 package socketio
 
 import (
+	"runtime"
+	"slices"
 	"strings"
 	"sync"
 
@@ -50,8 +52,18 @@ func (a *adapter) Broadcast(packet *parser.Packet, options *socket.BroadcastOpti
 	packet.Nsp = a.Nsp().Name()
 	encoded := a.Nsp().Server().Encoder().Encode(packet)[0].String()
 	a.FetchSockets(options)(func(recipients []socket.SocketDetails, _ error) {
-		for _, recipient := range recipients {
-			recipient.(*socket.Socket).Conn().Write(strings.NewReader(encoded), nil, nil)
+		var group sync.WaitGroup
+		for batch := range slices.Chunk(recipients, len(recipients)/runtime.GOMAXPROCS(0)+1) {
+			group.Go(func() { writeMessage(batch, encoded) })
 		}
+		group.Wait()
 	})
+}
+
+func writeMessage(recipients []socket.SocketDetails, message string) {
+	for _, recipient := range recipients {
+		recipient.(*socket.Socket).Conn().Write(strings.NewReader(message), nil, nil)
+		// The library starts a goroutine per write. Yielding runs it while the connection is in this core's cache.
+		runtime.Gosched()
+	}
 }
