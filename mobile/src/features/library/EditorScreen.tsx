@@ -4,7 +4,8 @@ import { useAppSelector } from '@versicle/core/store';
 import { colors } from '@versicle/core/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Header, Screen } from '../../ui';
+import { Button, Header, Screen, useIsShortWindow } from '../../ui';
+import { NextSlideSummary } from '../live/NextSlideSummary';
 import { StepButtons } from '../live/StepButtons';
 
 interface EditorScreenProps {
@@ -28,6 +29,7 @@ export function EditorScreen({
   const { t } = useTranslation(['songEditor', 'common']);
   const navigation = useNavigation();
   const isRoomLive = useAppSelector(state => selectLivePosition(state) !== null);
+  const isShortWindow = useIsShortWindow();
   return (
     <Screen
       header={
@@ -43,6 +45,7 @@ export function EditorScreen({
       footer={
         <>
           {dock}
+          {isRoomLive && !isShortWindow && <NextSlideSummary />}
           {isRoomLive && <StepButtons />}
         </>
       }
