@@ -123,6 +123,7 @@ for (const locale of ['es', 'pt-BR']) {
     for (const [pageName, path] of Object.entries({ ...roomPaths, editor })) {
       await panel.goto(path);
       await waitUntilConnectedLocalized(panel, t);
+      await panel.getByRole('heading').first().waitFor();
       for (const width of [768, 1024]) {
         await panel.setViewportSize({ width, height: 768 });
         await saveScreenshot(panel, `panel/${locale}-${width}-${pageName}`);
