@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   BottomSheet,
   Card,
+  commonStyles,
   Field,
   fieldStyles,
   FormTextField,
@@ -25,12 +26,16 @@ const MIN_CCLI_NUMBER_WIDTH = 126;
 const MIN_COPYRIGHT_WIDTH = 170;
 const MIN_LANGUAGE_WIDTH = 120;
 
+const MIN_KEY_WIDTH = 58;
+
 /** Title, author, key and CCLI number. */
 export function SongDetailsCard({ editor }: { editor: SongFormState }): ReactElement {
   const { t } = useTranslation('songEditor');
   const { control, song, editSong } = editor;
   const keySheet = useSheet();
   const fontScale = useFontScale();
+  // Without a width, Yoga measures a row with a growing child at its parent's width, so it wraps.
+  const keyAndNumberWidth = MIN_KEY_WIDTH + spacing.sm + MIN_CCLI_NUMBER_WIDTH * fontScale;
 
   function selectKey(key: string): void {
     editSong(current => ({ ...current, key }));
@@ -48,7 +53,7 @@ export function SongDetailsCard({ editor }: { editor: SongFormState }): ReactEle
           autoCapitalize="words"
           style={[styles.wideField, { width: MIN_AUTHOR_WIDTH * fontScale }]}
         />
-        <View style={styles.keyAndNumber}>
+        <View style={[styles.keyAndNumber, { width: keyAndNumberWidth }]}>
           <Field label={t('key')}>
             <Touchable
               aria-label={`${t('key')}: ${formatKey(song.key) || t('noKey')}`}
@@ -63,7 +68,7 @@ export function SongDetailsCard({ editor }: { editor: SongFormState }): ReactEle
             name="ccliNumber"
             label={t('ccliNumber')}
             inputMode="numeric"
-            style={[styles.narrowField, { width: MIN_CCLI_NUMBER_WIDTH * fontScale }]}
+            style={commonStyles.fill}
           />
         </View>
       </View>
@@ -110,5 +115,5 @@ const styles = StyleSheet.create({
   keyAndNumber: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: spacing.sm },
   wideField: { flexGrow: 4, flexShrink: 1 },
   narrowField: { flexGrow: 1, flexShrink: 1 },
-  keyButton: { minWidth: 58, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  keyButton: { minWidth: MIN_KEY_WIDTH, justifyContent: 'center', paddingHorizontal: spacing.sm },
 });
