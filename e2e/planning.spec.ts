@@ -3,7 +3,7 @@ import { signIn } from './pages/account';
 import { getCurrentSlide } from './pages/displays';
 import { getSlideCard, getStepButton, openTab, pressForward, showSlide } from './pages/live';
 import {
-  dragOnto,
+  dragSortableOnto,
   expectItemTitles,
   getButton,
   getDragHandle,
@@ -57,7 +57,10 @@ test('plans and runs a six-item service with an unplanned song', async ({
   });
 
   await test.step('drag a song above the reading', async () => {
-    await dragOnto(getDragHandle(phone, 'Holy, Holy, Holy'), getDragHandle(phone, 'Psalm 23'));
+    await dragSortableOnto(
+      getDragHandle(phone, 'Holy, Holy, Holy'),
+      getDragHandle(phone, 'Psalm 23'),
+    );
     await expectItemTitles(phone, [
       'Service starts',
       'Holy, Holy, Holy',
@@ -113,7 +116,7 @@ test('keeps the live slide while the live item is dragged', async ({ server, pho
   await expect(stage.getByText('shepherd')).toBeVisible();
 
   await openTab(phone, 'Setlist');
-  await dragOnto(getDragHandle(phone, 'Amazing Grace'), getDragHandle(phone, 'Psalm 23'));
+  await dragSortableOnto(getDragHandle(phone, 'Amazing Grace'), getDragHandle(phone, 'Psalm 23'));
 
   await expect(stage.getByText('shepherd')).toBeHidden();
   await expect(getCurrentSlide(stage)).toContainText('grace will lead me home');
@@ -124,7 +127,7 @@ test('shows a song in the order of its dragged arrangement', async ({ server, ph
   await signIn(phone, demoAccount);
   await openSongEditor(phone, 'Blessed Assurance');
 
-  await dragOnto(getButton(phone, 'Chorus, 2 of 6'), getButton(phone, 'Verse 1, 1 of 6'), {
+  await dragSortableOnto(getButton(phone, 'Chorus, 2 of 6'), getButton(phone, 'Verse 1, 1 of 6'), {
     needsLongPress: true,
   });
   await expect(getButton(phone, 'Chorus, 1 of 6')).toBeVisible();

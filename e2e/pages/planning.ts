@@ -90,6 +90,13 @@ export async function dragOnto(
   await waitUntilClicksAreDelivered(source.page());
 }
 
+/** `dragOnto` for the phone, whose lists ignore a press until their items are positioned absolutely. */
+export async function dragSortableOnto(...parameters: Parameters<typeof dragOnto>): Promise<void> {
+  const [source] = parameters;
+  await source.locator('xpath=ancestor::*[contains(@style, "position: absolute")]').waitFor();
+  await dragOnto(...parameters);
+}
+
 /** Searches from the phone's Live Control and shows the matching line. */
 export async function showUnplannedLine(phone: Page, query: string, title: string) {
   await getButton(phone, 'Find a song').click();
