@@ -20,6 +20,12 @@ async function chooseMenuItem(panel: Page, menuName: string | RegExp, itemName: 
   await panel.getByRole('menuitem', { name: itemName, exact: true }).click();
 }
 
+async function startKeyboardDrag(panel: Page, title: string) {
+  await getDragHandle(panel, title).press('Enter');
+  // dnd-kit adds its key listener in a zero-delay timer, which fires before this later one.
+  await panel.evaluate(() => new Promise(resolve => setTimeout(resolve)));
+}
+
 test('creates a song and finds it by a lyric', async ({ server, openPage }) => {
   await seedLibrary(server.url);
   const panel = await openPanel(openPage, demoAccount, '/app/library');
@@ -93,7 +99,7 @@ test('reorders the setlist from the keyboard without showing a slide', async ({
   await seedLibrary(server.url, ['Psalm 23', 'It Is Well']);
   const panel = await openPanel(openPage, demoAccount);
 
-  await getDragHandle(panel, 'Psalm 23').press('Enter');
+  await startKeyboardDrag(panel, 'Psalm 23');
   await expect(panel.getByText('Position 1 of 2.')).toBeAttached();
   await panel.keyboard.press('ArrowDown');
   await expect(panel.getByText('Position 2 of 2.')).toBeAttached();
